@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { currencyFields, id } from './fields';
+
+export const dashboardSchema = z.object({
+  pendingPayments: z.int(),
+  overdueCustomers: z.int(),
+  /** Customers who have paid up and are still suspended or cut off. */
+  awaitingReconnection: z.int(),
+  /** One row for each currency: today's approvals less today's reversals. */
+  todayCollections: z.array(z.object({ ...currencyFields, amount: z.int(), count: z.int() })),
+  /** Unresolved card payments that could not be reconciled with the processor. */
+  cardAlerts: z.int(),
+});
+export type Dashboard = z.output<typeof dashboardSchema>;
+
+export const dashboardQuery = z.object({ branchId: id.optional() });

@@ -1,0 +1,122 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { named } from '../problems';
+import { serviceStatus } from './customers';
+import { amount, currencyFields, day, id, instant, pageQuery, reason } from './fields';
+import { invoiceSummarySchema } from './invoices';
+import { cardFailure, paymentEventKind, paymentMethod, paymentStatus } from './payment-states';
+import { receiptSchema } from './receipts';
+
+export const paymentSummarySchema = z.object({
+  id: z.string(),
+  method: paymentMethod,
+  status: paymentStatus,
+  /** What counts: the received amount, where a reviewer approved another than was claimed. */
+  amount: z.int(),
+  ...currencyFields,
+  createdAt: instant,
+  rejectionReason: z.string().nullable(),
+  failureReason: cardFailure.nullable(),
+  /** Where a processing card payment continues. */
+  checkoutUrl: z.string().nullable(),
+  reversedAt: instant.nullable(),
+});
+export type PaymentSummary = z.output<typeof paymentSummarySchema>;
+
+export const paymentSchema = paymentSummarySchema.extend({
+  customerId: z.string(),
+  branchId: z.string(),
+  /** What the customer recorded. */
+  claimedAmount: z.int(),
+  transferDate: day.nullable(),
+  bankReference: z.string().nullable(),
+  receiptPhotoKey: z.string().nullable(),
+  processorRef: z.string().nullable(),
+  reviewedBy: z.string().nullable(),
+  reviewedAt: instant.nullable(),
+  /** The valid receipt, if there is one. */
+  receiptId: z.string().nullable(),
+  /** For staff. */
+  customerName: z.string().optional(),
+  /** For staff: in lists, on pending transfers only. */
+  possibleDuplicate: z.boolean().optional(),
+});
+export type Payment = z.output<typeof paymentSchema>;
+
+/**
+ * `duplicate`: the same customer, reference and amount within 30 days.
+ * `same_photo` and `same_reference`: another customer in the reviewer's scope used it.
+ */
+export const paymentFlagSchema = z.object({
+  kind: z.enum(['duplicate', 'same_photo', 'same_reference']),
+  paymentId: z.string(),
+  customerName: z.string(),
+  status: paymentStatus,
+  createdAt: instant,
+});
+export type PaymentFlag = z.output<typeof paymentFlagSchema>;
+
+export const reviewSchema = z.object({
+  customerCode: z.string(),
+  serviceStatus,
+  balance: z.int(),
+  balanceAfterApproval: z.int(),
+  /** The amount against what remains on the invoices that the customer chose. */
+  invoiceMatch: z.enum(['exact', 'under', 'over', 'none']),
+  selectedRemaining: z.int(),
+  /** What setting a cut-off customer's service to active would bill today. */
+  reconnectionCharge: z.int(),
+  reviewerName: z.string().nullable(),
+  flags: z.array(paymentFlagSchema),
+});
+export type Review = z.output<typeof reviewSchema>;
+
+export const paymentDetailSchema = paymentSchema.extend({
+  adjustmentReason: z.string().nullable(),
+  reversalReason: z.string().nullable(),
+  /** The part that is held as credit. */
+  unappliedAmount: z.int(),
+  invoices: z.array(invoiceSummarySchema.extend({ selected: z.boolean(), appliedAmount: z.int() })),
+  events: z.array(z.object({ kind: paymentEventKind, at: instant, note: z.string().nullable() })),
+  /** The newest receipt. It is voided only when the payment was reversed. */
+  receipt: receiptSchema.nullable(),
+  /** For staff. */
+  review: reviewSchema.optional(),
+});
+export type PaymentDetail = z.output<typeof paymentDetailSchema>;
+
+export const paymentListQuery = pageQuery.extend({
+  status: paymentStatus.optional(),
+  customerId: id.optional(),
+  branchId: id.optional(),
+  /** For staff: the payments approved or reversed on their branch's today. */
+  collected: z.literal('today').optional(),
+});
+
+const invoiceIds = z.array(id).max(LIMITS.invoicesPerPayment);
+
+/** The text parts of the multipart upload. `checkTransfer` holds the rules. */
+export const transferRequest = z.object({
+  amount: z
+    .string()
+    .trim()
+    .regex(/^-?\d{1,15}$/, named('wholeNumber'))
+    .transform(Number),
+  transferDate: z.string().trim().default(''),
+  bankReference: z.string().trim().normalize().default(''),
+  invoiceIds,
+});
+
+export const cardPaymentRequest = z.object({
+  invoiceIds: invoiceIds.min(1, named('invoiceRequired')),
+});
+export type CardPaymentRequest = z.input<typeof cardPaymentRequest>;
+
+export const approveRequest = z.object({
+  receivedAmount: amount.optional(),
+  /** Required when `receivedAmount` differs from the claim. */
+  reason: reason.optional(),
+  /** Also set a suspended or cut-off service to active. */
+  activateService: z.boolean().optional(),
+});
+export type ApproveRequest = z.input<typeof approveRequest>;
