@@ -1,5 +1,11 @@
 import path from 'node:path';
 import { brand } from '../src/config/brand';
-import { WEB_ICONS, writeIcons } from './brand/icons';
+import { applyBrand } from './brand/apply';
 
-void writeIcons(path.resolve(__dirname, '..'), brand, WEB_ICONS);
+applyBrand(path.resolve(__dirname, '..'), brand).then(
+  () => console.log(`Android, iOS and the web now carry ${brand.name} (${brand.appId}).`),
+  (error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  },
+);

@@ -1,12 +1,12 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import type { Brand } from '../../src/config/brand';
 
-export const ICON_GROUND = '#ffffff';
+const ICON_GROUND = '#ffffff';
 const CLEAR = '#00000000';
 
-export interface Icon {
+interface Icon {
   file: string;
   size: number;
   /** The share of the side that the logo takes. */
@@ -15,7 +15,17 @@ export interface Icon {
   opaque?: boolean;
 }
 
-export const WEB_ICONS: Icon[] = [
+const RES = 'android/app/src/main/res';
+const XCASSETS = 'ios/Portal/Images.xcassets';
+
+/** Android gets its highest density alone, and scales it down. */
+const ICONS: Icon[] = [
+  { file: `${RES}/mipmap-xxxhdpi/ic_launcher.png`, size: 192, fill: 0.66, opaque: true },
+  { file: `${RES}/mipmap-xxxhdpi/ic_launcher_foreground.png`, size: 432, fill: 0.42 },
+  { file: `${RES}/drawable-xxxhdpi/ic_notification.png`, size: 96, fill: 0.92 },
+  { file: `${RES}/drawable-xxxhdpi/launch_logo.png`, size: 400, fill: 1 },
+  { file: `${XCASSETS}/AppIcon.appiconset/icon.png`, size: 1024, fill: 0.66, opaque: true },
+  { file: `${XCASSETS}/SplashScreenLogo.imageset/logo@3x.png`, size: 300, fill: 1 },
   { file: 'src/assets/logo.png', size: 144, fill: 1 },
   { file: 'web/public/icons/favicon.png', size: 48, fill: 1 },
   { file: 'web/public/icons/apple-touch-icon.png', size: 180, fill: 0.66, opaque: true },
@@ -40,14 +50,12 @@ async function draw(logo: Buffer, { size, fill, opaque }: Icon): Promise<Buffer>
     .composite([{ input: await mark.toBuffer() }])
     .png()
     .toBuffer();
-  return (opaque ? sharp(icon).removeAlpha() : sharp(icon)).png({ palette: true }).toBuffer();
+  return (opaque ? sharp(icon).removeAlpha().png() : sharp(icon).png({ palette: true })).toBuffer();
 }
 
-export async function writeIcons(root: string, brand: Brand, icons: Icon[]): Promise<void> {
+/** Every icon, by its path in the app's folder. */
+export async function drawIcons(root: string, brand: Brand): Promise<Record<string, Buffer>> {
   const logo = await readLogo(root, brand);
-  for (const icon of icons) {
-    const file = path.join(root, icon.file);
-    await mkdir(path.dirname(file), { recursive: true });
-    await writeFile(file, await draw(logo, icon));
-  }
+  const drawn = await Promise.all(ICONS.map(async icon => [icon.file, await draw(logo, icon)]));
+  return Object.fromEntries(drawn);
 }

@@ -9,6 +9,9 @@ export interface Brand {
   logo: string;
   /** The portal's public address, for the phone apps. The web app calls the server that served it. */
   serverUrl: string;
+  /** With these, the portal's https links open the installed app. Neither is a secret. */
+  appleTeamId?: string;
+  androidCertificateSha256?: string;
 }
 
 export const brand: Brand = {

@@ -1,0 +1,3 @@
+<resources>
+  <color name="launch_background">#f8f9fa</color>
+</resources>
