@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, radius, space } from '../theme/theme';
+import { IconButton } from './button';
+import { Text } from './text';
+
+export interface DialogProps {
+  open: boolean;
+  title: string;
+  /** Called by the close button, the backdrop, Escape and Android's Back. */
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays in view under the content, which scrolls. */
+  footer?: ReactNode;
+}
+
+export function Dialog({ open, title, onClose, children, footer }: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!open) return null;
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          style={[
+            styles.dialog,
+            { marginTop: insets.top + space.l, marginBottom: insets.bottom + space.l },
+          ]}
+        >
+          <View style={styles.head}>
+            <Text variant="heading" level={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="x" tone="quiet" label={t('action.close')} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.body}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(colours => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.l,
+    backgroundColor: colours.scrim,
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 460,
+    borderRadius: radius.card,
+    backgroundColor: colours.card,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', padding: space.s, paddingLeft: space.gutter },
+  title: { flex: 1, minWidth: 0 },
+  body: {
+    gap: space.m,
+    paddingHorizontal: space.gutter,
+    paddingTop: 2,
+    paddingBottom: space.gutter,
+  },
+}));

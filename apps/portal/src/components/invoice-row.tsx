@@ -1,0 +1,30 @@
+import type { Currency, InvoiceSummary } from '@portal/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../i18n/format';
+import { useInvoiceTitle } from '../i18n/invoice-title';
+import { ListRow, type ListRowProps } from './list-row';
+import { InvoicePill } from './status-pills';
+
+interface InvoiceRowProps extends Pick<ListRowProps, 'onPress' | 'action'> {
+  invoice: InvoiceSummary & Currency;
+}
+
+export function InvoiceRow({ invoice, ...row }: InvoiceRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const titleOf = useInvoiceTitle();
+  const partPaid = invoice.status === 'open' && invoice.remaining < invoice.amount;
+  const amount = partPaid
+    ? t('invoice.remaining', { amount: format.money(invoice.remaining, invoice) })
+    : format.money(invoice.amount, invoice);
+  return (
+    <ListRow
+      icon="file-text"
+      title={titleOf(invoice)}
+      subtitle={`${amount} · ${t('invoice.due', { day: format.day(invoice.dueDate, 'short') })}`}
+      trailing={<InvoicePill invoice={invoice} />}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { Currency, PaymentSummary } from '@portal/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../i18n/format';
+import { ListRow, type ListRowProps } from './list-row';
+import { PaymentPill } from './status-pills';
+
+interface PaymentRowProps extends Pick<ListRowProps, 'onPress' | 'action'> {
+  payment: Currency &
+    Pick<PaymentSummary, 'amount' | 'method' | 'status' | 'createdAt' | 'reversedAt'>;
+  /** Leads the second line, such as the customer's name in a staff list. */
+  note?: string;
+}
+
+export function PaymentRow({ payment, note, ...row }: PaymentRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const facts = [note, t(`method.${payment.method}`), format.date(payment.createdAt)];
+  return (
+    <ListRow
+      icon={payment.method === 'card' ? 'credit-card' : 'repeat'}
+      title={format.money(payment.amount, payment)}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      trailing={<PaymentPill payment={payment} />}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+
+export const ProviderContext = createContext({ name: '', sandbox: false });
+
+/** What a page inside the tabs knows of them. Null before sign-in. */
+export const TabsContext = createContext<{
+  accountName: string;
+  openAccount: () => void;
+  openPath: (path: string) => void;
+} | null>(null);

@@ -1,0 +1,55 @@
+import type { InvoiceSummary, PaymentSummary, ServiceStatus } from '@portal/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from './pill';
+
+const SERVICE_LOOKS = {
+  active: { tone: 'good', icon: 'check-circle' },
+  suspended: { tone: 'warning', icon: 'pause-circle' },
+  cut_off: { tone: 'bad', icon: 'x-circle' },
+} as const;
+
+export const PAYMENT_TONES = {
+  pending: 'warning',
+  processing: 'brand',
+  approved: 'good',
+  rejected: 'bad',
+  failed: 'bad',
+  reversed: 'quiet',
+} as const;
+
+const INVOICE_TONES = {
+  open: 'warning',
+  partPaid: 'warning',
+  paid: 'good',
+  void: 'quiet',
+} as const;
+
+type PaymentState = Pick<PaymentSummary, 'status' | 'reversedAt'>;
+
+/** A reversed payment keeps the status `approved`, and reads "Reversed". */
+export function shownPaymentStatus(payment: PaymentState): keyof typeof PAYMENT_TONES {
+  return payment.reversedAt ? 'reversed' : payment.status;
+}
+
+export function ServicePill({ status }: { status: ServiceStatus }): ReactNode {
+  const { t } = useTranslation();
+  return <Pill label={t(`serviceStatus.${status}`)} {...SERVICE_LOOKS[status]} />;
+}
+
+export function PaymentPill({ payment }: { payment: PaymentState }): ReactNode {
+  const { t } = useTranslation();
+  const status = shownPaymentStatus(payment);
+  return <Pill label={t(`paymentStatus.${status}`)} tone={PAYMENT_TONES[status]} />;
+}
+
+interface InvoicePillProps {
+  invoice: Pick<InvoiceSummary, 'status' | 'amount' | 'remaining'>;
+}
+
+export function InvoicePill({ invoice }: InvoicePillProps): ReactNode {
+  const { t } = useTranslation();
+  const partPaid = invoice.status === 'open' && invoice.remaining < invoice.amount;
+  const status = partPaid ? 'partPaid' : invoice.status;
+  return <Pill label={t(`invoiceStatus.${status}`)} tone={INVOICE_TONES[status]} />;
+}

@@ -1,0 +1,24 @@
+import { useEffect, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { resolveLanguage } from '../i18n/i18n';
+import { applyChrome } from '../platform/chrome';
+import { type Theme, themes } from '../theme/theme';
+import { useAppSelector } from './use-store';
+
+/** Applies the saved theme and language, and gives the theme in force. */
+export function useAppearance(): Theme {
+  const { i18n } = useTranslation();
+  const preferences = useAppSelector(state => state.preferences);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const choice = preferences.theme;
+  const theme = themes[choice === 'system' ? systemScheme : choice];
+  const language = resolveLanguage(preferences.language);
+
+  useEffect(() => {
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+  }, [i18n, language]);
+
+  useLayoutEffect(() => applyChrome({ ...theme, choice, language }), [theme, choice, language]);
+  return theme;
+}

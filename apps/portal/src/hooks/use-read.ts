@@ -1,0 +1,117 @@
+import type { Page } from '@portal/contract';
+import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { PagedRead, Read } from '../components/read';
+import type { ApiError } from '../services/http';
+import { useScreenFocused } from './use-screen-focused';
+import { useAppSelector } from './use-store';
+
+/** Twice within the 30 seconds in which a change must reach an open screen. */
+export const POLL_MS = 15_000;
+
+export interface ReadOptions {
+  skip?: boolean;
+  /** Reads again this often while the screen is in view. */
+  pollMs?: number;
+  /** Keeps the last result on screen while another argument loads, as a search box needs. */
+  keepPrevious?: boolean;
+}
+
+interface Endpoint {
+  name: string;
+  Types: { QueryArg: unknown; ResultType: unknown };
+}
+
+/** The part of RTK Query's two hook results that is used here. */
+interface QueryResult {
+  data?: unknown;
+  currentData?: unknown;
+  error?: ApiError;
+  fulfilledTimeStamp?: number;
+  refetch: () => Promise<unknown>;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+type QueryHook = (arg: unknown, options: object) => QueryResult;
+
+function useSavedQuery(
+  endpointName: string,
+  useQuery: QueryHook,
+  queryArgs: unknown,
+  { skip = false, pollMs = 0, keepPrevious = false }: ReadOptions,
+): [Read<unknown>, QueryResult] {
+  const focused = useScreenFocused();
+  const result = useQuery(queryArgs, {
+    skip,
+    refetchOnMountOrArgChange: true,
+    refetchOnFocus: focused,
+    refetchOnReconnect: focused,
+    pollingInterval: focused ? pollMs : 0,
+    skipPollingIfUnfocused: true,
+  });
+  const { refetch, error } = result;
+
+  const wasFocused = useRef(focused);
+  useEffect(() => {
+    if (focused && !wasFocused.current && !skip) void refetch();
+    wasFocused.current = focused;
+  }, [focused, skip, refetch]);
+
+  const key = defaultSerializeQueryArgs({ endpointName, queryArgs } as never);
+  const saved = useAppSelector(state =>
+    skip ? undefined : state.savedReads?.entries.find(entry => entry.key === key),
+  );
+  const withdrawn = error?.status === 403 || error?.status === 404;
+  const previous = keepPrevious && !error ? result.data : undefined;
+  const data = withdrawn ? undefined : (result.currentData ?? saved?.data ?? previous);
+
+  const [refreshing, setRefreshing] = useState(false);
+  const read: Read<unknown> = {
+    data,
+    error,
+    fresh: result.currentData !== undefined && !error,
+    updatedAt: result.fulfilledTimeStamp ?? saved?.fetchedAt,
+    refreshing,
+    refresh: () => {
+      if (skip) return;
+      setRefreshing(true);
+      void refetch().finally(() => setRefreshing(false));
+    },
+  };
+  return [read, result];
+}
+
+/**
+ * Reads an endpoint for a screen: the saved reply at once, then the server's. It reads again when
+ * the screen regains focus, the app returns to the foreground or the network comes back.
+ */
+export function useRead<Query extends Endpoint & { useQuery: unknown }>(
+  endpoint: Query,
+  arg: Query['Types']['QueryArg'],
+  options: ReadOptions = {},
+): Read<Query['Types']['ResultType']> {
+  return useSavedQuery(endpoint.name, endpoint.useQuery as QueryHook, arg, options)[0];
+}
+
+type ItemOf<Reply> = Reply extends Page<infer Item> ? Item : never;
+
+/** `useRead` for an endpoint built with `pagedQuery`. Its data is the items of every page so far. */
+export function usePagedRead<Query extends Endpoint & { useInfiniteQuery: unknown }>(
+  endpoint: Query,
+  arg: Query['Types']['QueryArg'],
+  options: ReadOptions = {},
+): PagedRead<ItemOf<Query['Types']['ResultType']>> {
+  const useQuery = endpoint.useInfiniteQuery as QueryHook;
+  const [read, result] = useSavedQuery(endpoint.name, useQuery, arg, options);
+  const pages = (read.data as { pages: Page<ItemOf<Query['Types']['ResultType']>>[] } | undefined)
+    ?.pages;
+  return {
+    ...read,
+    data: useMemo(() => pages?.flatMap(page => page.items), [pages]),
+    hasMore: result.hasNextPage ?? false,
+    loadingMore: result.isFetchingNextPage ?? false,
+    loadMore: () => void result.fetchNextPage?.(),
+  };
+}

@@ -1,0 +1,28 @@
+import type { Language } from '@portal/contract';
+
+/** Each namespace is fetched, in one language, when a screen first asks for it. */
+export const catalogues = {
+  common: { en: () => import('./en/common'), es: () => import('./es/common') },
+  home: { en: () => import('./en/home'), es: () => import('./es/home') },
+  auth: { en: () => import('./en/auth'), es: () => import('./es/auth') },
+  account: { en: () => import('./en/account'), es: () => import('./es/account') },
+  pay: { en: () => import('./en/pay'), es: () => import('./es/pay') },
+  device: { en: () => import('./en/device'), es: () => import('./es/device') },
+  staff: { en: () => import('./en/staff'), es: () => import('./es/staff') },
+  tables: { en: () => import('./en/tables'), es: () => import('./es/tables') },
+  problems: {
+    en: async () => ({ default: (await import('@portal/contract/messages/en')).problemsEn }),
+    es: async () => ({ default: (await import('@portal/contract/messages/es')).problemsEs }),
+  },
+} satisfies Record<string, Record<Language, () => Promise<{ default: object }>>>;
+
+export type Namespace = keyof typeof catalogues;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: {
+      [Name in Namespace]: Awaited<ReturnType<(typeof catalogues)[Name]['en']>>['default'];
+    };
+  }
+}

@@ -1,0 +1,1 @@
+export default { inbox: { title: 'Inbox' }, settings: { title: 'Settings' } };

@@ -1,0 +1,1 @@
+export default { title: 'Home', payNow: 'Pay now', recordTransfer: 'Record transfer' };

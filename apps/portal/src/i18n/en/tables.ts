@@ -1,0 +1,1 @@
+export default { statements: { title: 'Bank statements' }, import: { title: 'Import customers' } };

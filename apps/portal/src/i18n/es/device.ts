@@ -1,0 +1,35 @@
+import type en from '../en/device';
+
+/** Model-translated. */
+export default {
+  photo: {
+    denied: 'No se permitió usar la cámara. Elige una foto de la galería.',
+    blocked:
+      'La cámara está desactivada para esta app. Elige una foto de la galería o actívala en los ajustes del teléfono.',
+    no_camera: 'Este dispositivo no tiene cámara. Elige una foto de la galería.',
+    unreadable: 'No se pudo leer esta foto. Tómala de nuevo o elige un JPEG o PNG.',
+    too_large: 'Esta foto es demasiado grande. Recórtala al comprobante e inténtalo de nuevo.',
+    failed: 'No se pudo añadir la foto. Inténtalo de nuevo o elige otra de la galería.',
+  },
+  camera: { hint: 'Encuadra todo el comprobante', shoot: 'Tomar foto' },
+  zoom: {
+    title: 'Foto del comprobante',
+    in: 'Acercar',
+    out: 'Alejar',
+    rotate: 'Girar',
+    fit: 'Ver la foto completa',
+  },
+  pdf: { failedTitle: 'No se pudo mostrar la vista previa', failed: 'Aún puedes descargarlo.' },
+  checkout: {
+    title: 'Pago con tarjeta',
+    failedTitle: 'La página de pago no cargó',
+    failed: 'Revisa tu conexión. Antes de pagar otra vez, cierra esta página para ver si se cobró.',
+  },
+  noticeChannel: 'Pagos y recordatorios',
+  reminder: {
+    title_one: 'Tu pago vence mañana',
+    title_other: 'Tu pago vence en {{count}} días',
+    today: 'Tu pago vence hoy',
+    body: 'Vence el {{date}}. Tu saldo era de {{balance}} la última vez que abriste la app.',
+  },
+} satisfies typeof en;

@@ -1,0 +1,32 @@
+import { lazy, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import HomeScreen from '../screens/customer/home/home-screen';
+import type { CustomerScreens, CustomerTab } from '../screens/customer/routes';
+import { paymentScreens } from './payment-screens';
+import { type ScreenTable, TabbedArea, type TabTable } from './tabbed-area';
+
+const screens: ScreenTable<CustomerScreens, CustomerTab> = {
+  ...paymentScreens,
+  Home: { path: 'home', tab: 'HomeTab', component: HomeScreen },
+  Inbox: {
+    path: 'inbox',
+    tab: 'InboxTab',
+    component: lazy(() => import('../screens/customer/inbox/inbox-screen')),
+  },
+  Settings: {
+    path: 'settings',
+    tab: 'SettingsTab',
+    component: lazy(() => import('../screens/customer/settings/settings-screen')),
+  },
+};
+
+export function CustomerArea(): ReactNode {
+  const { t } = useTranslation();
+  const tabs: TabTable<CustomerScreens, CustomerTab> = {
+    HomeTab: { first: 'Home', icon: 'home', label: t('tabs.home') },
+    HistoryTab: { first: 'History', icon: 'file-text', label: t('tabs.history') },
+    InboxTab: { first: 'Inbox', icon: 'bell', label: t('tabs.inbox') },
+    SettingsTab: { first: 'Settings', icon: 'menu', label: t('tabs.settings') },
+  };
+  return <TabbedArea screens={screens} tabs={tabs} />;
+}

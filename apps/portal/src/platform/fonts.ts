@@ -1,0 +1,13 @@
+import type { TextStyle } from 'react-native';
+
+export type Fonts = Record<
+  'regular' | 'semibold' | 'bold',
+  Pick<TextStyle, 'fontFamily' | 'fontWeight'>
+>;
+
+/** Android finds a bundled font by its file name and iOS by its PostScript name; these are both. */
+export const fonts: Fonts = {
+  regular: { fontFamily: 'Inter-Regular' },
+  semibold: { fontFamily: 'Inter-SemiBold' },
+  bold: { fontFamily: 'Inter-Bold' },
+};

@@ -1,0 +1,3 @@
+export function deviceLocales(): readonly string[] {
+  return navigator.languages;
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../../../components/page';
+
+export default function InboxScreen(): ReactNode {
+  const { t } = useTranslation('account');
+  return <Page title={t('inbox.title')} />;
+}

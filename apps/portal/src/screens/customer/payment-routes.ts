@@ -1,0 +1,7 @@
+export type PaymentScreens = {
+  Transfer: undefined;
+  History: undefined;
+  Payment: { id: string };
+  Invoice: { id: string };
+  Receipt: { id: string };
+};

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../../../components/page';
+
+export default function PaymentScreen(): ReactNode {
+  const { t } = useTranslation('pay');
+  return <Page title={t('payment.title')} />;
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../../../components/page';
+
+export default function ReceiptScreen(): ReactNode {
+  const { t } = useTranslation('pay');
+  return <Page title={t('receipt.title')} />;
+}

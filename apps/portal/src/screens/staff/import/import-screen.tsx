@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../../../components/page';
+
+export default function ImportScreen(): ReactNode {
+  const { t } = useTranslation('tables');
+  return <Page title={t('import.title')} />;
+}

@@ -1,0 +1,99 @@
+import type { RefusalBody } from '@portal/contract';
+import axios, { type AxiosResponse } from 'axios';
+import i18next from 'i18next';
+import { serverUrl } from '../platform/server-url';
+
+export const TIMEOUT_MS = 15_000;
+
+export interface ApiRequest {
+  /** Relative to `/api`. */
+  url: string;
+  method?: 'GET' | 'POST' | 'PATCH' | 'PUT';
+  params?: object;
+  data?: unknown;
+  headers?: Record<string, string>;
+  responseType?: 'arraybuffer' | 'blob' | 'text';
+  /** The share of an upload that has been sent, from 0 to 1. */
+  onProgress?: (share: number) => void;
+  /** For the few calls that are known to take longer than the usual 15 seconds. */
+  timeoutMs?: number;
+}
+
+/** `status` is 0 when no reply came. `message` is always fit to show. */
+export interface ApiError extends RefusalBody {
+  status: number;
+}
+
+export type Outcome = { data: unknown; error?: undefined } | { error: ApiError; data?: undefined };
+
+export function isApiError(error: unknown): error is ApiError {
+  return typeof error === 'object' && error !== null && 'status' in error && 'message' in error;
+}
+
+export function apiUrl(path: string): string {
+  return `${serverUrl}/api${path}`;
+}
+
+export function authHeaders(token: string | undefined): Record<string, string> {
+  return {
+    'Accept-Language': i18next.language,
+    ...(token && { Authorization: `Bearer ${token}` }),
+  };
+}
+
+export function offlineError(): ApiError {
+  return { status: 0, code: 'offline', message: i18next.t('error.offline') };
+}
+
+/** A refusal is JSON even when the caller asked for a file. A proxy's error page is not. */
+async function refusalIn(data: unknown): Promise<RefusalBody | undefined> {
+  try {
+    let body = data;
+    if (body instanceof Blob) body = await body.text();
+    if (body instanceof ArrayBuffer) body = new TextDecoder().decode(body);
+    const refusal = (typeof body === 'string' ? JSON.parse(body) : body) as RefusalBody;
+    return refusal.code && refusal.message ? refusal : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+async function outcomeOf({ status, data }: AxiosResponse, wantsJson: boolean): Promise<Outcome> {
+  // A captive portal answers 200 with a page of its own.
+  if (status < 300)
+    return wantsJson && typeof data !== 'object' ? { error: offlineError() } : { data };
+  const refusal = (await refusalIn(data)) ?? { code: 'server', message: i18next.t('error.server') };
+  return { error: { ...refusal, status } };
+}
+
+/** Never throws. The timeout starts again at each sign of progress, so a slow upload can finish. */
+export async function send(request: ApiRequest, token: string | undefined): Promise<Outcome> {
+  const { url, headers, onProgress, timeoutMs = TIMEOUT_MS, ...rest } = request;
+  const abort = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const restartTimer = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(() => abort.abort(), timeoutMs);
+  };
+  restartTimer();
+  try {
+    const response = await axios.request({
+      ...rest,
+      url: apiUrl(url),
+      adapter: 'xhr',
+      headers: { ...authHeaders(token), ...headers },
+      signal: abort.signal,
+      validateStatus: null,
+      onDownloadProgress: restartTimer,
+      onUploadProgress: ({ progress }) => {
+        restartTimer();
+        onProgress?.(progress ?? 0);
+      },
+    });
+    return await outcomeOf(response, !request.responseType);
+  } catch {
+    return { error: offlineError() };
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,71 @@
+import type { Page, SignIn } from '@portal/contract';
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { type ApiError, type ApiRequest, offlineError, send } from '../services/http';
+import { pinChangeRequired, signedOut } from './session';
+
+/** `save: false` keeps a read's reply off the device's disk. Files are never saved. */
+export type QueryRequest = ApiRequest & { save?: boolean };
+
+export interface ReplyMeta {
+  save: boolean;
+}
+
+const baseQuery: BaseQueryFn<string | QueryRequest, unknown, ApiError, object, ReplyMeta> = async (
+  query,
+  { getState, dispatch },
+) => {
+  const { save = true, ...request }: QueryRequest =
+    typeof query === 'string' ? { url: query } : query;
+  const currentToken = (): string | undefined =>
+    (getState() as { session: SignIn | null }).session?.token;
+  const token = currentToken();
+  const outcome = await send(request, token);
+
+  // A reply that outlived its sign-in must reach neither the cache nor the next account.
+  if (token && token !== currentToken()) return { error: offlineError() };
+  if (token && outcome.error?.status === 401) dispatch(signedOut('expired'));
+  if (outcome.error?.code === 'pin_change_required') dispatch(pinChangeRequired(true));
+  return { ...outcome, meta: { save: save && Boolean(token) && !request.responseType } };
+};
+
+/** Each area adds its own calls with `api.injectEndpoints`. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: [
+    'Portal',
+    'Home',
+    'Inbox',
+    'Payment',
+    'Invoice',
+    'Customer',
+    'Dashboard',
+    'Branch',
+    'Plan',
+    'Staff',
+    'CardAlert',
+    'Audit',
+    'Statement',
+    'Import',
+  ],
+  keepUnusedDataFor: 300,
+  endpoints: () => ({}),
+});
+
+interface PagedQuery<Filter> {
+  infiniteQueryOptions: {
+    initialPageParam: string;
+    getNextPageParam: (last: Page<unknown>) => string | null;
+  };
+  query: (call: { queryArg: Filter; pageParam: string }) => QueryRequest;
+}
+
+/** The body of a `build.infiniteQuery<Page<Item>, Filter, string>` over a list with a cursor. */
+export function pagedQuery<Filter extends object | void>(url: string): PagedQuery<Filter> {
+  return {
+    infiniteQueryOptions: { initialPageParam: '', getNextPageParam: last => last.nextCursor },
+    query: ({ queryArg, pageParam }) => ({
+      url,
+      params: { ...queryArg, cursor: pageParam || undefined },
+    }),
+  };
+}

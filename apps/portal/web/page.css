@@ -1,0 +1,34 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: 2px;
+}
+
+[data-glyph] {
+  flex: none;
+  width: 1em;
+  height: 1em;
+  font-family: Feather;
+  line-height: 1;
+}
+
+[data-glyph]::before {
+  content: attr(data-glyph);
+}
