@@ -5,6 +5,9 @@ import { read, ROOT, runExpo, type Phone } from './project';
 
 const WEB_ONLY = /\.web\.\w+$|node_modules\/(react-native-web|react-dom|pdfjs-dist|workbox-\w+)\//;
 
+/** Reanimated imports these by name on every platform, and runs them only in a browser. */
+const ALWAYS_BUNDLED = 'react-native-reanimated/src/layoutReanimation/web/';
+
 const HERMES_FOLDERS: Record<string, string> = {
   linux: 'linux64-bin',
   darwin: 'osx-bin',
@@ -27,5 +30,7 @@ export function bundleProblems(phone: Phone): string[] {
   execFileSync(hermesc, ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
 
   const { sources }: { sources: string[] } = JSON.parse(read(`${bundle}.map`));
-  return sources.filter(file => WEB_ONLY.test(file)).map(file => `it holds the web-only ${file}`);
+  return sources
+    .filter(file => WEB_ONLY.test(file) && !file.includes(ALWAYS_BUNDLED))
+    .map(file => `it holds the web-only ${file}`);
 }
