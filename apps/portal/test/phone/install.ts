@@ -1,0 +1,45 @@
+// Replaces the native side of the phone. Everything above it, down to XMLHttpRequest, is the app's.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { NativeModules, Platform } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { camera } from './camera';
+import { disk } from './disk';
+import { network, Networking } from './network';
+import { NotifeeApiModule, systemTray } from './notifee';
+import { resetSheets, sheetModules } from './sheets';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-file-system', () => require('./disk'));
+jest.mock('expo-image-manipulator', () => require('./image-manipulator'));
+jest.mock('react-native-vision-camera', () => require('./camera'));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('../../src/platform/pdf-script', () => '/* pdf.js */', { virtual: true });
+
+const events = { addListener() {}, removeListeners() {} };
+for (const [name, module] of Object.entries({ Networking, NotifeeApiModule, ...sheetModules })) {
+  NativeModules[name] = { ...events, ...module };
+}
+
+if (Platform.OS === 'android') Object.defineProperty(Platform, 'Version', { value: 35 });
+
+Object.assign(globalThis, {
+  navigator: { product: 'ReactNative' },
+  FormData: require('react-native/Libraries/Network/FormData').default,
+  XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest').default,
+});
+
+configure({ asyncUtilTimeout: 60_000 });
+
+beforeEach(async () => {
+  for (const part of [camera, disk, network, systemTray]) part.reset();
+  resetSheets();
+  await AsyncStorage.clear();
+});
