@@ -2,18 +2,18 @@ import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { brand } from './src/config/brand';
+import { installable } from './web/build/installable';
+import { trimLibraries } from './web/build/trim-libraries';
 import { precompress } from './web/build/precompress';
+import { shell } from './web/build/shell';
 import { worklets } from './web/build/worklets';
-
-// Metro and Babel need this package to stay CommonJS, so Vite's advice to change that cannot apply.
-process.env.VITE_CONFIG_NATIVE_IGNORE_WARNING = 'true';
 
 const here = import.meta.dirname;
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
 export default defineConfig(({ mode }) => ({
   root: resolve(here, 'web'),
-  plugins: [worklets(), react(), precompress()],
+  plugins: [worklets(), trimLibraries(), react(), shell(), installable(), precompress()],
   define: {
     __DEV__: mode === 'development',
     global: 'globalThis',

@@ -1,11 +1,10 @@
-import { type ReactNode, Suspense, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConfirmHost } from './components/confirm';
 import { CrashBoundary } from './components/crash-boundary';
 import { ProviderContext } from './components/shell';
-import { Loading } from './components/states';
 import { ToastHost } from './components/toast';
 import { brand } from './config/brand';
 import { useAppearance } from './hooks/use-appearance';
@@ -31,9 +30,7 @@ function Themed(): ReactNode {
         >
           <CrashBoundary>
             <ConfirmHost>
-              <Suspense fallback={<Loading />}>
-                <AreaSwitch />
-              </Suspense>
+              <AreaSwitch />
             </ConfirmHost>
           </CrashBoundary>
           <ToastHost />

@@ -1,7 +1,35 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/app';
+import { storageKey } from '../src/config/storage-keys';
+import { onForegroundChange } from '../src/platform/foreground';
+import { storedSession } from '../src/platform/head-start.web';
 import { start } from '../src/start';
+import type { AppStore } from '../src/store/store';
+
+/** The worker fetches the whole release, which must not compete with the first screen. */
+const INSTALL_AFTER_MS = 1500;
+
+function keepReleaseCached(): void {
+  // Browsers offer no service worker on plain HTTP.
+  const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
+  const offline = (): undefined => undefined;
+  setTimeout(() => workers?.register('/sw.js').catch(offline), INSTALL_AFTER_MS);
+  onForegroundChange(async active => {
+    if (active) (await workers?.getRegistration())?.update().catch(offline);
+  });
+}
+
+/** Tabs share one sign-in, so a change of account in one of them reaches the others. */
+function followOtherTabs(store: AppStore): void {
+  window.addEventListener('storage', ({ key }) => {
+    if (key !== null && key !== storageKey('session')) return;
+    const changed = JSON.stringify(storedSession()) !== JSON.stringify(store.getState().session);
+    if (changed) window.location.reload();
+  });
+}
 
 void start().then(store => {
   createRoot(document.getElementById('root')!).render(<App store={store} />);
+  followOtherTabs(store);
+  keepReleaseCached();
 });

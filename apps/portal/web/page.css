@@ -16,6 +16,12 @@ body {
   display: flex;
 }
 
+#saved-view {
+  position: fixed;
+  inset: 0;
+  display: flex;
+}
+
 :focus-visible {
   outline: 2px solid var(--focus);
   outline-offset: 2px;
@@ -31,4 +37,9 @@ body {
 
 [data-glyph]::before {
   content: attr(data-glyph);
+}
+
+/* Focusing a control while the sheet slides in would scroll a box that is only `hidden`. */
+[data-testid='sheet'] > div {
+  overflow: clip !important;
 }

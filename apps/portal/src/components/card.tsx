@@ -5,24 +5,29 @@ import { Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** `tight` suits a crowded screen, and `rows` a card of ListRows, which have padding of their own. */
+export type CardSpacing = 'usual' | 'tight' | 'rows';
+
 interface CardProps extends ViewProps {
   title?: string;
   /** Sits opposite the title: a pill or a small button. */
   action?: ReactNode;
   gap?: number;
+  spacing?: CardSpacing;
 }
 
 export function Card({
   title,
   action,
-  gap = space.s,
+  spacing = 'usual',
+  gap = spacing === 'tight' ? space.xs : space.s,
   style,
   children,
   ...rest
 }: CardProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.card, { gap }, style]} {...rest}>
+    <View style={[styles.card, styles[spacing], { gap }, style]} {...rest}>
       {title !== undefined && (
         <Row spread wrap gap={space.s}>
           <Text variant="heading" level={2} style={styles.title}>
@@ -57,6 +62,9 @@ const useStyles = makeStyles(colours => ({
     backgroundColor: colours.card,
     boxShadow: `0 2px 4px ${colours.shadow}`,
   },
+  usual: {},
+  tight: { paddingVertical: space.m },
+  rows: { paddingVertical: space.s },
   title: { flexShrink: 1 },
   item: {
     paddingHorizontal: space.l - 2,

@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restartApp } from '../platform/restart';
+import { savedView } from '../platform/saved-view';
 import { Empty } from './states';
 
 function Crashed({ onRetry }: { onRetry: () => void }): ReactNode {
@@ -22,6 +23,10 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
 
   static getDerivedStateFromError(): { crashed: boolean } {
     return { crashed: true };
+  }
+
+  override componentDidCatch(): void {
+    savedView.forget();
   }
 
   override render(): ReactNode {

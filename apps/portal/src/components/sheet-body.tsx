@@ -49,7 +49,7 @@ export default function SheetBody({ title, onClose, children }: SheetBodyProps):
   const margin = Math.max(0, (useWindowDimensions().width - size.column) / 2);
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.root}>
+      <GestureHandlerRootView testID="sheet" style={styles.root}>
         <BottomSheet
           enablePanDownToClose
           accessible={false}

@@ -1,6 +1,41 @@
+import type { InitialState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Loading } from '../components/states';
+import CustomerSignInScreen from '../screens/auth/customer-sign-in-screen';
+import NewPinScreen from '../screens/auth/new-pin-screen';
+import type { AuthScreens } from '../screens/auth/routes';
+import SetupScreen from '../screens/auth/setup-screen';
+import StaffSignInScreen from '../screens/auth/staff-sign-in-screen';
+import WelcomeScreen from '../screens/auth/welcome-screen';
+import { Area, ScreenStack } from './area';
+import { linksFor, routeAt, type ScreenEntry } from './links';
+import { rememberWantedPath } from './wanted-path';
 
-export default function AuthArea(): ReactNode {
-  return <Loading />;
+const screens: Record<keyof AuthScreens, ScreenEntry> = {
+  Welcome: { path: '', component: WelcomeScreen },
+  CustomerSignIn: { path: 'sign-in', component: CustomerSignInScreen },
+  StaffSignIn: { path: 'staff/sign-in', component: StaffSignInScreen },
+  Setup: { path: 'setup', component: SetupScreen },
+};
+
+const links = linksFor(screens, (path): InitialState => {
+  const route = routeAt(path, screens);
+  if (!route) rememberWantedPath(path);
+  const above = route && route.name !== 'Welcome' ? [route] : [];
+  return { index: above.length, routes: [{ name: 'Welcome' }, ...above] };
+});
+
+const pinScreens = { NewPin: { path: 'new-pin', component: NewPinScreen } };
+const pinLinks = linksFor(pinScreens, () => ({ routes: [{ name: 'NewPin' }] }));
+
+/** The screens before sign-in, or the only one that a one-time PIN opens. */
+export default function AuthArea({ mustChangePin }: { mustChangePin: boolean }): ReactNode {
+  return mustChangePin ? (
+    <Area links={pinLinks}>
+      <ScreenStack screens={pinScreens} first="NewPin" />
+    </Area>
+  ) : (
+    <Area links={links}>
+      <ScreenStack screens={screens} first="Welcome" />
+    </Area>
+  );
 }

@@ -1,5 +1,6 @@
-import { lazy, type ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnreadCount } from '../hooks/use-unread-count';
 import HomeScreen from '../screens/customer/home/home-screen';
 import type { CustomerScreens, CustomerTab } from '../screens/customer/routes';
 import { paymentScreens } from './payment-screens';
@@ -18,15 +19,31 @@ const screens: ScreenTable<CustomerScreens, CustomerTab> = {
     tab: 'SettingsTab',
     component: lazy(() => import('../screens/customer/settings/settings-screen')),
   },
+  ChangePin: {
+    path: 'settings/pin',
+    tab: 'SettingsTab',
+    component: lazy(() => import('../screens/customer/settings/change-pin-screen')),
+  },
 };
+
+// Without this code the screens still work, and notices start at the next load.
+const NoticeSync = lazy(() => import('./notice-sync').catch(() => ({ default: () => null })));
 
 export function CustomerArea(): ReactNode {
   const { t } = useTranslation();
   const tabs: TabTable<CustomerScreens, CustomerTab> = {
     HomeTab: { first: 'Home', icon: 'home', label: t('tabs.home') },
     HistoryTab: { first: 'History', icon: 'file-text', label: t('tabs.history') },
-    InboxTab: { first: 'Inbox', icon: 'bell', label: t('tabs.inbox') },
+    InboxTab: { first: 'Inbox', icon: 'bell', label: t('tabs.inbox'), badge: useUnreadCount() },
     SettingsTab: { first: 'Settings', icon: 'menu', label: t('tabs.settings') },
   };
-  return <TabbedArea screens={screens} tabs={tabs} />;
+  return (
+    <TabbedArea screens={screens} tabs={tabs}>
+      {openPath => (
+        <Suspense>
+          <NoticeSync openPath={openPath} />
+        </Suspense>
+      )}
+    </TabbedArea>
+  );
 }

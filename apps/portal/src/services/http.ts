@@ -1,9 +1,9 @@
 import type { RefusalBody } from '@portal/contract';
 import axios, { type AxiosResponse } from 'axios';
 import i18next from 'i18next';
+import { TIMEOUT_MS } from '../config/network';
+import { takeEarlyReply } from '../platform/early-reply';
 import { serverUrl } from '../platform/server-url';
-
-export const TIMEOUT_MS = 15_000;
 
 export interface ApiRequest {
   /** Relative to `/api`. */
@@ -12,7 +12,7 @@ export interface ApiRequest {
   params?: object;
   data?: unknown;
   headers?: Record<string, string>;
-  responseType?: 'arraybuffer' | 'blob' | 'text';
+  responseType?: 'arraybuffer' | 'text';
   /** The share of an upload that has been sent, from 0 to 1. */
   onProgress?: (share: number) => void;
   /** For the few calls that are known to take longer than the usual 15 seconds. */
@@ -46,10 +46,9 @@ export function offlineError(): ApiError {
 }
 
 /** A refusal is JSON even when the caller asked for a file. A proxy's error page is not. */
-async function refusalIn(data: unknown): Promise<RefusalBody | undefined> {
+function refusalIn(data: unknown): RefusalBody | undefined {
   try {
     let body = data;
-    if (body instanceof Blob) body = await body.text();
     if (body instanceof ArrayBuffer) body = new TextDecoder().decode(body);
     const refusal = (typeof body === 'string' ? JSON.parse(body) : body) as RefusalBody;
     return refusal.code && refusal.message ? refusal : undefined;
@@ -58,11 +57,11 @@ async function refusalIn(data: unknown): Promise<RefusalBody | undefined> {
   }
 }
 
-async function outcomeOf({ status, data }: AxiosResponse, wantsJson: boolean): Promise<Outcome> {
+function outcomeOf({ status, data }: AxiosResponse, wantsJson: boolean): Outcome {
   // A captive portal answers 200 with a page of its own.
   if (status < 300)
     return wantsJson && typeof data !== 'object' ? { error: offlineError() } : { data };
-  const refusal = (await refusalIn(data)) ?? { code: 'server', message: i18next.t('error.server') };
+  const refusal = refusalIn(data) ?? { code: 'server', message: i18next.t('error.server') };
   return { error: { ...refusal, status } };
 }
 
@@ -77,6 +76,8 @@ export async function send(request: ApiRequest, token: string | undefined): Prom
   };
   restartTimer();
   try {
+    const early = await takeEarlyReply(url, token);
+    if (early?.ok) return { data: await early.json() };
     const response = await axios.request({
       ...rest,
       url: apiUrl(url),
@@ -90,7 +91,7 @@ export async function send(request: ApiRequest, token: string | undefined): Prom
         onProgress?.(progress ?? 0);
       },
     });
-    return await outcomeOf(response, !request.responseType);
+    return outcomeOf(response, !request.responseType);
   } catch {
     return { error: offlineError() };
   } finally {

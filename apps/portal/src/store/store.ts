@@ -1,17 +1,17 @@
 import {
   combineSlices,
   configureStore,
-  type Middleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { api } from './api';
+import { forgetAccount } from './forget-account';
 import { portalSlice } from './portal';
 import { preferencesSlice } from './preferences';
 import { savedReadsSlice } from './saved-reads';
-import { sessionExpiredSlice, sessionSlice, signedOut } from './session';
+import { sessionExpiredSlice, sessionSlice } from './session';
 import { transferDraftSlice } from './transfer-draft';
 
 const reducer = combineSlices(
@@ -29,18 +29,12 @@ export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
 export type AppThunk = ThunkAction<void, RootState, undefined, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-const forgetRepliesOnSignOut: Middleware = store => next => action => {
-  const result = next(action);
-  if (signedOut.match(action)) store.dispatch(api.util.resetApiState());
-  return result;
-};
-
 export function createStore(preloadedState: Partial<RootState> = {}): AppStore {
   return configureStore({
     reducer,
     preloadedState,
     // Uploads carry files and progress callbacks in their arguments.
     middleware: defaults =>
-      defaults({ serializableCheck: false }).concat(api.middleware, forgetRepliesOnSignOut),
+      defaults({ serializableCheck: false }).concat(api.middleware, forgetAccount),
   });
 }

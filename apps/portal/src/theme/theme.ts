@@ -1,15 +1,13 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { brand } from '../config/brand';
+import { WIDE_FROM } from '../config/breakpoints';
 import { fonts } from '../platform/fonts';
 import { type Palette, paletteFor, type Scheme } from './palette';
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, gutter: 20, xl: 24 } as const;
 export const radius = { control: 12, card: 16 } as const;
 export const size = { touch: 44, control: 48, column: 600, wide: 960, rail: 220 } as const;
-
-/** From this width the tabs are a side rail. */
-const WIDE_FROM = 900;
 
 export const typography = {
   amount: { ...fonts.bold, fontSize: 32, lineHeight: 40 },

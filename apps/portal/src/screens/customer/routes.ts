@@ -9,6 +9,7 @@ export type CustomerScreens = PaymentScreens & {
   Home: undefined;
   Inbox: undefined;
   Settings: undefined;
+  ChangePin: undefined;
 };
 
 type Routes = WithTabs<CustomerScreens, CustomerTab>;

@@ -1,40 +1,60 @@
+import type { Home } from '@portal/contract';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '../../../components/button';
-import { Card } from '../../../components/card';
+import { useWindowDimensions } from 'react-native';
+import { Column } from '../../../components/layout';
 import { Page } from '../../../components/page';
+import type { Read } from '../../../components/read';
 import { Loaded } from '../../../components/states';
-import { ServicePill } from '../../../components/status-pills';
+import { SHORT_BELOW } from '../../../config/breakpoints';
 import { useHome } from '../../../hooks/use-home';
-import type { CustomerScreenProps } from '../routes';
+import { POLL_MS } from '../../../hooks/use-read';
+import { useSavedView } from '../../../hooks/use-saved-view';
+import { useAppSelector } from '../../../hooks/use-store';
+import { homeApi } from '../../../store/home-api';
+import { space } from '../../../theme/theme';
+import { NoticePermissionBanner } from '../notice-permission-banner';
+import { LastPaymentsCard, OpenInvoicesCard } from './activity-cards';
+import { BalanceCard } from './balance-card';
+import { Greeting } from './greeting';
+import { ServiceCard } from './service-card';
 
 const PaySheet = lazy(() => import('../card/pay-sheet'));
 
-export default function HomeScreen({ navigation }: CustomerScreenProps<'Home'>): ReactNode {
-  const { t } = useTranslation('home');
-  const read = useHome();
+/** A card payment is settled within seconds, and its customer is watching. */
+const PROCESSING_POLL_MS = 4000;
+
+const selectHome = homeApi.endpoints.home.select();
+
+function Standing({ home, read }: { home: Home; read: Read<Home> }): ReactNode {
   const [paying, setPaying] = useState(false);
+  // On a small phone the status, the balance and the buttons must fit beside whatever else is said.
+  const short = useWindowDimensions().height < SHORT_BELOW;
+  const crowded = short && (home.serviceStatus !== 'active' || read.error !== undefined);
+  const spacing = crowded ? 'tight' : 'usual';
   return (
-    <Page title={t('title')} read={read}>
-      <Loaded read={read}>
-        {home => (
-          <Card title={home.plan.name} action={<ServicePill status={home.serviceStatus} />}>
-            <ButtonRow
-              buttons={[
-                home.cardAvailable && { label: t('payNow'), onPress: () => setPaying(true) },
-                {
-                  label: t('recordTransfer'),
-                  variant: 'secondary',
-                  onPress: () => navigation.navigate('Transfer'),
-                },
-              ]}
-            />
-            <Suspense>
-              {paying && <PaySheet home={home} onClose={() => setPaying(false)} />}
-            </Suspense>
-          </Card>
-        )}
-      </Loaded>
+    <Column gap={crowded ? space.s + 2 : space.m + 2}>
+      <Greeting name={home.customer.name} read={read} brief={crowded} />
+      <ServiceCard home={home} spacing={spacing} />
+      <BalanceCard home={home} spacing={spacing} onPayByCard={() => setPaying(true)} />
+      <OpenInvoicesCard home={home} />
+      <LastPaymentsCard home={home} />
+      <NoticePermissionBanner />
+      <Suspense>{paying && <PaySheet home={home} onClose={() => setPaying(false)} />}</Suspense>
+    </Column>
+  );
+}
+
+export default function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const processing = useAppSelector(state =>
+    selectHome(state).data?.unsettledPayments.some(payment => payment.status === 'processing'),
+  );
+  const read = useHome({ pollMs: processing ? PROCESSING_POLL_MS : POLL_MS });
+  useSavedView(read);
+  return (
+    <Page hideTitle title={t('tabs.home')} read={read}>
+      <Loaded read={read}>{home => <Standing home={home} read={read} />}</Loaded>
     </Page>
   );
 }

@@ -1,0 +1,3 @@
+export function openAddress(url: string): void {
+  window.location.assign(url);
+}

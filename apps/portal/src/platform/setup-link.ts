@@ -1,0 +1,2 @@
+/** On a phone the token is typed in: the printed link opens in a browser. */
+export const linkedSetupToken: string = '';

@@ -1,0 +1,130 @@
+import type { Home } from '@portal/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../../components/banner';
+import { ButtonRow } from '../../../components/button';
+import { Card, type CardSpacing } from '../../../components/card';
+import { DetailRow } from '../../../components/detail-row';
+import { Row } from '../../../components/layout';
+import { Pill } from '../../../components/pill';
+import { Text } from '../../../components/text';
+import { useFormat } from '../../../i18n/format';
+import { space } from '../../../theme/theme';
+import { useCustomerNavigation } from '../routes';
+import { countdownOf, type PaymentNews, paymentNewsOf } from './standing';
+
+function News({ kind, payment, count }: PaymentNews): ReactNode {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const navigation = useCustomerNavigation();
+  const waiting = kind === 'pending' || kind === 'processing';
+  return (
+    <Banner
+      tone={waiting ? 'brand' : 'bad'}
+      icon={waiting ? 'clock' : undefined}
+      message={t(`news.${kind}`, { count, amount: format.money(payment.amount, payment) })}
+      onPress={() =>
+        count > 1
+          ? navigation.navigate('HistoryTab', { screen: 'History' })
+          : navigation.navigate('Payment', { id: payment.id })
+      }
+    />
+  );
+}
+
+/** Why the balance is not simply one invoice's amount. */
+function useMakeUp(home: Home): string | undefined {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const [invoice, ...others] = home.openInvoices;
+  if (others.length) return t('balance.invoices', { count: home.openInvoices.length });
+  if (invoice && invoice.remaining < invoice.amount)
+    return t('balance.leftOf', { amount: format.money(invoice.amount, home) });
+}
+
+interface BalanceCardProps {
+  home: Home;
+  spacing: CardSpacing;
+  onPayByCard: () => void;
+}
+
+export function BalanceCard({ home, spacing, onPayByCard }: BalanceCardProps): ReactNode {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const navigation = useCustomerNavigation();
+  const makeUp = useMakeUp(home);
+  const countdown = countdownOf(home);
+  const [topNews, ...otherNews] = paymentNewsOf(home);
+  const owes = home.balance > 0;
+  const inCredit = home.balance < 0;
+  const dueLabel = !owes ? 'nextDue' : home.openInvoices.length > 1 ? 'oldestDue' : 'due';
+  return (
+    <Card spacing={spacing}>
+      <View>
+        <Row spread wrap gap={space.xs}>
+          <Text variant="detail" tone="quiet" level={2}>
+            {t(inCredit ? 'balance.credit' : 'balance.owed')}
+          </Text>
+          {countdown && (
+            <View testID="countdown">
+              <Pill
+                icon={countdown.kind === 'late' ? 'alert-circle' : 'clock'}
+                tone={countdown.tone}
+                label={t(`countdown.${countdown.kind}`, { count: countdown.days })}
+              />
+            </View>
+          )}
+        </Row>
+        <Row wrap style={styles.amountRow}>
+          <Text
+            testID="balance"
+            variant="amount"
+            tone={inCredit ? 'good' : 'text'}
+            style={styles.amount}
+          >
+            {format.money(Math.abs(home.balance), home)}
+          </Text>
+          {makeUp && (
+            <Text variant="detail" tone="quiet">
+              {makeUp}
+            </Text>
+          )}
+        </Row>
+      </View>
+      <DetailRow
+        label={t(`balance.${dueLabel}`)}
+        value={home.nextDueDate && format.day(home.nextDueDate)}
+      />
+      {topNews && <News {...topNews} />}
+      <View style={styles.actions}>
+        {owes ? (
+          <ButtonRow
+            buttons={[
+              home.cardAvailable && { label: t('payNow'), onPress: onPayByCard },
+              {
+                label: t(home.cardAvailable ? 'recordTransferBeside' : 'recordTransfer'),
+                variant: home.cardAvailable ? 'secondary' : 'primary',
+                onPress: () => navigation.navigate('Transfer'),
+              },
+            ]}
+          />
+        ) : (
+          <Banner
+            tone="good"
+            message={t(inCredit ? 'balance.creditNote' : 'balance.nothingOwed')}
+          />
+        )}
+      </View>
+      {otherNews.map(news => (
+        <News key={news.kind} {...news} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  amountRow: { alignItems: 'baseline', rowGap: 0, columnGap: space.s },
+  amount: { flexShrink: 1 },
+  actions: { marginTop: space.xs },
+});

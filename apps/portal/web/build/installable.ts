@@ -1,0 +1,42 @@
+import type { Plugin } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { brand } from '../../src/config/brand';
+import { paletteFor } from '../../src/theme/palette';
+
+const { page, surface } = paletteFor('light', brand.colour);
+
+/** The web manifest, and the service worker with its list of this release's files. */
+export function installable(): Plugin[] {
+  return VitePWA({
+    strategies: 'injectManifest',
+    srcDir: '.',
+    filename: 'sw.ts',
+    injectRegister: false,
+    includeManifestIcons: false,
+    injectManifest: {
+      rollupFormat: 'iife',
+      globPatterns: ['index.html', 'assets/*.{js,woff2,png}'],
+      // The PDF viewer outweighs the rest together, and is of no use without a connection.
+      globIgnores: ['assets/pdf*'],
+    },
+    manifest: {
+      id: '/',
+      name: brand.name,
+      short_name: brand.name,
+      start_url: '/',
+      display: 'standalone',
+      background_color: page,
+      theme_color: surface,
+      icons: [
+        { src: '/icons/icon-192.png', sizes: '192x192', type: 'image/png' },
+        { src: '/icons/icon-512.png', sizes: '512x512', type: 'image/png' },
+        {
+          src: '/icons/maskable-512.png',
+          sizes: '512x512',
+          type: 'image/png',
+          purpose: 'maskable',
+        },
+      ],
+    },
+  });
+}
