@@ -32,7 +32,6 @@ function describe(issue: z.core.$ZodIssue): Problem {
     if (issue.origin === 'number') return { key: 'tooSmall', params: { min } };
     return min === 1 ? { key: 'required' } : { key: 'tooShort', params: { min } };
   }
-  if (issue.input === undefined || issue.input === null) return { key: 'required' };
   const wantsNumber = issue.code === 'invalid_type' && ['number', 'int'].includes(issue.expected);
   return { key: wantsNumber ? 'wholeNumber' : 'invalid' };
 }
@@ -44,7 +43,9 @@ export function check<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): Checked<z.output<Schema>> {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = schema.safeParse(input, {
+    error: issue => ((issue.input ?? null) === null ? named('required').error : undefined),
+  });
   if (result.success) return { ok: true, value: result.data };
   const fields: FieldProblems = {};
   for (const issue of result.error.issues)

@@ -1,0 +1,1 @@
+export type StatementTables = Record<never, never>;

@@ -1,0 +1,49 @@
+import type { Context } from '../context';
+import { findCaller } from '../modules/auth/sessions';
+import type { Caller } from '../modules/caller';
+import type { Access } from '../modules/route';
+import { Refusal } from '../refusal';
+
+const ROLES: Record<Exclude<Access, 'public'>, Caller['role'][]> = {
+  anyToken: ['customer', 'branch_admin', 'owner'],
+  signedIn: ['customer', 'branch_admin', 'owner'],
+  anyCustomer: ['customer'],
+  customer: ['customer'],
+  staff: ['branch_admin', 'owner'],
+  owner: ['owner'],
+};
+
+/** Finds who is calling, and refuses them unless the route's access rule lets them in. */
+export async function authenticate(
+  ctx: Context,
+  access: Access,
+  authorization = '',
+): Promise<Caller | null> {
+  if (access === 'public') return null;
+  const token = /^bearer (\S+)$/i.exec(authorization)?.[1];
+  const caller = token ? await findCaller(ctx.db, ctx.clock.now(), token) : null;
+  if (!caller) {
+    throw new Refusal('unauthenticated', 'not_signed_in', {
+      en: 'Sign in to continue.',
+      es: 'Inicia sesión para continuar.',
+    });
+  }
+  if (
+    caller.role === 'customer' &&
+    caller.mustChangePin &&
+    access !== 'anyToken' &&
+    access !== 'anyCustomer'
+  ) {
+    throw new Refusal('forbidden', 'pin_change_required', {
+      en: 'Choose your own PIN first.',
+      es: 'Primero elige tu propio PIN.',
+    });
+  }
+  if (!ROLES[access].includes(caller.role)) {
+    throw new Refusal('forbidden', 'wrong_role', {
+      en: 'Your account cannot do this.',
+      es: 'Tu cuenta no puede hacer esto.',
+    });
+  }
+  return caller;
+}

@@ -1,0 +1,74 @@
+import { check } from '@portal/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import type { Context } from '../context';
+import type { Caller } from '../modules/caller';
+import type { Route } from '../modules/route';
+import { syncClock } from '../modules/sandbox/clock';
+import { invalidFields, notFound } from '../refusal';
+import { Reader } from '../wording';
+import { authenticate } from './authenticate';
+import { jsonSchema } from './openapi';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+  interface FastifyContextConfig {
+    definition?: Route;
+    tag?: string;
+  }
+}
+
+function checked(schema: z.ZodType | undefined, input: unknown): unknown {
+  if (!schema) return undefined;
+  const result = check(schema, input);
+  if (!result.ok) throw invalidFields(result.fields);
+  return result.value;
+}
+
+/** A malformed id names no record. */
+function checkedParams(route: Route, request: FastifyRequest): unknown {
+  const result = route.params && check(route.params, request.params);
+  if (result?.ok === false) throw notFound();
+  return result?.value;
+}
+
+/** `?q=` means the same as leaving `q` out. */
+function withoutEmpty(query: unknown): object {
+  return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
+}
+
+export function mount(app: FastifyInstance, ctx: Context, tag: string, route: Route): void {
+  const { returns, options } = route;
+  app.route({
+    ...options,
+    method: route.method,
+    url: route.page ? route.url : `/api${route.url}`,
+    config: { ...options?.config, definition: route, tag },
+    // Only the fields of the reply's schema are written, so a stored hash cannot slip out.
+    schema: typeof returns === 'string' ? {} : { response: { 200: jsonSchema(returns, 'output') } },
+    // Before the body is read, so that a stranger's upload is never taken in.
+    async onRequest(request) {
+      if (ctx.sandbox) await syncClock(ctx);
+      request.caller = await authenticate(ctx, route.access, request.headers.authorization);
+    },
+    handler(request, reply) {
+      reply.header('cache-control', 'no-store');
+      if (typeof returns === 'string')
+        reply.type(returns.startsWith('text/') ? `${returns}; charset=utf-8` : returns);
+      return route.handle({
+        ctx,
+        caller: request.caller,
+        params: checkedParams(route, request),
+        query: route.query && checked(route.query, withoutEmpty(request.query)),
+        body: checked(route.body, request.body ?? {}),
+        get reader() {
+          return new Reader(request.headers['accept-language']);
+        },
+        request,
+        reply,
+      });
+    },
+  });
+}

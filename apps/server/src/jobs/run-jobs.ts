@@ -1,0 +1,19 @@
+import type { Context } from '../context';
+import { sweepCardPayments } from './card-sweep';
+import { issueMonthlyInvoices } from './monthly-invoices';
+import { sendReminders } from './reminders';
+import { forgetExpired } from './tidy';
+
+type Job = (ctx: Context, signal?: AbortSignal) => Promise<void>;
+
+/** Invoices come before reminders, so that one issued late is still reminded of. */
+const JOBS: Job[] = [issueMonthlyInvoices, sendReminders, sweepCardPayments, forgetExpired];
+
+/** Every job can be run again, or by several servers at once. One that fails does not stop the rest. */
+export async function runJobs(ctx: Context, signal?: AbortSignal): Promise<void> {
+  const failures: unknown[] = [];
+  for (const job of JOBS) {
+    if (!signal?.aborted) await job(ctx, signal).catch((error: unknown) => failures.push(error));
+  }
+  if (failures.length > 0) throw new AggregateError(failures, 'A job failed');
+}

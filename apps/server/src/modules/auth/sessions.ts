@@ -1,0 +1,65 @@
+import type { Account, Instant, SignIn } from '@portal/contract';
+import { minutesAfter } from '../../adapters/clock';
+import { randomToken, sha256 } from '../../adapters/secrets';
+import type { Db, Trx } from '../../db/types';
+import type { Caller } from '../caller';
+import { branchIdsOf } from '../staff/queries';
+
+const LIFETIME_MINUTES = { customer: 30 * 24 * 60, staff: 12 * 60 };
+
+export async function startSession(
+  trx: Trx,
+  now: Instant,
+  account: Account,
+  mustChangePin = false,
+): Promise<SignIn> {
+  const ownerType = account.role === 'customer' ? 'customer' : 'staff';
+  const token = randomToken();
+  const expiresAt = minutesAfter(now, LIFETIME_MINUTES[ownerType]);
+  await trx
+    .insertInto('sessions')
+    .values({ tokenHash: sha256(token), ownerType, ownerId: account.id, expiresAt })
+    .execute();
+  return { token, mustChangePin, expiresAt, account };
+}
+
+/** Ends every sign-in of an account, except the one with `keptTokenHash`. */
+export async function endSessions(trx: Trx, ownerId: string, keptTokenHash = ''): Promise<void> {
+  await trx
+    .deleteFrom('sessions')
+    .where('ownerId', '=', ownerId)
+    .where('tokenHash', '<>', keptTokenHash)
+    .execute();
+}
+
+/** Reads the account on every call, so that a change to staff takes effect on their next one. */
+export async function findCaller(db: Db, now: Instant, token: string): Promise<Caller | null> {
+  const tokenHash = sha256(token);
+  const row = await db
+    .selectFrom('sessions')
+    .leftJoin('customers', 'customers.id', 'sessions.ownerId')
+    .leftJoin('staff', 'staff.id', 'sessions.ownerId')
+    .select([
+      'ownerId as id',
+      'customers.name',
+      'mustChangePin',
+      'displayName',
+      'role',
+      'staff.active',
+    ])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (!row) return null;
+  const { id, name, displayName, role } = row;
+  if (name !== null)
+    return { role: 'customer', id, name, tokenHash, mustChangePin: row.mustChangePin === 1 };
+  if (!row.active || role === null || displayName === null) return null;
+  return {
+    role,
+    id,
+    name: displayName,
+    tokenHash,
+    scope: role === 'owner' ? 'all' : await branchIdsOf(db, id),
+  };
+}

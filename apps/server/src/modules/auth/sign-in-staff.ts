@@ -1,0 +1,38 @@
+import type { SignIn, StaffSignInRequest } from '@portal/contract';
+import { secretMatches } from '../../adapters/secrets';
+import type { Context } from '../../context';
+import { Refusal } from '../../refusal';
+import { lockStaff } from '../staff/queries';
+import { commitThenRefuse } from './commit-then-refuse';
+import { startSession } from './sessions';
+import { countAttempt, refuseIfThrottled, staffThrottles } from './throttle';
+
+export async function signInStaff(
+  ctx: Context,
+  { username, password }: StaffSignInRequest,
+  address: string,
+): Promise<SignIn> {
+  const now = ctx.clock.now();
+  const throttles = staffThrottles(address, username);
+  await refuseIfThrottled(ctx.db, now, throttles);
+  const known = await ctx.db
+    .selectFrom('staff')
+    .select(['id', 'passwordHash'])
+    .where('signInSubject', '=', username)
+    .executeTakeFirst();
+  const matches = await secretMatches(known?.passwordHash, password);
+
+  return commitThenRefuse(ctx.db, async trx => {
+    const staff = known && (await lockStaff(trx, known.id));
+    const right = matches && staff?.active === 1 && staff.passwordHash === known?.passwordHash;
+    const throttled = await countAttempt(trx, now, throttles, !right);
+    if (throttled) return throttled;
+    if (!right) {
+      return new Refusal('unauthenticated', 'no_staff_access', {
+        en: 'No staff access',
+        es: 'Sin acceso de personal',
+      });
+    }
+    return startSession(trx, now, { id: staff.id, name: staff.displayName, role: staff.role });
+  });
+}

@@ -1,0 +1,51 @@
+import {
+  branchCreateRequest,
+  branchEditRequest,
+  branchSchema,
+  idParams,
+  pageOf,
+  pageQuery,
+} from '@portal/contract';
+import { inScope } from '../caller';
+import { fetchPage } from '../paging';
+import { type Route, route } from '../route';
+import { createBranch } from './create-branch';
+import { editBranch } from './edit-branch';
+import { presentBranch } from './queries';
+
+export const branchRoutes: Route[] = [
+  route({
+    method: 'GET',
+    url: '/branches',
+    summary: "List the branches in the caller's scope",
+    access: 'staff',
+    query: pageQuery,
+    returns: pageOf(branchSchema),
+    handle: ({ ctx, caller, query }) =>
+      fetchPage(
+        ctx.db.selectFrom('branches').selectAll().where(inScope(caller.scope, 'id')),
+        { table: 'branches', by: 'name', direction: 'asc' },
+        query,
+        row => presentBranch(row, ctx.clock.now()),
+      ),
+  }),
+  route({
+    method: 'POST',
+    url: '/branches',
+    summary: 'Create a branch',
+    access: 'owner',
+    body: branchCreateRequest,
+    returns: branchSchema,
+    handle: ({ ctx, caller, body }) => createBranch(ctx, caller, body),
+  }),
+  route({
+    method: 'PATCH',
+    url: '/branches/:id',
+    summary: 'Edit or deactivate a branch',
+    access: 'owner',
+    params: idParams,
+    body: branchEditRequest,
+    returns: branchSchema,
+    handle: ({ ctx, caller, params, body }) => editBranch(ctx, caller, params.id, body),
+  }),
+];

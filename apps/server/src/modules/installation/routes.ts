@@ -1,0 +1,75 @@
+import {
+  doneSchema,
+  type Portal,
+  portalEditRequest,
+  portalSchema,
+  setupRequest,
+  signInSchema,
+} from '@portal/contract';
+import type { Context } from '../../context';
+import { transact } from '../../db/transact';
+import { audit, changesBetween } from '../audit/record';
+import { DONE, type Route, route } from '../route';
+import { lockInstallation, readInstallation } from './queries';
+import { setUp } from './set-up';
+
+async function describePortal(ctx: Context): Promise<Portal> {
+  const { providerName, publicUrl } = await readInstallation(ctx.db);
+  return {
+    providerName,
+    publicUrl,
+    sandbox: ctx.sandbox,
+    needsSetup: providerName === null,
+    cardProcessorReady: ctx.cards !== null,
+  };
+}
+
+export const installationRoutes: Route[] = [
+  route({
+    method: 'GET',
+    url: '/health',
+    summary: 'Answer 200 when the server can reach its database',
+    access: 'public',
+    returns: doneSchema,
+    handle: ({ ctx }) => readInstallation(ctx.db).then(() => DONE),
+  }),
+  route({
+    method: 'GET',
+    url: '/portal',
+    summary: "Read the provider's name and the installation's mode",
+    access: 'public',
+    returns: portalSchema,
+    handle: ({ ctx }) => describePortal(ctx),
+  }),
+  route({
+    method: 'PATCH',
+    url: '/portal',
+    summary: "Change the provider's name or public address",
+    access: 'owner',
+    body: portalEditRequest,
+    returns: portalSchema,
+    async handle({ ctx, caller, body }) {
+      await transact(ctx.db, async trx => {
+        const { providerName, publicUrl } = await lockInstallation(trx);
+        const edited = { providerName, publicUrl, ...body };
+        await trx.updateTable('installation').set(edited).execute();
+        await audit(trx, ctx.clock.now(), {
+          actorId: caller.id,
+          action: 'portal.edit',
+          entityId: caller.id,
+          ...changesBetween({ providerName, publicUrl }, edited),
+        });
+      });
+      return describePortal(ctx);
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/setup',
+    summary: 'Create the first owner with the one-use set-up token',
+    access: 'public',
+    body: setupRequest,
+    returns: signInSchema,
+    handle: ({ ctx, body }) => setUp(ctx, body),
+  }),
+];

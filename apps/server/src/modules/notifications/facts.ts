@@ -1,0 +1,26 @@
+import type { Currency, Day, NoticeKind, ServiceStatus } from '@portal/contract';
+
+interface Money extends Currency {
+  amount: number;
+}
+
+/** What a notice says. It holds no free text, so no code or PIN can end up in one. */
+export type NoticeFacts =
+  | ({ event: 'approved'; claimedAmount: number } & Money)
+  | ({ event: 'rejected' | 'reversed' } & Money)
+  | ({ event: 'invoice'; number: string; dueDate: Day; paidByCredit: boolean } & Money)
+  | ({ event: 'reminder'; dueDate: Day; underReview: boolean } & Money)
+  | { event: 'status'; serviceStatus: ServiceStatus };
+
+export const NOTICE_KINDS: Record<NoticeFacts['event'], NoticeKind> = {
+  approved: 'payment_approved',
+  rejected: 'payment_rejected',
+  reversed: 'payment_rejected',
+  invoice: 'invoice_issued',
+  reminder: 'reminder',
+  status: 'status_changed',
+};
+
+export function moneyOf({ amount, currency, currencyDigits }: Money): Money {
+  return { amount, currency, currencyDigits };
+}

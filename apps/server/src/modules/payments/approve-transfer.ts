@@ -1,0 +1,42 @@
+import type { ApproveRequest, Instant } from '@portal/contract';
+import type { Trx } from '../../db/types';
+import { invalid } from '../../refusal';
+import { audit } from '../audit/record';
+import type { StaffCaller } from '../caller';
+import { changeStatus } from '../customers/change-status';
+import { lockCustomer } from '../ledger/lock';
+import { completePayment } from './complete-payment';
+import { lockPendingTransfer } from './decision';
+
+export async function approveTransfer(
+  trx: Trx,
+  now: Instant,
+  staff: StaffCaller,
+  id: string,
+  request: ApproveRequest,
+): Promise<void> {
+  const { payment, customer } = await lockPendingTransfer(trx, staff, id);
+  const { receivedAmount: amount = payment.amount, reason } = request;
+  const adjusted = amount !== payment.amount;
+  if (adjusted && !reason) throw invalid('reason', 'reasonRequired');
+
+  await completePayment(trx, now, customer, payment, {
+    amount,
+    reviewedBy: staff.id,
+    adjustmentReason: adjusted ? reason : null,
+  });
+  const { currency, currencyDigits } = payment;
+  await audit(trx, now, {
+    actorId: staff.id,
+    action: 'payment.approve',
+    entityId: id,
+    before: { status: 'pending', amount: payment.amount, currency, currencyDigits },
+    after: { status: 'approved', amount, currency, currencyDigits },
+    reason,
+  });
+  if (request.activateService) {
+    await changeStatus(trx, now, staff, await lockCustomer(trx, customer.id), {
+      serviceStatus: 'active',
+    });
+  }
+}

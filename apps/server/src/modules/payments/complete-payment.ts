@@ -1,0 +1,52 @@
+import type { Instant } from '@portal/contract';
+import { branchTime } from '../../billing/branch-time';
+import type { CustomerRow, PaymentRow } from '../../db/tables/core';
+import type { Trx } from '../../db/types';
+import { branchOf } from '../branches/queries';
+import { settle } from '../ledger/settle';
+import { moneyOf } from '../notifications/facts';
+import { notify } from '../notifications/notify';
+import { issueReceipt } from '../receipts/issue-receipt';
+import { addEvent } from './events';
+import { chosenInvoiceIds } from './invoices-of-payment';
+
+export type Outcome = Partial<Pick<PaymentRow, 'amount' | 'reviewedBy' | 'adjustmentReason'>>;
+
+/**
+ * Approves an undecided payment of a locked customer, whoever confirmed it: applies the money,
+ * issues the receipt and writes the notice.
+ */
+export async function completePayment(
+  trx: Trx,
+  now: Instant,
+  customer: CustomerRow,
+  undecided: PaymentRow,
+  outcome: Outcome = {},
+): Promise<PaymentRow> {
+  const { id } = undecided;
+  const { today } = branchTime(now, (await branchOf(trx, undecided)).timezone);
+  const payment = await trx
+    .updateTable('payments')
+    .set({
+      ...outcome,
+      status: 'approved',
+      unapplied: outcome.amount ?? undecided.amount,
+      checkoutUrl: null,
+      reviewedAt: now,
+      approvedOn: today,
+    })
+    .where('id', '=', id)
+    .where('status', 'in', ['pending', 'processing'])
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await addEvent(trx, now, id, 'approved', payment.adjustmentReason);
+  await settle(trx, now, customer.id, await chosenInvoiceIds(trx, id));
+  await issueReceipt(trx, now, payment, customer.name);
+  const facts = {
+    event: 'approved',
+    claimedAmount: payment.claimedAmount,
+    ...moneyOf(payment),
+  } as const;
+  await notify(trx, now, [{ ownerId: customer.id, facts, targetRoute: `/payments/${id}` }]);
+  return payment;
+}

@@ -1,0 +1,38 @@
+import type { FastifyRequest } from 'fastify';
+import { sha256 } from '../../adapters/secrets';
+import type { PaymentRow } from '../../db/tables/core';
+import type { Db } from '../../db/types';
+import { invalid, Refusal } from '../../refusal';
+
+export type Attempt = Pick<PaymentRow, 'idempotencyKey' | 'requestHash'>;
+
+/** The request's `Idempotency-Key`, with a digest of the `content` that it stands for. */
+export function attemptOf(request: FastifyRequest, content: unknown[]): Attempt {
+  const key = request.headers['idempotency-key'];
+  if (key === undefined) return { idempotencyKey: null, requestHash: null };
+  if (typeof key !== 'string' || !/^[ -~]{1,200}$/.test(key))
+    throw invalid('Idempotency-Key', 'invalid');
+  return { idempotencyKey: key, requestHash: sha256(JSON.stringify(content)) };
+}
+
+/** The payment that this customer already made with the same key and content, if any. */
+export async function earlierPayment(
+  db: Db,
+  customerId: string,
+  attempt: Attempt,
+): Promise<PaymentRow | undefined> {
+  if (attempt.idempotencyKey === null) return undefined;
+  const earlier = await db
+    .selectFrom('payments')
+    .selectAll()
+    .where('customerId', '=', customerId)
+    .where('idempotencyKey', '=', attempt.idempotencyKey)
+    .executeTakeFirst();
+  if (earlier && earlier.requestHash !== attempt.requestHash) {
+    throw new Refusal('conflict', 'idempotency_conflict', {
+      en: 'An earlier version of this payment was already received. Check your history before sending it again.',
+      es: 'Ya se recibió una versión anterior de este pago. Revisa tu historial antes de enviarlo de nuevo.',
+    });
+  }
+  return earlier;
+}

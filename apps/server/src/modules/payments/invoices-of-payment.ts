@@ -1,0 +1,36 @@
+import type { PaymentDetail } from '@portal/contract';
+import type { Db } from '../../db/types';
+import { INVOICE_SUMMARY } from '../invoices/queries';
+import { appliedBy } from '../ledger/applied';
+
+export async function chosenInvoiceIds(db: Db, paymentId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('payment_invoices')
+    .select('invoiceId')
+    .where('paymentId', '=', paymentId)
+    .execute();
+  return rows.map(row => row.invoiceId);
+}
+
+/** The invoices that the payer chose and those that the money reached, oldest due date first. */
+export async function invoicesOfPayment(
+  db: Db,
+  paymentId: string,
+): Promise<PaymentDetail['invoices']> {
+  const chosen = await chosenInvoiceIds(db, paymentId);
+  const applied = await appliedBy(db, 'paymentId', paymentId);
+  const ids = [...chosen, ...applied.keys()].filter(id => id !== null);
+  if (ids.length === 0) return [];
+  const invoices = await db
+    .selectFrom('invoices')
+    .select(INVOICE_SUMMARY)
+    .where('id', 'in', ids)
+    .orderBy('dueDate')
+    .orderBy('id')
+    .execute();
+  return invoices.map(invoice => ({
+    ...invoice,
+    selected: chosen.includes(invoice.id),
+    appliedAmount: applied.get(invoice.id) ?? 0,
+  }));
+}

@@ -1,0 +1,68 @@
+import type { FieldProblems, Problem, ProblemKey, RefusalBody } from '@portal/contract';
+import type { Text } from './wording';
+
+export type RefusalKind =
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'missing'
+  | 'conflict'
+  | 'too_large'
+  | 'invalid'
+  | 'locked'
+  | 'throttled'
+  | 'unavailable';
+
+interface Details extends Pick<RefusalBody, 'lockedUntil' | 'retryAfterSeconds'> {
+  fields?: FieldProblems;
+}
+
+/** A named, expected failure. Throwing one inside a transaction rolls it back. */
+export class Refusal extends Error {
+  constructor(
+    readonly kind: RefusalKind,
+    readonly code: string,
+    /** Null when the first field's problem says it all. */
+    readonly text: Text | null,
+    readonly details: Details = {},
+  ) {
+    super(text?.en ?? JSON.stringify(details.fields));
+  }
+}
+
+export function invalidFields(fields: FieldProblems): Refusal {
+  return new Refusal('invalid', 'invalid', null, { fields });
+}
+
+export function invalid(field: string, key: ProblemKey, params?: Problem['params']): Refusal {
+  return invalidFields({ [field]: { key, params } });
+}
+
+/** Also the answer for a record outside the caller's scope. */
+export function notFound(): Refusal {
+  return new Refusal('missing', 'not_found', { en: 'Not found.', es: 'No encontrado.' });
+}
+
+export function found<Row>(row: Row | null | undefined): Row {
+  if (row === null || row === undefined) throw notFound();
+  return row;
+}
+
+export function alreadyDecided(text: Text): Refusal {
+  return new Refusal('conflict', 'already_decided', text);
+}
+
+export function tooMany(retryAfterSeconds: number): Refusal {
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  const text = {
+    en: `Too many attempts. Try again in ${minutes} min.`,
+    es: `Demasiados intentos. Vuelve a intentarlo en ${minutes} min.`,
+  };
+  return new Refusal('throttled', 'too_many', text, { retryAfterSeconds });
+}
+
+export function unreadable(): Refusal {
+  return new Refusal('invalid', 'unreadable', {
+    en: 'The request could not be read. Try again.',
+    es: 'No se pudo leer la solicitud. Vuelve a intentarlo.',
+  });
+}

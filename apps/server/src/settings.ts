@@ -1,0 +1,50 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { besideCode } from './paths';
+import { StartError } from './start-error';
+
+const path = z.string().transform(text => resolve(text));
+const portHint = 'must be a whole number from 0 to 65535';
+
+const environment = z
+  .object({
+    PORT: z.coerce
+      .number(portHint)
+      .int(portHint)
+      .min(0, portHint)
+      .max(65_535, portHint)
+      .default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: path.prefault('data'),
+    DATABASE_URL: z
+      .string()
+      .regex(
+        /^(postgres(ql)?:\/\/|:memory:$)/,
+        'must start with postgres://, or be unset for SQLite',
+      )
+      .optional(),
+    PORTAL_MODE: z.enum(['live', 'sandbox'], 'must be live or sandbox').default('live'),
+    SETUP_TOKEN: z.string().trim().min(1).max(200, 'must have at most 200 characters').optional(),
+    CARD_PROCESSOR: path.optional(),
+    WEB_DIR: path.prefault(besideCode('web')),
+    LOG_LEVEL: z
+      .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
+      .default('info'),
+  })
+  .refine(env => env.DATABASE_URL !== ':memory:' || env.PORTAL_MODE === 'sandbox', {
+    path: ['DATABASE_URL'],
+    error: 'can be :memory: only in a sandbox, since nothing would be kept',
+  });
+
+export type Settings = z.output<typeof environment>;
+
+/** An empty variable counts as unset. */
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const result = environment.safeParse(
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+  );
+  if (result.success) return result.data;
+  throw new StartError(
+    result.error.issues.map(issue => `${issue.path.join('.')} ${issue.message}.`).join(' '),
+  );
+}
