@@ -1,0 +1,103 @@
+import { ok, type TestPortal } from '../../apps/server/test/support/portal';
+
+interface HomeState {
+  /** Brings a customer with no invoices into the state. */
+  arrange: (portal: TestPortal, customer: any) => Promise<unknown>;
+  shows: (string | RegExp)[];
+  owes: boolean;
+}
+
+const late = { dueDate: '2026-12-28' };
+
+const setStatus = async (portal: TestPortal, customer: any, serviceStatus: string) =>
+  ok(await portal.owner.patch(`/customers/${customer.id}`, { serviceStatus }));
+
+export const homeStates: Record<string, HomeState> = {
+  'nothing owed': {
+    arrange: async () => {},
+    shows: ['Active', '$0.00', 'Next due in 22 days', 'Jan 28, 2027', 'You owe nothing right now.'],
+    owes: false,
+  },
+  'in credit': {
+    async arrange(portal, customer) {
+      await portal.addInvoice(customer);
+      await portal.addApprovedTransfer(customer, { amount: 4000 });
+    },
+    shows: ['In credit', '$15.00', /Your credit goes to your next invoice/],
+    owes: false,
+  },
+  'part paid': {
+    async arrange(portal, customer) {
+      await portal.addInvoice(customer);
+      await portal.addApprovedTransfer(customer, { amount: 1000 });
+    },
+    shows: ['$15.00', 'left of $25.00', 'Due in 2 days'],
+    owes: true,
+  },
+  'several invoices': {
+    async arrange(portal, customer) {
+      await portal.addInvoice(customer, { ...late, description: 'Installation', amount: 6000 });
+      await portal.addInvoice(customer);
+    },
+    shows: ['$85.00', 'on 2 invoices', 'Dec 28, 2026', '9 days late'],
+    owes: true,
+  },
+  'due today': {
+    arrange: (portal, customer) => portal.addInvoice(customer, { dueDate: '2027-01-06' }),
+    shows: ['Due today'],
+    owes: true,
+  },
+  'transfer under review': {
+    async arrange(portal, customer) {
+      await portal.addInvoice(customer);
+      await portal.addTransfer(customer);
+    },
+    shows: ['Your $25.00 transfer is being reviewed.'],
+    owes: true,
+  },
+  'card processing': {
+    async arrange(portal, customer) {
+      const invoiceIds = [(await portal.addInvoice(customer)).id];
+      const payment = ok(await customer.api.post('/payments/card', { invoiceIds }));
+      // A checkout that has been opened waits for its customer.
+      await fetch(payment.checkoutUrl);
+    },
+    shows: ['Your $25.00 card payment is processing.'],
+    owes: true,
+  },
+  'just rejected': {
+    async arrange(portal, customer) {
+      await portal.addInvoice(customer);
+      const { id } = await portal.addTransfer(customer);
+      ok(await portal.owner.post(`/payments/${id}/reject`, { reason: 'Not in the bank' }));
+    },
+    shows: [/Your \$25.00 transfer was rejected/],
+    owes: true,
+  },
+  suspended: {
+    async arrange(portal, customer) {
+      await portal.addInvoice(customer, late);
+      await setStatus(portal, customer, 'suspended');
+    },
+    shows: ['Suspended', 'Suspended since Jan 6. Pay $25.00 to be reconnected.', '+1 555 0100'],
+    owes: true,
+  },
+  'cut off with a transfer under review': {
+    async arrange(portal, customer) {
+      await portal.addInvoice(customer, late);
+      await setStatus(portal, customer, 'cut_off');
+      await portal.addTransfer(customer);
+    },
+    shows: ['Cut off', /once your payment is approved/, /is being reviewed/, '+1 555 0100'],
+    owes: true,
+  },
+  'cut off and paid up': {
+    async arrange(portal, customer) {
+      await portal.addInvoice(customer, late);
+      await setStatus(portal, customer, 'cut_off');
+      await portal.addApprovedTransfer(customer);
+    },
+    shows: ['Cut off', /our staff will reconnect you/, '+1 555 0100'],
+    owes: false,
+  },
+};
