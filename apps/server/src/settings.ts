@@ -4,17 +4,17 @@ import { besideCode } from './paths';
 import { StartError } from './start-error';
 
 const path = z.string().transform(text => resolve(text));
-const portHint = 'must be a whole number from 0 to 65535';
+
+function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
+  const hint = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(hint).int(hint).min(min, hint).max(max, hint);
+}
 
 const environment = z
   .object({
-    PORT: z.coerce
-      .number(portHint)
-      .int(portHint)
-      .min(0, portHint)
-      .max(65_535, portHint)
-      .default(3000),
+    PORT: wholeNumber(0, 65_535).default(3000),
     HOST: z.string().default('127.0.0.1'),
+    WORKERS: wholeNumber(1, 64).optional(),
     DATA_DIR: path.prefault('data'),
     DATABASE_URL: z
       .string()

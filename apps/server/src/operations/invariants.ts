@@ -1,0 +1,122 @@
+/**
+ * Each query gives one `problem` line for every record that breaks a rule. Figures are worked out
+ * afresh from the rows, with none of the ledger's code, so that a fault there cannot hide itself.
+ */
+
+const INVOICE = `'Invoice ' || i.number || ' (' || i.id || '): '`;
+const PAYMENT = `'Payment ' || p.id || ': '`;
+const CUSTOMER = `'Customer ' || c.id || ': '`;
+
+/** The payment's money is ours. */
+const COUNTS = `(p.status = 'approved' and p."reversedAt" is null)`;
+
+function appliedBy(column: string, filter = '1 = 1'): string {
+  return `(select "${column}" as id, sum("appliedAmount") as total from allocations
+    where "undoneAt" is null and ${filter} group by "${column}")`;
+}
+
+const invoices = `
+  with figures as (
+    select i.id, i.number, i.status, i.amount, i.remaining, coalesce(a.total, 0) as applied,
+      case when i.status = 'void' then 0 else i.amount end as owed
+    from invoices i left join ${appliedBy('invoiceId')} a on a.id = i.id)
+  select ${INVOICE} || case
+      when applied > owed then applied || ' is applied to it, but it is '
+        || case when status = 'void' then 'void' else 'for ' || amount end
+      when remaining <> owed - applied then 'remaining is ' || remaining || ', but should be ' || (owed - applied)
+      else 'it is ' || status || ' with ' || remaining || ' remaining'
+    end as problem
+  from figures i
+  where remaining <> owed - applied or applied > owed or (status = 'open') <> (remaining > 0)`;
+
+const payments = `
+  with figures as (
+    select p.id, p.unapplied, coalesce(a.total, 0) as applied,
+      case when ${COUNTS} then p.amount else 0 end as brought
+    from payments p left join ${appliedBy('paymentId')} a on a.id = p.id)
+  select ${PAYMENT} || 'it brought ' || brought || ', but ' || applied || ' is applied and '
+    || unapplied || ' is credit' as problem
+  from figures p where brought <> applied + unapplied`;
+
+const openingCredit = `
+  select ${CUSTOMER} || 'the opening credit was ' || c."openingCredit" || ', but ' || coalesce(a.total, 0)
+    || ' is applied and ' || c."openingUnapplied" || ' is left' as problem
+  from customers c left join ${appliedBy('customerId', '"paymentId" is null')} a on a.id = c.id
+  where c."openingCredit" <> coalesce(a.total, 0) + c."openingUnapplied"`;
+
+const standing = `
+  with figures as (
+    select c.id, c.balance, coalesce(c."oldestDueDate", 'none') as stored,
+      coalesce(i.oldest, 'none') as oldest, coalesce(i.total, 0) as debt,
+      coalesce(p.total, 0) + c."openingUnapplied" as credit
+    from customers c
+    left join (select "customerId" as id, sum(remaining) as total, min("dueDate") as oldest
+      from invoices where status = 'open' group by "customerId") i on i.id = c.id
+    left join (select "customerId" as id, sum(unapplied) as total
+      from payments where unapplied > 0 group by "customerId") p on p.id = c.id)
+  select ${CUSTOMER} || 'the balance is ' || balance || ', but should be ' || (debt - credit) as problem
+    from figures c where balance <> debt - credit
+  union all
+  select ${CUSTOMER} || 'the oldest due date is ' || stored || ', but should be ' || oldest
+    from figures c where stored <> oldest
+  union all
+  select ${CUSTOMER} || credit || ' is credit while ' || debt || ' is owed'
+    from figures c where credit > 0 and debt > 0`;
+
+const strayAllocations = `
+  select 'Allocation ' || a.id || ': it mixes customers or currencies' as problem
+  from allocations a
+  join invoices i on i.id = a."invoiceId"
+  left join payments p on p.id = a."paymentId"
+  where i."customerId" <> a."customerId" or p."customerId" <> a."customerId" or p.currency <> i.currency`;
+
+const validReceipts = `
+  with figures as (
+    select p.id, coalesce(r.total, 0) as held, case when ${COUNTS} then 1 else 0 end as due
+    from payments p left join (select "paymentId" as id, count(*) as total
+      from receipts where voided = 0 group by "paymentId") r on r.id = p.id)
+  select ${PAYMENT} || 'it has ' || held || ' valid receipts, but should have ' || due as problem
+  from figures p where held <> due`;
+
+/** The counter stands in for the number after the last, so a lost last document is a gap too. */
+function gaplessNumbers(kind: 'invoice' | 'receipt'): string {
+  return `
+  with numbers as (
+    select "branchId", sequence from ${kind}s
+    union all select "branchId", "lastNumber" + 1 from counters where kind = '${kind}'),
+  steps as (
+    select "branchId", sequence,
+      coalesce(lag(sequence) over (partition by "branchId" order by sequence), 0) as previous
+    from numbers)
+  select 'Branch ' || b.name || ' (' || b.id || '): ' || case
+      when sequence = previous then '${kind} number ' || sequence || ' is ahead of the counter'
+      else '${kind} numbers ' || (previous + 1) || ' to ' || (sequence - 1) || ' are missing'
+    end as problem
+  from steps join branches b on b.id = "branchId" where sequence <> previous + 1`;
+}
+
+const daysBilledOnce = `
+  with periods as (
+    select id, number, "periodStart", max("periodEnd") over (
+      partition by "customerId" order by "periodStart", id
+      rows between unbounded preceding and 1 preceding) as reached
+    from invoices where status <> 'void' and "periodStart" is not null)
+  select ${INVOICE} || 'another invoice also bills ' || "periodStart" as problem
+  from periods i where "periodStart" <= reached`;
+
+const transferPhotos = `
+  select ${PAYMENT} || 'it is a transfer with no photo' as problem
+  from payments p where method = 'transfer' and "receiptPhotoKey" is null`;
+
+export const INVARIANTS: string[] = [
+  invoices,
+  payments,
+  openingCredit,
+  standing,
+  strayAllocations,
+  validReceipts,
+  gaplessNumbers('invoice'),
+  gaplessNumbers('receipt'),
+  daysBilledOnce,
+  transferPhotos,
+];
