@@ -23,6 +23,9 @@ jest.mock('react-native-vision-camera', () => require('./camera'));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('../../src/platform/pdf-script', () => '/* pdf.js */', { virtual: true });
 
+// React Navigation's stack still imports InteractionManager, which React Native warns of.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default() {} }));
+
 const events = { addListener() {}, removeListeners() {} };
 for (const [name, module] of Object.entries({ Networking, NotifeeApiModule, ...sheetModules })) {
   NativeModules[name] = { ...events, ...module };
@@ -43,3 +46,12 @@ beforeEach(async () => {
   resetSheets();
   await AsyncStorage.clear();
 });
+
+// The store keeps unused replies on timers, which would hold the process open for minutes.
+const startTimer = setTimeout;
+const timers: NodeJS.Timeout[] = [];
+globalThis.setTimeout = Object.assign((...args: Parameters<typeof setTimeout>) => {
+  timers.push(startTimer(...args));
+  return timers.at(-1);
+}, startTimer);
+afterAll(() => timers.forEach(clearTimeout));

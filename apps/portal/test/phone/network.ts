@@ -26,7 +26,8 @@ export const network = {
   reset: () => void Object.assign(network, { online: true, loseReplyTo: null }),
 };
 
-const NodeFormData = FormData;
+/** Taken before React Native's own replaces it. */
+export const NodeFormData = FormData;
 
 function bodyOf({ data, headers }: Call) {
   if (!data.formData) return data.string;
