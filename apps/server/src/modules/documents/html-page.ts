@@ -71,12 +71,19 @@ export async function htmlPage(
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex, nofollow" />
-        <link rel="icon" href="data:," />
+        <link rel="icon" href="/icons/favicon.png" />
         <title>${title} · ${provider}</title>
         ${style}
       </head>
       <body>
-        <header>${provider}${ctx.sandbox && html`<span class="pill warning">TEST</span>`}</header>
+        <header>
+          <img
+            src="/icons/icon-192.png"
+            alt=""
+            width="28"
+            height="28"
+          />${provider}${ctx.sandbox && html`<span class="pill warning">TEST</span>`}
+        </header>
         <main>${content}</main>
       </body>
     </html>`.source;

@@ -6,6 +6,7 @@ export const PAGE_STYLE = `
 body{background:var(--page);color:var(--text);font:1rem/1.45 Inter,system-ui,sans-serif;overflow-wrap:anywhere}
 svg{flex:none;fill:none;stroke:currentColor;stroke-width:2;stroke-linecap:round;stroke-linejoin:round}
 header{display:flex;align-items:center;justify-content:center;gap:8px;min-height:56px;padding:8px 20px;background:var(--surface);border-bottom:1px solid var(--line);color:var(--brand);font-size:1.125rem;font-weight:700}
+header img{border-radius:8px}
 main{display:grid;grid-template-columns:minmax(0,1fr);gap:16px;max-width:520px;margin:auto;padding:24px 20px 40px}
 h1{font-size:1.5rem;line-height:1.25}
 h2{font-size:1.125rem}

@@ -1,3 +1,44 @@
-import type { Route } from '../route';
+import { idParams } from '@portal/contract';
+import type { FastifyReply } from 'fastify';
+import { findInvoice } from '../invoices/queries';
+import { findReceipt } from '../receipts/queries';
+import { type Route, route } from '../route';
+import { verifyRoutes } from './verify-routes';
 
-export const documentRoutes: Route[] = [];
+/** A branch's number prefix may hold letters that a header cannot. */
+function nameFile(reply: FastifyReply, number: string): void {
+  reply.header('content-disposition', `inline; filename*=UTF-8''${encodeURIComponent(number)}.pdf`);
+}
+
+const PDF = {
+  method: 'GET',
+  access: 'signedIn',
+  params: idParams,
+  returns: 'application/pdf',
+} as const;
+
+export const documentRoutes: Route[] = [
+  route({
+    ...PDF,
+    url: '/receipts/:id/pdf',
+    summary: 'Download a receipt, with its QR code and verification code',
+    async handle({ ctx, caller, params, reader, reply }) {
+      const receipt = await findReceipt(ctx.db, caller, params.id);
+      const { receiptPdf } = await import('./receipt-pdf');
+      nameFile(reply, receipt.number);
+      return receiptPdf(ctx, reader, receipt);
+    },
+  }),
+  route({
+    ...PDF,
+    url: '/invoices/:id/pdf',
+    summary: 'Download an invoice',
+    async handle({ ctx, caller, params, reader, reply }) {
+      const invoice = await findInvoice(ctx.db, caller, params.id);
+      const { invoicePdf } = await import('./invoice-pdf');
+      nameFile(reply, invoice.number);
+      return invoicePdf(ctx, reader, invoice);
+    },
+  }),
+  ...verifyRoutes,
+];

@@ -1,0 +1,78 @@
+import type { Instant } from '@portal/contract';
+import type { Reader } from '../../wording';
+import type { Issuer } from '../ledger/issuer';
+import { INK, type Pdf, renderPdf } from './pdf';
+import { PAGE, phrase, Sheet, WIDTH } from './sheet';
+import { WORDS } from './words';
+
+interface Letterhead {
+  title: string;
+  number: string;
+  /** An `Issuer` as JSON. */
+  issuer: string;
+  issuedAt: Instant;
+  sandbox: boolean;
+  voided: { notice: string; reason: string | null } | null;
+}
+
+/** Faint and across the page, so that no crop of it passes for a valid document. */
+function watermark(pdf: Pdf, text: string, colour: string): void {
+  const origin: [number, number] = [PAGE.width / 2, PAGE.height / 2];
+  pdf.save().rotate(-30, { origin }).font('bold').fontSize(84).fillColor(colour, 0.08);
+  pdf.text(text, origin[0] - pdf.widthOfString(text) / 2, origin[1] - 80, { lineBreak: false });
+  pdf.restore();
+}
+
+function markPages(sheet: Sheet, reader: Reader, head: Letterhead): void {
+  const words = reader.say(WORDS);
+  const { count } = sheet.pdf.bufferedPageRange();
+  const y = PAGE.height - PAGE.margin;
+  for (let page = 1; page <= count; page++) {
+    sheet.pdf.switchToPage(page - 1);
+    if (head.voided) watermark(sheet.pdf, words.voidMark, INK.bad);
+    else if (head.sandbox) watermark(sheet.pdf, 'TEST', INK.warning);
+    if (count === 1) return;
+    sheet.write([phrase('note', `${head.title} ${head.number}`)], PAGE.margin, y, WIDTH);
+    sheet.write([phrase('note', words.page(page, count))], PAGE.margin, y, WIDTH, 'right');
+  }
+}
+
+/** A receipt or an invoice: the issuer, the TEST and void marks and page numbers around `body`. */
+export function onLetterhead(
+  reader: Reader,
+  head: Letterhead,
+  body: (sheet: Sheet) => void,
+): Promise<Buffer> {
+  const words = reader.say(WORDS);
+  const issuer = JSON.parse(head.issuer) as Issuer;
+  const options = {
+    size: [PAGE.width, PAGE.height],
+    // The sheet breaks pages itself.
+    margin: 0,
+    bufferPages: true,
+    lang: reader.language,
+    info: {
+      Title: `${head.title} ${head.number}`,
+      Author: issuer.provider,
+      CreationDate: new Date(head.issuedAt),
+    },
+  };
+  return renderPdf(options, pdf => {
+    const sheet = new Sheet(pdf);
+    const legal = [issuer.legalName, issuer.taxId && `${words.taxId} ${issuer.taxId}`];
+    sheet.row(
+      [
+        phrase('title', issuer.provider, INK.brand),
+        phrase('body', issuer.branch),
+        phrase('note', legal.filter(Boolean).join(' · ')),
+      ],
+      [phrase('title', head.title), phrase('body', head.number)],
+    );
+    sheet.rule();
+    if (head.sandbox) sheet.banner('warning', words.test);
+    if (head.voided) sheet.banner('bad', head.voided.notice, head.voided.reason);
+    sheet.y += 4;
+    body(sheet);
+    markPages(sheet, reader, head);
+  });
+}
