@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { resolve } from 'node:path';
 import { program } from 'commander';
 import { readSettings } from './settings';
 import { StartError } from './start-error';
@@ -32,10 +33,59 @@ program
     await resetOwnerPassword(readSettings(process.env), username);
   });
 
+const maintenance = () => import('./commands/maintenance');
+
+program
+  .command('check')
+  .description('verify the books and every photo, and name each record that fails')
+  .option('--books-only', 'do not read the photos', false)
+  .action(async ({ booksOnly }: { booksOnly: boolean }) =>
+    (await maintenance()).check(readSettings(process.env), booksOnly),
+  );
+
+program
+  .command('backup <folder>')
+  .description('copy the database and the photos to a new folder; safe while serving')
+  .action(async (folder: string) =>
+    (await maintenance()).backUpTo(readSettings(process.env), resolve(folder)),
+  );
+
+program
+  .command('restore <folder>')
+  .description('restore a backup into an empty installation, and check it')
+  .option('--replace', 'set an existing SQLite database aside', false)
+  .action(async (folder: string, { replace }: { replace: boolean }) =>
+    (await maintenance()).restoreFrom(readSettings(process.env), resolve(folder), replace),
+  );
+
+program
+  .command('move-to-postgres')
+  .description("move DATA_DIR's SQLite database to DATABASE_URL, and verify the copy")
+  .action(async () => (await maintenance()).move(readSettings(process.env)));
+
+program
+  .command('copy-photos <folder>')
+  .description('give the photo store each photo that it lacks, from a folder')
+  .action(async (folder: string) =>
+    (await maintenance()).copyPhotosFrom(readSettings(process.env), resolve(folder)),
+  );
+
+program
+  .command('stray-photos')
+  .description('list photos over a day old that belong to no payment')
+  .option('--delete', 'delete them', false)
+  .action(async (options: { delete: boolean }) =>
+    (await maintenance()).strayPhotos(readSettings(process.env), options.delete),
+  );
+
+// Whatever a command writes holds customers' records.
+process.umask(0o077);
+
 try {
   await program.parseAsync();
 } catch (error) {
   const { message, code } = error as NodeJS.ErrnoException;
-  console.error(error instanceof StartError ? message : `Stopped: ${message || code}`);
+  const reason = error instanceof StartError ? message : `Stopped: ${message || code}`;
+  console.error(reason.replace(/\s*\n\s*/g, ' '));
   process.exit(1);
 }

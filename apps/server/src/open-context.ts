@@ -1,18 +1,17 @@
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
-import { pino } from 'pino';
 import { Clock } from './adapters/clock';
-import { folderStore } from './adapters/folder-store';
 import { loadCardProcessor } from './adapters/load-card-processor';
+import { openFileStore } from './adapters/open-file-store';
 import type { Context } from './context';
+import { claimDataFolder } from './data-folder';
 import { openDatabase } from './db/open';
+import { createLog } from './log';
 import { claimMode } from './modules/installation/claim-mode';
 import type { Settings } from './settings';
 
 /** Opens an installation. Close it with `ctx.db.destroy()`. */
 export async function openContext(settings: Settings): Promise<Context> {
-  const log = pino({ level: settings.LOG_LEVEL });
-  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  const log = createLog(settings.LOG_LEVEL);
+  claimDataFolder(settings.DATA_DIR);
   const db = await openDatabase(settings, error =>
     log.warn({ err: error }, 'database connection lost'),
   );
@@ -20,7 +19,7 @@ export async function openContext(settings: Settings): Promise<Context> {
     const installation = await claimMode(db, settings.PORTAL_MODE);
     const clock = new Clock();
     clock.heldAt = installation.clockHeldAt;
-    const files = folderStore(join(settings.DATA_DIR, 'photos'));
+    const files = await openFileStore(settings);
     const cards = await loadCardProcessor(settings, db, clock);
     return { db, clock, files, cards, log, sandbox: installation.mode === 'sandbox' };
   } catch (error) {

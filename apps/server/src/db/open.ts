@@ -1,26 +1,89 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Kysely } from 'kysely';
 import type { Settings } from '../settings';
-import { migrate } from './migrate';
+import { StartError } from '../start-error';
+import { migrate, schemaVersion } from './migrate';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
+import { copyFile, databaseFile, openFile } from './sqlite-file';
 import type { Db, Tables } from './types';
 
-/** Opens the configured database and brings its schema up to date. */
-export async function openDatabase(
-  { DATABASE_URL: url, DATA_DIR: folder }: Settings,
-  onError: (error: Error) => void,
-): Promise<Db> {
-  const postgres = url !== undefined && url !== ':memory:';
-  const dialect = postgres
-    ? postgresDialect(url, onError)
-    : sqliteDialect(url ?? join(folder, 'portal.db'));
-  const db = new Kysely<Tables>({ dialect });
+/** A database that has gone silent must not hold a request for ever. */
+const QUERY_TIMEOUT_MS = 60_000;
+
+export function postgresUrl({ DATABASE_URL: url }: Settings): string | undefined {
+  return url === ':memory:' ? undefined : url;
+}
+
+/** A time that can be part of a file name. */
+export function fileStamp(): string {
+  return new Date().toISOString().replace(/[-:.]/g, '');
+}
+
+/** With no limit on a query's time, for migrations and commands. */
+export function connectPostgres(connectionString: string): Db {
+  return new Kysely<Tables>({ dialect: postgresDialect({ connectionString }) });
+}
+
+export async function closing<Result>(db: Db, work: (db: Db) => Promise<Result>): Promise<Result> {
   try {
-    await migrate(db, postgres ? 'postgres' : 'sqlite');
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
+}
+
+/** Words a failure to open for the operator. The URL stays out, since it holds a password. */
+export function cannotOpen(settings: Settings, error: unknown): StartError {
+  if (error instanceof StartError) return error;
+  const { message, code } = error as NodeJS.ErrnoException;
+  const place = postgresUrl(settings) ? 'at DATABASE_URL' : databaseFile(settings.DATA_DIR);
+  return new StartError(`Cannot open the database ${place}: ${message || code}.`);
+}
+
+async function openSqlite({ DATABASE_URL: memory, DATA_DIR: folder }: Settings): Promise<Db> {
+  const file = memory ?? databaseFile(folder);
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(file) });
+  try {
+    await migrate(db, () => copyFile(file, join(folder, `before-upgrade-${fileStamp()}.db`)));
+    return db;
   } catch (error) {
     await db.destroy();
     throw error;
   }
-  return db;
+}
+
+/** Opens the configured database, making it if need be, and brings its schema up to date. */
+export async function openDatabase(
+  settings: Settings,
+  onError: (error: Error) => void,
+): Promise<Db> {
+  const connectionString = postgresUrl(settings);
+  try {
+    if (!connectionString) return await openSqlite(settings);
+    await closing(connectPostgres(connectionString), migrate);
+  } catch (error) {
+    throw cannotOpen(settings, error);
+  }
+  const pool = { connectionString, max: settings.DATABASE_POOL, query_timeout: QUERY_TIMEOUT_MS };
+  return new Kysely<Tables>({ dialect: postgresDialect(pool, onError) });
+}
+
+/** Runs a command on an installation's database, which is neither made nor upgraded. */
+export async function withDatabase<Result>(
+  settings: Settings,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const url = postgresUrl(settings);
+  const file = databaseFile(settings.DATA_DIR);
+  if (!url && !existsSync(file))
+    throw new StartError(`There is no database at ${file}. Set DATA_DIR or DATABASE_URL.`);
+  return closing(url ? connectPostgres(url) : openFile(file), async db => {
+    const { applied } = await schemaVersion(db).catch((error: unknown) => {
+      throw cannotOpen(settings, error);
+    });
+    if (applied.length === 0) throw new StartError('The database holds no installation.');
+    return work(db);
+  });
 }

@@ -5,14 +5,19 @@ import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import type { Context } from '../context';
 import { tooMany } from '../refusal';
 import type { Settings } from '../settings';
+import { drainOnClose } from './drain';
 import { sendError } from './errors';
 import { mount } from './mount';
 import { openApiRoute, registerOpenApi } from './openapi';
+import { limitCalls } from './rate-limit';
 import { ROUTES } from './routes';
 import { addSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
 const BODY_BYTES = 64 * 1024;
+const HEADERS_MS = 15_000;
+/** Long enough to send the largest photo at 150 kbit/s. */
+const REQUEST_MS = 300_000;
 
 /** Many clients label a POST as JSON even when it has no body. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -29,7 +34,13 @@ export async function buildApp(ctx: Context, settings: Settings): Promise<Fastif
     loggerInstance: ctx.log,
     // Addresses hold verification codes and searched names.
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: log => log,
+    trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: BODY_BYTES,
+    requestTimeout: REQUEST_MS,
+    http: { headersTimeout: HEADERS_MS, connectionsCheckingInterval: 5000 },
+    // A request that is already on its way at shutdown is served, not refused in Fastify's words.
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
   app.decorateRequest('caller', null);
@@ -41,7 +52,9 @@ export async function buildApp(ctx: Context, settings: Settings): Promise<Fastif
     global: false,
     errorResponseBuilder: (_request, { ttl }) => tooMany(Math.ceil(ttl / 1000)),
   });
-  await addSecurityHeaders(app, settings.WEB_DIR);
+  addSecurityHeaders(app, settings.WEB_DIR);
+  limitCalls(app, settings.CALLS_PER_MINUTE);
+  drainOnClose(app);
   await registerOpenApi(app);
 
   const routes = Object.entries({ ...ROUTES, Reference: [openApiRoute] })

@@ -1,7 +1,9 @@
 import type { RefusalBody } from '@portal/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { MissingFile, StoreError } from '../adapters/file-store';
+import { outageOf } from '../db/outage';
 import { Refusal, type RefusalKind, unreadable } from '../refusal';
-import { Reader } from '../wording';
+import { Reader, type Text } from '../wording';
 
 const STATUS: Record<RefusalKind, number> = {
   unauthenticated: 401,
@@ -14,6 +16,37 @@ const STATUS: Record<RefusalKind, number> = {
   throttled: 429,
   unavailable: 503,
 };
+
+const OUTAGES = {
+  photo_missing: {
+    en: 'This photo is not available right now.',
+    es: 'Esta foto no está disponible en este momento.',
+  },
+  photos_unavailable: {
+    en: 'Photos cannot be saved or shown right now. Try again in a few minutes.',
+    es: 'No se pueden guardar ni mostrar fotos en este momento. Vuelve a intentarlo en unos minutos.',
+  },
+  cannot_write: {
+    en: 'Nothing can be saved right now. Try again in a few minutes.',
+    es: 'No se puede guardar nada en este momento. Vuelve a intentarlo en unos minutos.',
+  },
+  unavailable: {
+    en: 'The service is unavailable for a moment. Try again shortly.',
+    es: 'El servicio no está disponible por un momento. Vuelve a intentarlo en breve.',
+  },
+} satisfies Record<string, Text>;
+
+/** A full disk, or a database or photo store that is away. */
+function asOutage(error: unknown): Refusal | null {
+  const refuse = (code: keyof typeof OUTAGES): Refusal =>
+    new Refusal('unavailable', code, OUTAGES[code], { retryAfterSeconds: 30 });
+  if (error instanceof MissingFile) return refuse('photo_missing');
+  if (error instanceof StoreError) return refuse('photos_unavailable');
+  // A run of the jobs gathers their failures.
+  if (error instanceof AggregateError) return asOutage(error.errors[0]);
+  const outage = outageOf(error);
+  return outage && refuse(outage);
+}
 
 /** Fastify's own 4xx errors, in our shape. Anything else is a fault. */
 function asRefusal(error: unknown): Refusal | null {
@@ -42,10 +75,12 @@ function word(
 /** The one place where a failure becomes an HTTP status. */
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const reader = new Reader(request.headers['accept-language']);
-  const refusal = asRefusal(error);
+  const expected = asRefusal(error);
+  if (!expected)
+    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  const refusal = expected ?? asOutage(error);
   reply.type('application/json').header('cache-control', 'no-store');
   if (!refusal) {
-    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
     const message = reader.say({
       en: 'Something went wrong on our side. Try again.',
       es: 'Algo falló de nuestro lado. Vuelve a intentarlo.',
