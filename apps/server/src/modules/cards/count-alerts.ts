@@ -1,6 +1,13 @@
 import type { Db } from '../../db/types';
-import type { Scope } from '../caller';
+import { inScope, type Scope } from '../caller';
 
-export async function countCardAlerts(_db: Db, _scope: Scope): Promise<number> {
-  return 0;
+export async function countCardAlerts(db: Db, scope: Scope): Promise<number> {
+  const { count } = await db
+    .selectFrom('card_alerts')
+    .leftJoin('payments', 'payments.id', 'card_alerts.paymentId')
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .where(inScope(scope, 'payments.branchId'))
+    .where('resolvedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return count;
 }

@@ -1,4 +1,32 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../../context';
+import { findCheckout } from './checkouts';
+import { reconcile } from './reconcile';
 
-/** Asks the processor about a processing payment and settles it if there is an answer. */
-export async function refreshCardPayment(_ctx: Context, _paymentId: string): Promise<void> {}
+const PATIENCE_MS = 1000;
+
+const underWay = new WeakMap<Context, Map<string, Promise<void>>>();
+
+/** Waits only briefly for the processor. A slower answer is still recorded when it comes. */
+function reconcileBriefly(ctx: Context, paymentId: string, onEnd?: () => void): Promise<void> {
+  const work = findCheckout(ctx.db, paymentId)
+    .then(async payment => void (payment && (await reconcile(ctx, payment))))
+    .catch((error: unknown) => ctx.log.error({ err: error, paymentId }, 'settlement failed'))
+    .finally(onEnd);
+  return Promise.race([work, setTimeout(PATIENCE_MS, undefined, { ref: false })]);
+}
+
+/** For a poll. Polls of one payment share one question, so a hanging processor is not piled upon. */
+export function refreshCardPayment(ctx: Context, paymentId: string): Promise<void> {
+  const questions = underWay.get(ctx) ?? new Map<string, Promise<void>>();
+  underWay.set(ctx, questions);
+  const question =
+    questions.get(paymentId) ?? reconcileBriefly(ctx, paymentId, () => questions.delete(paymentId));
+  questions.set(paymentId, question);
+  return question;
+}
+
+/** For a caller who has just changed the payment, which a question under way would not know. */
+export function refreshAfterChange(ctx: Context, paymentId: string): Promise<void> {
+  return reconcileBriefly(ctx, paymentId);
+}
