@@ -1,0 +1,63 @@
+import type { Invoice, Payment } from '@portal/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/button';
+import { ListCard } from '../../../components/card';
+import { InvoiceRow } from '../../../components/invoice-row';
+import { PaymentRow } from '../../../components/payment-row';
+import { usePdf } from '../../../hooks/use-pdf';
+import { useFormat } from '../../../i18n/format';
+import { recordPath } from '../../../store/pay-api';
+import { useCustomerNavigation } from '../routes';
+
+function Download({ path, name, label }: Record<'path' | 'name' | 'label', string>): ReactNode {
+  const { download, busy } = usePdf(path, name);
+  return (
+    <IconButton filled icon="download" label={label} busy={Boolean(busy)} onPress={download} />
+  );
+}
+
+export function PaymentItem({ payment }: { payment: Payment }): ReactNode {
+  const { t } = useTranslation('pay');
+  const format = useFormat();
+  const navigation = useCustomerNavigation();
+  const { id, receiptId, createdAt } = payment;
+  const download = receiptId !== null && (
+    <Download
+      path={recordPath('receipts', receiptId, 'pdf')}
+      name={t('file.receipt', { number: payment.transferDate ?? createdAt.slice(0, 10) })}
+      label={t('history.downloadReceipt', { day: format.date(createdAt) })}
+    />
+  );
+  return (
+    <ListCard>
+      <PaymentRow
+        payment={payment}
+        action={download}
+        onPress={() => navigation.navigate('Payment', { id })}
+      />
+    </ListCard>
+  );
+}
+
+export function InvoiceItem({ invoice }: { invoice: Invoice }): ReactNode {
+  const { t } = useTranslation('pay');
+  const navigation = useCustomerNavigation();
+  const { id, number } = invoice;
+  const download = (
+    <Download
+      path={recordPath('invoices', id, 'pdf')}
+      name={t('file.invoice', { number })}
+      label={t('history.downloadInvoice', { number })}
+    />
+  );
+  return (
+    <ListCard>
+      <InvoiceRow
+        invoice={invoice}
+        action={download}
+        onPress={() => navigation.navigate('Invoice', { id })}
+      />
+    </ListCard>
+  );
+}

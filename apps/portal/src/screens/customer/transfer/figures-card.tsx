@@ -1,0 +1,98 @@
+import { addDays, type Home, LIMITS } from '@portal/contract';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Banner } from '../../../components/banner';
+import { Card } from '../../../components/card';
+import { Field } from '../../../components/field';
+import { FieldFrame } from '../../../components/field-frame';
+import { Row } from '../../../components/layout';
+import { Text } from '../../../components/text';
+import { useFormat } from '../../../i18n/format';
+import { DateInput } from '../../../platform/date-input';
+import { space } from '../../../theme/theme';
+import { openAmong, remainingOn } from '../amounts';
+import { InvoiceTicks } from '../invoice-ticks';
+import { typedAmount, withTicks } from './entries';
+import type { TransferForm } from './use-transfer-form';
+
+export function FiguresCard({ home, form }: { home: Home; form: TransferForm }): ReactNode {
+  const { t } = useTranslation('pay');
+  const format = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const [typingAmount, setTypingAmount] = useState(false);
+  const { entries, submitting } = form;
+  const amount = form.field('amount');
+  const date = form.field('transferDate');
+  const reference = form.field('bankReference');
+
+  // A broken rule shows at once, but not for an empty field or an amount that is half typed.
+  const early = (name: 'amount' | 'transferDate' | 'bankReference'): string | undefined =>
+    entries[name].trim() ? form.problem(name) : undefined;
+  const amountError = amount.error ?? (typingAmount ? undefined : early('amount'));
+  const dateError = date.error ?? early('transferDate');
+
+  const ticked = remainingOn(openAmong(home, entries.invoiceIds));
+  const typed = typedAmount(entries, home);
+  const differs = typed && ticked && typed !== ticked && !form.problem('amount');
+  return (
+    <Card gap={space.m} style={styles.card}>
+      <InvoiceTicks
+        home={home}
+        disabled={submitting}
+        value={entries.invoiceIds}
+        onChange={ids => form.edit(withTicks(entries, ids, home))}
+      />
+      <Banner tone="bad" message={form.field('invoiceIds').error} />
+      <Row wrap style={styles.pair}>
+        <View style={[styles.half, { flexBasis: 100 * fontScale }]}>
+          <Field
+            {...amount}
+            label={t('transfer.amount')}
+            error={amountError}
+            inputMode={home.currencyDigits ? 'decimal' : 'numeric'}
+            editable={!submitting}
+            selectTextOnFocus
+            onFocus={() => setTypingAmount(true)}
+            onBlur={() => setTypingAmount(false)}
+          />
+        </View>
+        <View style={[styles.half, { flexBasis: 164 * fontScale }]}>
+          <FieldFrame label={t('transfer.date')} error={dateError}>
+            <DateInput
+              label={t('transfer.date')}
+              value={date.value}
+              onChange={date.onChange}
+              min={addDays(home.today, -LIMITS.transferAgeDays)}
+              max={home.today}
+              invalid={Boolean(dateError)}
+            />
+          </FieldFrame>
+        </View>
+      </Row>
+      {differs ? (
+        <Text variant="caption" tone="quiet">
+          {t(typed < ticked ? 'transfer.under' : 'transfer.over', {
+            total: format.money(ticked, home),
+          })}
+        </Text>
+      ) : null}
+      <Field
+        {...reference}
+        label={t('transfer.reference')}
+        placeholder={t('transfer.referenceHint')}
+        error={reference.error ?? early('bankReference')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        enterKeyHint="done"
+        editable={!submitting}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.m },
+  pair: { alignItems: 'flex-start' },
+  half: { flexGrow: 1, flexShrink: 1 },
+});

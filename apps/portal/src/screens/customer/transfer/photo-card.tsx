@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { Banner } from '../../../components/banner';
+import { Button } from '../../../components/button';
+import { Card } from '../../../components/card';
+import { Icon } from '../../../components/icon';
+import { Column, Row } from '../../../components/layout';
+import { PhotoThumb } from '../../../components/photo-thumb';
+import { Text } from '../../../components/text';
+import type { FieldBinding } from '../../../hooks/use-form';
+import { canDropPhoto, usePhotoUri } from '../../../platform/photo';
+import type { Photo } from '../../../platform/photo-types';
+import { makeStyles, radius, space } from '../../../theme/theme';
+import type { ReceiptPhoto } from './use-receipt-photo';
+
+const THUMB = 100;
+
+interface PhotoCardProps {
+  field: FieldBinding<Photo | null>;
+  source: ReceiptPhoto;
+  disabled: boolean;
+}
+
+export function PhotoCard({ field, source, disabled }: PhotoCardProps): ReactNode {
+  const { t } = useTranslation(['pay', 'device']);
+  const styles = useStyles();
+  const { uri, missing } = usePhotoUri(field.value);
+  const photo = missing ? null : field.value;
+  const { take, pick, preparing, dragging, failure } = source;
+  const error = field.error ?? (missing ? t('photo.gone') : undefined);
+
+  function status(): string {
+    if (dragging) return t('photo.dropNow');
+    if (preparing) return t('photo.preparing');
+    if (photo) return t('photo.ready', { size: Math.ceil(photo.bytes / 1000) });
+    return t(canDropPhoto && !take ? 'photo.dropHint' : 'photo.hint');
+  }
+
+  const button = { compact: true, variant: 'secondary', disabled: disabled || preparing } as const;
+  return (
+    <View ref={field.focusRef} tabIndex={-1} style={styles.anchor}>
+      <Card gap={space.m} style={dragging && styles.dragging}>
+        <Row>
+          {photo || preparing ? (
+            <PhotoThumb uri={preparing ? undefined : uri} size={THUMB} />
+          ) : (
+            <View style={[styles.slot, Boolean(error) && styles.slotInvalid]}>
+              <Icon name="image" size={28} tone={error ? 'bad' : 'quiet'} />
+            </View>
+          )}
+          <Column grow gap={2}>
+            <Text variant="label">{t('photo.title')}</Text>
+            <Text role="status" aria-live="polite" variant="caption" tone="quiet">
+              {status()}
+            </Text>
+            <Row wrap gap={6} style={styles.buttons}>
+              {take && (
+                <Button
+                  {...button}
+                  label={t(photo ? 'photo.retake' : 'photo.take')}
+                  onPress={take}
+                />
+              )}
+              <Button
+                {...button}
+                icon={take ? undefined : 'image'}
+                label={t(take ? 'photo.gallery' : photo ? 'photo.chooseAnother' : 'photo.choose')}
+                onPress={pick}
+              />
+            </Row>
+          </Column>
+        </Row>
+        {failure && <Banner tone="warning" message={t(`device:photo.${failure}`)} />}
+        {failure === 'blocked' && (
+          <Button
+            variant="plain"
+            label={t('photo.settings')}
+            onPress={() => void Linking.openSettings()}
+          />
+        )}
+        {error && !preparing ? (
+          <Text role="alert" aria-live="polite" variant="detail" tone="bad">
+            {error}
+          </Text>
+        ) : null}
+      </Card>
+      {source.view}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colours => ({
+  anchor: { borderRadius: radius.card },
+  dragging: { backgroundColor: colours.brandTint, boxShadow: `0 0 0 2px ${colours.fill}` },
+  slot: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: THUMB,
+    height: THUMB,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colours.quiet,
+    borderRadius: radius.control,
+    backgroundColor: colours.quietTint,
+  },
+  slotInvalid: { borderColor: colours.bad, backgroundColor: colours.badTint },
+  buttons: { marginTop: 6 },
+}));
