@@ -37,6 +37,8 @@ body {
 
 [data-glyph]::before {
   content: attr(data-glyph);
+  position: relative;
+  top: 0.05em;
 }
 
 /* Focusing a control while the sheet slides in would scroll a box that is only `hidden`. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { space } from '../theme/theme';
 import { Text, type TextTone } from './text';
 
@@ -32,8 +32,16 @@ export function DetailRow({ label, value, tone, children }: DetailRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  label: { maxWidth: '55%' },
-  value: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
+  label: { flexShrink: 1 },
+  // With large text, a value that is left less room than this moves under its label.
+  value: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 96 * PixelRatio.getFontScale(),
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   text: { flexShrink: 1, minWidth: 0 },
 });

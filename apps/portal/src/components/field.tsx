@@ -1,6 +1,6 @@
 import { type ReactNode, type Ref, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { makeStyles, size, space, typography, useTheme } from '../theme/theme';
 import { IconButton } from './button';
 import { FieldFrame, type FrameProps, useControlStyles } from './field-frame';
@@ -47,6 +47,8 @@ export function Field(props: FieldProps): ReactNode {
           secureTextEntry={secret && !revealed}
           autoCapitalize={secret ? 'none' : undefined}
           autoCorrect={false}
+          // On a phone, leaving the field puts the keyboard away; in a browser it would lose the caret.
+          blurOnSubmit={Platform.OS !== 'web' && !input.multiline}
           onChangeText={onChange}
           onSubmitEditing={() => onSubmit?.()}
           {...input}

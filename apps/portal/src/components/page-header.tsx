@@ -15,7 +15,7 @@ export function PageHeader({ back }: { back: ReactNode }): ReactNode {
   const tabs = useContext(TabsContext);
   return (
     <View role="banner" style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
-      <View style={styles.side}>{back}</View>
+      <View style={[styles.side, !back && styles.unused]}>{back}</View>
       <ProviderMark />
       <View style={styles.side}>
         {tabs && !back && (
@@ -44,5 +44,6 @@ const useStyles = makeStyles(colours => ({
     backgroundColor: colours.surface,
   },
   side: { justifyContent: 'center', width: size.touch, height: 55 },
+  unused: { flexShrink: 20 },
   account: { padding: 2, borderRadius: size.touch },
 }));

@@ -101,7 +101,7 @@ export function Page(props: PageProps): ReactNode {
   );
   const aboveTabBar = inTabs && first && !besideRail;
   const edges = {
-    paddingTop: besideRail ? insets.top + space.s : 0,
+    paddingTop: besideRail ? insets.top + space.m : 0,
     paddingBottom: aboveTabBar ? 0 : insets.bottom,
     paddingLeft: besideRail ? 0 : insets.left,
     paddingRight: insets.right,

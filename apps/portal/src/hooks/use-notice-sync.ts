@@ -18,7 +18,7 @@ const untilNextPoll = (): undefined => undefined;
 export function useNoticeSync(openPath: (path: string) => void): void {
   const dispatch = useAppDispatch();
   const { language } = useTranslation().i18n;
-  const { data: home } = homeApi.useHomeQuery(undefined, {
+  const { data: home, fulfilledTimeStamp: readAt } = homeApi.useHomeQuery(undefined, {
     pollingInterval: POLL_MS,
     skipPollingIfUnfocused: true,
     refetchOnFocus: true,
@@ -39,15 +39,14 @@ export function useNoticeSync(openPath: (path: string) => void): void {
 
   const reached = home !== undefined;
   useEffect(() => {
-    if (!reached) return;
-    deviceToken().then(channel.register).catch(untilNextPoll);
-    channel.poll().catch(untilNextPoll);
+    if (reached) deviceToken().then(channel.register).catch(untilNextPoll);
   }, [channel, reached]);
 
   // Home carries the unread count, so the inbox is asked only when it holds something to show.
+  const unread = Boolean(home?.unreadCount);
   useEffect(() => {
-    if (home?.unreadCount) channel.poll().catch(untilNextPoll);
-  }, [channel, home]);
+    if (unread) channel.poll().catch(untilNextPoll);
+  }, [channel, unread, readAt]);
 
   useEffect(() => {
     if (home) syncReminders(home).catch(untilNextPoll);

@@ -1,5 +1,6 @@
 import type { InitialState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
+import { useAppSelector } from '../hooks/use-store';
 import CustomerSignInScreen from '../screens/auth/customer-sign-in-screen';
 import NewPinScreen from '../screens/auth/new-pin-screen';
 import type { AuthScreens } from '../screens/auth/routes';
@@ -17,18 +18,21 @@ const screens: Record<keyof AuthScreens, ScreenEntry> = {
   Setup: { path: 'setup', component: SetupScreen },
 };
 
-const links = linksFor(screens, (path): InitialState => {
+function stateAt(path: string, remember: boolean): InitialState {
   const route = routeAt(path, screens);
-  if (!route) rememberWantedPath(path);
+  if (!route && remember) rememberWantedPath(path);
   const above = route && route.name !== 'Welcome' ? [route] : [];
   return { index: above.length, routes: [{ name: 'Welcome' }, ...above] };
-});
+}
 
 const pinScreens = { NewPin: { path: 'new-pin', component: NewPinScreen } };
 const pinLinks = linksFor(pinScreens, () => ({ routes: [{ name: 'NewPin' }] }));
 
 /** The screens before sign-in, or the only one that a one-time PIN opens. */
 export default function AuthArea({ mustChangePin }: { mustChangePin: boolean }): ReactNode {
+  // The page on which someone chose to sign out is not where the next person wants to start.
+  const remember = useAppSelector(state => state.lastSignOut !== 'chosen');
+  const links = useMemo(() => linksFor(screens, path => stateAt(path, remember)), [remember]);
   return mustChangePin ? (
     <Area links={pinLinks}>
       <ScreenStack screens={pinScreens} first="NewPin" />

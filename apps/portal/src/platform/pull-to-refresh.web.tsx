@@ -16,13 +16,13 @@ export function PullToRefresh({ colour, onRefresh, children }: PullToRefreshProp
     startY.current = atTop ? (touches[0]?.clientY ?? null) : null;
   }
 
-  function move({ touches }: TouchEvent): void {
-    if (startY.current === null || !touches[0]) return;
-    setPull(Math.min(TRIGGER, Math.max(0, (touches[0].clientY - startY.current - 10) / 2)));
+  function pullOf({ changedTouches: { 0: touch } }: TouchEvent): number {
+    if (startY.current === null || !touch) return 0;
+    return Math.min(TRIGGER, Math.max(0, (touch.clientY - startY.current - 10) / 2));
   }
 
-  function end(): void {
-    if (pull === TRIGGER) onRefresh?.();
+  function end(event: TouchEvent): void {
+    if (pullOf(event) === TRIGGER) onRefresh?.();
     setPull(0);
   }
 
@@ -30,7 +30,7 @@ export function PullToRefresh({ colour, onRefresh, children }: PullToRefreshProp
     <div
       style={{ display: 'flex', flex: 1, flexDirection: 'column', minHeight: 0 }}
       onTouchStart={begin}
-      onTouchMove={move}
+      onTouchMove={event => setPull(pullOf(event))}
       onTouchEnd={end}
       onTouchCancel={() => setPull(0)}
     >

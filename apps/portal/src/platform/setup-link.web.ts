@@ -1,3 +1,7 @@
-/** Read on import, before navigation rewrites the address. A fragment never reaches a log. */
-export const linkedSetupToken: string =
-  new URLSearchParams(window.location.hash.slice(1)).get('token') ?? '';
+const { hash, pathname } = window.location;
+
+/** The printed link carries it in the fragment, which reaches no server's log. */
+export const linkedSetupToken: string = new URLSearchParams(hash.slice(1)).get('token') ?? '';
+
+// Navigation would carry the fragment on to the next screen's address.
+if (linkedSetupToken) window.history.replaceState(null, '', pathname);

@@ -17,13 +17,10 @@ export const sessionSlice = createSlice({
 
 export const { signedIn, signedOut, pinChangeRequired } = sessionSlice.actions;
 
-/** Whether the last sign-in was ended by the server, which Welcome then explains. */
-export const sessionExpiredSlice = createSlice({
-  name: 'sessionExpired',
-  initialState: false,
+/** How the last sign-in ended in this run of the app, which decides what Welcome does. */
+export const lastSignOutSlice = createSlice({
+  name: 'lastSignOut',
+  initialState: null as SignOutReason | null,
   reducers: {},
-  extraReducers: builder =>
-    builder
-      .addCase(signedOut, (_expired, { payload }) => payload === 'expired')
-      .addCase(signedIn, () => false),
+  extraReducers: builder => builder.addCase(signedOut, (_last, { payload }) => payload),
 });

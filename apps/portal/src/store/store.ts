@@ -11,13 +11,13 @@ import { forgetAccount } from './forget-account';
 import { portalSlice } from './portal';
 import { preferencesSlice } from './preferences';
 import { savedReadsSlice } from './saved-reads';
-import { sessionExpiredSlice, sessionSlice } from './session';
+import { lastSignOutSlice, sessionSlice } from './session';
 import { transferDraftSlice } from './transfer-draft';
 
 const reducer = combineSlices(
   api,
   sessionSlice,
-  sessionExpiredSlice,
+  lastSignOutSlice,
   preferencesSlice,
   portalSlice,
   savedReadsSlice,

@@ -9,7 +9,7 @@ export default {
   },
   customer: {
     title: 'Customer sign-in',
-    intro: 'Use the code and PIN that your provider gave you.',
+    intro: 'Use the code from your provider.',
     code: 'Customer code',
     pin: 'PIN',
     pinHint: 'First time? Use your one-time PIN.',

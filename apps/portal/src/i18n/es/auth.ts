@@ -12,7 +12,7 @@ export default {
   },
   customer: {
     title: 'Ingreso de clientes',
-    intro: 'Usa el código y el PIN que te dio tu proveedor.',
+    intro: 'Usa el código que te dio tu proveedor.',
     code: 'Código de cliente',
     pin: 'PIN',
     pinHint: '¿Es tu primera vez? Usa tu PIN temporal.',

@@ -50,7 +50,7 @@ export default {
   },
   freshness: {
     updated: 'Actualizado: {{when}}',
-    offline: 'Sin conexión. Actualizado: {{when}}',
+    offline: 'Sin conexión. Datos: {{when}}',
     failed: 'No se pudo actualizar. Actualizado: {{when}}',
     today: 'hoy, {{time}}',
   },

@@ -30,7 +30,7 @@ export default function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const needsSetup = usePortal()?.needsSetup;
-  const expired = useAppSelector(state => state.sessionExpired);
+  const expired = useAppSelector(state => state.lastSignOut === 'expired');
   const edges = { paddingTop: insets.top + space.l, paddingBottom: insets.bottom + space.l };
   return (
     <ScrollView role="main" contentContainerStyle={[styles.page, edges]}>

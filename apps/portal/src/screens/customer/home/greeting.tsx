@@ -61,7 +61,7 @@ export function Greeting({ name, read, brief }: GreetingProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lead: { flex: 1 },
+  lead: { flex: 1, minWidth: '35%' },
   name: { pointerEvents: 'none' },
   refresh: {
     flexDirection: 'row',

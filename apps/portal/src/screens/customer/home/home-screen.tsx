@@ -37,9 +37,9 @@ function Standing({ home, read }: { home: Home; read: Read<Home> }): ReactNode {
       <Greeting name={home.customer.name} read={read} brief={crowded} />
       <ServiceCard home={home} spacing={spacing} />
       <BalanceCard home={home} spacing={spacing} onPayByCard={() => setPaying(true)} />
+      <NoticePermissionBanner />
       <OpenInvoicesCard home={home} />
       <LastPaymentsCard home={home} />
-      <NoticePermissionBanner />
       <Suspense>{paying && <PaySheet home={home} onClose={() => setPaying(false)} />}</Suspense>
     </Column>
   );

@@ -9,7 +9,7 @@ import { ServicePill } from '../../../components/status-pills';
 import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
 import { useFormat } from '../../../i18n/format';
-import { size } from '../../../theme/theme';
+import { space } from '../../../theme/theme';
 import { callBranch } from '../call-branch';
 import { reconnectionStep } from './standing';
 
@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: 6,
-    minHeight: size.touch,
-    marginVertical: -12,
+    paddingVertical: space.m,
+    marginVertical: -space.m,
   },
   number: { flexShrink: 1 },
 });
