@@ -1,4 +1,5 @@
-import { type Font, type GlyphRun, openSync } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create, type Font, type GlyphRun } from 'fontkit';
 import { LRUCache } from 'lru-cache';
 import { besideCode } from '../../paths';
 
@@ -9,7 +10,7 @@ const WORDS_KEPT = 2000;
  * shares one parsed font and the words that it has shaped.
  */
 function openFont(file: string): Font {
-  const font = openSync(besideCode(`assets/fonts/${file}`)) as Font;
+  const font = create(readFileSync(besideCode(`assets/fonts/${file}`))) as Font;
   const shape = font.layout.bind(font);
   const words = new LRUCache<string, GlyphRun>({
     max: WORDS_KEPT,

@@ -1,0 +1,60 @@
+import type { Home } from '@portal/contract';
+import { expect, test } from 'vitest';
+import { OWNER } from '../../src/demo/provider';
+import { seedDemo } from '../../src/demo/seed';
+import { readHome } from '../../src/modules/home/read-home';
+import { checkBooks } from '../../src/operations/check-books';
+import { client, ok } from '../support/client';
+import { usePortal } from '../support/use-portal';
+
+const underReview = (home: Home) => home.unsettledPayments[0]?.status === 'pending';
+const dueSoon = (home: Home) => home.balance > 0 && home.daysUntilDue! > 0;
+const suspended = (home: Home) => home.serviceStatus === 'suspended';
+
+const STATES: Record<string, (home: Home) => unknown> = {
+  'due soon': home => dueSoon(home) && home.cardAvailable && home.recentPayments.length === 3,
+  'nothing owed': home => home.balance === 0,
+  'in credit': home => home.balance < 0,
+  'part paid': home => home.balance === 1500,
+  'due today': home => home.daysUntilDue === 0,
+  'late, with several invoices': home => home.overdue && home.openInvoices.length > 1,
+  'a transfer under review': underReview,
+  'a transfer flagged as a duplicate': underReview,
+  'a transfer whose picture shows less': underReview,
+  'a transfer just rejected': home => home.recentPayments[0]?.status === 'rejected',
+  // The command opens this checkout, which needs something to pay.
+  'a card processing': dueSoon,
+  'a card declined': home => home.recentPayments[0]?.failureReason === 'declined',
+  suspended: home => suspended(home) && home.overdue,
+  'suspended, with a transfer under review': home => suspended(home) && underReview(home),
+  'suspended, paid and waiting to be reconnected': home => suspended(home) && home.balance === 0,
+  'cut off': home => home.serviceStatus === 'cut_off' && home.openInvoices.length === 2,
+  'must choose a PIN': home => home.recentPayments.length === 0,
+  'due soon, in pesos, with no card': home =>
+    dueSoon(home) && home.currency === 'CLP' && !home.cardAvailable,
+  'a transfer under review, in pesos': underReview,
+  'a payment reversed, and its receipt voided': home => home.recentPayments[0]?.reversedAt,
+};
+
+// The end of a month has no due days, and at 03:30 UTC the two branches are on different days.
+test.each(['2027-01-28T03:30:00.000Z', '2027-03-31T20:00:00.000Z'] as const)(
+  'made at %s, every customer is in the state that the demo prints',
+  async now => {
+    const { ctx, url, stranger } = await usePortal({ setUp: false, now });
+    const signIns = await seedDemo(ctx, Date.parse(now));
+    expect(ctx.clock.heldAt).toBeNull();
+    expect(await checkBooks(ctx.db)).toEqual([]);
+
+    const owner = client(url, ok(await stranger.post('/auth/staff', OWNER)).token);
+    expect(signIns.map(({ shows }) => shows)).toEqual(Object.keys(STATES));
+    for (const { id, shows } of signIns)
+      expect(STATES[shows]!(await readHome(ctx, id)), shows).toBeTruthy();
+
+    const queue = (await owner.read('/payments?status=pending')).items;
+    const flagged = queue.filter((payment: any) => payment.possibleDuplicate);
+    expect(flagged.map((payment: any) => payment.bankReference)).toEqual(['TRX-804211']);
+    const dashboard = await owner.read('/dashboard');
+    expect(dashboard).toMatchObject({ pendingPayments: 5, awaitingReconnection: 1 });
+    expect(dashboard.todayCollections).toContainEqual(expect.objectContaining({ amount: 6000 }));
+  },
+);
