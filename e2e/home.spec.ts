@@ -27,13 +27,13 @@ test('Acceptance check 8: a branch without cards offers no Pay now', async ({ pa
 test.describe('on a 360 × 640 screen', () => {
   test.use({ viewport: { width: 360, height: 640 } });
 
-  for (const [name, { arrange, shows, owes }] of Object.entries(homeStates)) {
+  for (const [name, { arrange, shows, buttons: labels }] of Object.entries(homeStates)) {
     test(`${name}: all of it fits, online and offline`, async ({ page, context, portal }) => {
       const customer = await portal.addCustomer(await portal.addBranch());
       await arrange(portal, customer);
       await openHome(page, customer);
-      const buttons = button(page, /^(Pay now|Record transfer)$/);
-      await expect(buttons).toHaveCount(owes ? 2 : 0);
+      const buttons = button(page, /^(Pay now|Record transfer|\w+ payment)$/);
+      await expect(buttons).toHaveText(labels);
       const facts = shows.map(text => page.getByText(text, { exact: true }).first());
       const expectAllInView = async () => {
         for (const part of [...facts, ...(await buttons.all())])

@@ -24,7 +24,7 @@ test('Acceptance check 12: offline, Home shows its cache and a transfer says why
   await button(page, 'Record transfer').click();
   await page.getByLabel('Bank reference').fill('TRX-804211');
   const chooser = page.waitForEvent('filechooser');
-  await button(page, /gallery|choose/i).click();
+  await button(page, /^(Choose photo|Gallery)$/).click();
   await (
     await chooser
   ).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() });

@@ -18,6 +18,7 @@ export default defineConfig(({ mode }) => ({
     __DEV__: mode === 'development',
     global: 'globalThis',
     process: JSON.stringify({ env: { NODE_ENV: mode } }),
+    // For the title in index.html.
     'import.meta.env.BRAND_NAME': JSON.stringify(brand.name),
   },
   resolve: {

@@ -4,9 +4,10 @@ interface HomeState {
   /** Brings a customer with no invoices into the state. */
   arrange: (portal: TestPortal, customer: any) => Promise<unknown>;
   shows: (string | RegExp)[];
-  owes: boolean;
+  buttons: string[];
 }
 
+const PAY = ['Pay now', 'Record transfer'];
 const late = { dueDate: '2026-12-28' };
 
 const setStatus = async (portal: TestPortal, customer: any, serviceStatus: string) =>
@@ -16,7 +17,7 @@ export const homeStates: Record<string, HomeState> = {
   'nothing owed': {
     arrange: async () => {},
     shows: ['Active', '$0.00', 'Next due in 22 days', 'Jan 28, 2027', 'You owe nothing right now.'],
-    owes: false,
+    buttons: [],
   },
   'in credit': {
     async arrange(portal, customer) {
@@ -24,7 +25,7 @@ export const homeStates: Record<string, HomeState> = {
       await portal.addApprovedTransfer(customer, { amount: 4000 });
     },
     shows: ['In credit', '$15.00', /Your credit goes to your next invoice/],
-    owes: false,
+    buttons: [],
   },
   'part paid': {
     async arrange(portal, customer) {
@@ -32,7 +33,7 @@ export const homeStates: Record<string, HomeState> = {
       await portal.addApprovedTransfer(customer, { amount: 1000 });
     },
     shows: ['$15.00', 'left of $25.00', 'Due in 2 days'],
-    owes: true,
+    buttons: PAY,
   },
   'several invoices': {
     async arrange(portal, customer) {
@@ -40,12 +41,12 @@ export const homeStates: Record<string, HomeState> = {
       await portal.addInvoice(customer);
     },
     shows: ['$85.00', 'on 2 invoices', 'Dec 28, 2026', '9 days late'],
-    owes: true,
+    buttons: PAY,
   },
   'due today': {
     arrange: (portal, customer) => portal.addInvoice(customer, { dueDate: '2027-01-06' }),
     shows: ['Due today'],
-    owes: true,
+    buttons: PAY,
   },
   'transfer under review': {
     async arrange(portal, customer) {
@@ -53,7 +54,7 @@ export const homeStates: Record<string, HomeState> = {
       await portal.addTransfer(customer);
     },
     shows: ['Your $25.00 transfer is being reviewed.'],
-    owes: true,
+    buttons: PAY,
   },
   'card processing': {
     async arrange(portal, customer) {
@@ -63,7 +64,7 @@ export const homeStates: Record<string, HomeState> = {
       await fetch(payment.checkoutUrl);
     },
     shows: ['Your $25.00 card payment is processing.'],
-    owes: true,
+    buttons: ['Continue payment', 'Cancel payment', 'Record transfer'],
   },
   'just rejected': {
     async arrange(portal, customer) {
@@ -72,7 +73,7 @@ export const homeStates: Record<string, HomeState> = {
       ok(await portal.owner.post(`/payments/${id}/reject`, { reason: 'Not in the bank' }));
     },
     shows: [/Your \$25.00 transfer was rejected/],
-    owes: true,
+    buttons: PAY,
   },
   suspended: {
     async arrange(portal, customer) {
@@ -80,7 +81,7 @@ export const homeStates: Record<string, HomeState> = {
       await setStatus(portal, customer, 'suspended');
     },
     shows: ['Suspended', 'Suspended since Jan 6. Pay $25.00 to be reconnected.', '+1 555 0100'],
-    owes: true,
+    buttons: PAY,
   },
   'cut off with a transfer under review': {
     async arrange(portal, customer) {
@@ -89,7 +90,7 @@ export const homeStates: Record<string, HomeState> = {
       await portal.addTransfer(customer);
     },
     shows: ['Cut off', /once your payment is approved/, /is being reviewed/, '+1 555 0100'],
-    owes: true,
+    buttons: PAY,
   },
   'cut off and paid up': {
     async arrange(portal, customer) {
@@ -98,6 +99,6 @@ export const homeStates: Record<string, HomeState> = {
       await portal.addApprovedTransfer(customer);
     },
     shows: ['Cut off', /our staff will reconnect you/, '+1 555 0100'],
-    owes: false,
+    buttons: [],
   },
 };

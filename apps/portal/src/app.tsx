@@ -8,7 +8,7 @@ import { ProviderContext } from './components/shell';
 import { ToastHost } from './components/toast';
 import { brand } from './config/brand';
 import { useAppearance } from './hooks/use-appearance';
-import { usePortal } from './hooks/use-portal';
+import { PortalSync, usePortal } from './hooks/use-portal';
 import { AreaSwitch } from './navigation/area-switch';
 import type { AppStore } from './store/store';
 import { ThemeContext } from './theme/theme';
@@ -44,6 +44,7 @@ export function App({ store }: { store: AppStore }): ReactNode {
   return (
     <Provider store={store}>
       <Themed />
+      <PortalSync />
     </Provider>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnounce } from '../platform/announce';
 import type { Tone } from '../theme/palette';
 import { radius, size, space, useTheme } from '../theme/theme';
 import { Icon, type IconName } from './icon';
@@ -27,6 +28,7 @@ export interface BannerProps {
 
 export function Banner({ message, tone = 'brand', icon, onPress, action }: BannerProps): ReactNode {
   const style = [styles.banner, { backgroundColor: useTheme().colours[`${tone}Tint`] }];
+  useAnnounce(tone === 'bad' && !onPress && message);
   if (!message) return null;
   const content = (
     <>

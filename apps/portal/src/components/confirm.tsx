@@ -16,7 +16,10 @@ type Confirm = (question: Question) => Promise<boolean>;
 
 const ConfirmContext = createContext<Confirm>(async () => false);
 
-/** Asks a yes-or-no question in the app's own dialog, since `Alert` does nothing on the web. */
+/**
+ * Asks a yes-or-no question in the app's own dialog, since `Alert` does nothing on the web.
+ * Not for use while another dialog or a sheet is open: iOS presents only one at a time.
+ */
 export function useConfirm(): Confirm {
   return useContext(ConfirmContext);
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInView } from '../platform/keyboard';
 import { makeStyles, radius, space } from '../theme/theme';
 import { IconButton } from './button';
 import { Text } from './text';
@@ -20,6 +21,7 @@ export function Dialog({ open, title, onClose, children, footer }: DialogProps):
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const fieldInView = useFieldInView();
   if (!open) return null;
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
@@ -37,7 +39,11 @@ export function Dialog({ open, title, onClose, children, footer }: DialogProps):
             </Text>
             <IconButton icon="x" tone="quiet" label={t('action.close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <ScrollView
+            {...fieldInView}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.body}>{footer}</View>}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnounce } from '../platform/announce';
 import { makeStyles, radius, size, space } from '../theme/theme';
 import { Text } from './text';
 
@@ -20,6 +21,7 @@ interface FieldFrameProps extends FrameProps {
 /** The label above a control, and its hint or error below. */
 export function FieldFrame(props: FieldFrameProps): ReactNode {
   const { label, hideLabel, hint, error, noteId, children } = props;
+  useAnnounce(error);
   return (
     <View style={useControlStyles().frame}>
       {!hideLabel && <Text variant="label">{label}</Text>}

@@ -3,6 +3,7 @@ import { type ReactNode, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInView, useKeyboardOpen } from '../platform/keyboard';
 import { PullToRefresh } from '../platform/pull-to-refresh';
 import { makeStyles, size, space, useIsWide, useTheme } from '../theme/theme';
 import { IconButton } from './button';
@@ -64,6 +65,8 @@ export function Page(props: PageProps): ReactNode {
   const navigation = useNavigation();
   const { key } = useRoute();
   const first = useNavigationState(state => state.routes[0]?.key === key);
+  const fieldInView = useFieldInView();
+  const typing = useKeyboardOpen();
   const inTabs = useContext(TabsContext) !== null;
   const besideRail = useIsWide() && inTabs;
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -102,7 +105,7 @@ export function Page(props: PageProps): ReactNode {
   const aboveTabBar = inTabs && first && !besideRail;
   const edges = {
     paddingTop: besideRail ? insets.top + space.m : 0,
-    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+    paddingBottom: aboveTabBar || typing ? 0 : insets.bottom,
     paddingLeft: besideRail ? 0 : insets.left,
     paddingRight: insets.right,
   };
@@ -112,6 +115,7 @@ export function Page(props: PageProps): ReactNode {
       <View role="main" style={[styles.fill, edges]}>
         {scroll ? (
           <ScrollView
+            {...fieldInView}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[frame, styles.scrolled]}
             refreshControl={

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useAnnounce } from '../platform/announce';
 import type { Tone } from '../theme/palette';
 import { makeStyles, radius, space } from '../theme/theme';
 import { Banner } from './banner';
@@ -12,6 +13,8 @@ export function showToast(message: string, tone: Tone = 'good'): void {
 }
 
 function Raised({ message, tone }: { message?: string; tone?: Tone }): ReactNode {
+  // The banner announces a failure itself.
+  useAnnounce(tone !== 'bad' && message);
   return (
     <View style={useStyles().toast}>
       <Banner message={message} tone={tone} />

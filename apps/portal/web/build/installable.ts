@@ -14,6 +14,7 @@ export function installable(): Plugin[] {
     injectRegister: false,
     includeManifestIcons: false,
     injectManifest: {
+      buildPlugins: { vite: [{ name: 'quiet', config: () => ({ logLevel: 'warn' }) }] },
       rollupFormat: 'iife',
       globPatterns: ['index.html', 'assets/*.{js,woff2,png}'],
       // The PDF viewer outweighs the rest together, and is of no use without a connection.

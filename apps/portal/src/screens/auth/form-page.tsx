@@ -8,6 +8,7 @@ import { IconDisc, type IconName } from '../../components/icon';
 import { Column } from '../../components/layout';
 import { Page } from '../../components/page';
 import { Text } from '../../components/text';
+import { useKeyboardOpen } from '../../platform/keyboard';
 import { space } from '../../theme/theme';
 
 interface FormPageProps {
@@ -30,8 +31,11 @@ const clock = (seconds: number): string =>
 export function FormPage(props: FormPageProps): ReactNode {
   const { icon, title, intro, form, submitLabel, secondsLeft, below, children } = props;
   const { t } = useTranslation('auth');
+  // A phone's number pad has no Enter key, so the button moves to just above it.
+  const typing = useKeyboardOpen();
+  const submit = <Button label={submitLabel} busy={form.submitting} onPress={form.submit} />;
   return (
-    <Page hideTitle title={title}>
+    <Page hideTitle title={title} footer={typing && submit}>
       <Column gap={space.l} style={styles.column}>
         <Column gap={space.s} style={styles.head}>
           <IconDisc name={icon} size={56} />
@@ -55,7 +59,7 @@ export function FormPage(props: FormPageProps): ReactNode {
               {t('lock.wait', { time: clock(secondsLeft) })}
             </Text>
           ) : null}
-          <Button label={submitLabel} busy={form.submitting} onPress={form.submit} />
+          {!typing && submit}
         </Card>
         {below}
       </Column>

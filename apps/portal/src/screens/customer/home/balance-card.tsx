@@ -1,5 +1,5 @@
 import type { Home } from '@portal/contract';
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/banner';
@@ -13,6 +13,8 @@ import { useFormat } from '../../../i18n/format';
 import { space } from '../../../theme/theme';
 import { useCustomerNavigation } from '../routes';
 import { countdownOf, type PaymentNews, paymentNewsOf } from './standing';
+
+const UnfinishedCheckout = lazy(() => import('../card/unfinished-checkout'));
 
 function News({ kind, payment, count }: PaymentNews): ReactNode {
   const { t } = useTranslation('home');
@@ -57,6 +59,8 @@ export function BalanceCard({ home, spacing, onPayByCard }: BalanceCardProps): R
   const countdown = countdownOf(home);
   const [topNews, ...otherNews] = paymentNewsOf(home);
   const owes = home.balance > 0;
+  const checkout = home.unsettledPayments.find(payment => payment.status === 'processing');
+  const offerCard = home.cardAvailable && !checkout;
   const inCredit = home.balance < 0;
   const dueLabel = !owes ? 'nextDue' : home.openInvoices.length > 1 ? 'oldestDue' : 'due';
   return (
@@ -98,12 +102,13 @@ export function BalanceCard({ home, spacing, onPayByCard }: BalanceCardProps): R
       />
       {topNews && <News {...topNews} />}
       <View style={styles.actions}>
+        <Suspense>{checkout && <UnfinishedCheckout payment={checkout} />}</Suspense>
         {owes ? (
           <ButtonRow
             buttons={[
-              home.cardAvailable && { label: t('payNow'), onPress: onPayByCard },
+              offerCard && { label: t('payNow'), onPress: onPayByCard },
               {
-                label: t(home.cardAvailable ? 'recordTransferBeside' : 'recordTransfer'),
+                label: t(offerCard ? 'recordTransferBeside' : 'recordTransfer'),
                 variant: home.cardAvailable ? 'secondary' : 'primary',
                 onPress: () => navigation.navigate('Transfer'),
               },
@@ -126,5 +131,5 @@ export function BalanceCard({ home, spacing, onPayByCard }: BalanceCardProps): R
 const styles = StyleSheet.create({
   amountRow: { alignItems: 'baseline', rowGap: 0, columnGap: space.s },
   amount: { flexShrink: 1 },
-  actions: { marginTop: space.xs },
+  actions: { gap: space.s, marginTop: space.xs },
 });

@@ -24,13 +24,17 @@ const PaySheet = lazy(() => import('../card/pay-sheet'));
 /** A card payment is settled within seconds, and its customer is watching. */
 const PROCESSING_POLL_MS = 4000;
 
+const isProcessing = (home: Home | undefined): boolean =>
+  home?.unsettledPayments.some(payment => payment.status === 'processing') ?? false;
+
 const selectHome = homeApi.endpoints.home.select();
 
 function Standing({ home, read }: { home: Home; read: Read<Home> }): ReactNode {
   const [paying, setPaying] = useState(false);
   // On a small phone the status, the balance and the buttons must fit beside whatever else is said.
   const short = useWindowDimensions().height < SHORT_BELOW;
-  const crowded = short && (home.serviceStatus !== 'active' || read.error !== undefined);
+  const crowded =
+    short && (home.serviceStatus !== 'active' || read.error !== undefined || isProcessing(home));
   const spacing = crowded ? 'tight' : 'usual';
   return (
     <Column gap={crowded ? space.s + 2 : space.m + 2}>
@@ -47,9 +51,7 @@ function Standing({ home, read }: { home: Home; read: Read<Home> }): ReactNode {
 
 export default function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const processing = useAppSelector(state =>
-    selectHome(state).data?.unsettledPayments.some(payment => payment.status === 'processing'),
-  );
+  const processing = useAppSelector(state => isProcessing(selectHome(state).data));
   const read = useHome({ pollMs: processing ? PROCESSING_POLL_MS : POLL_MS });
   useSavedView(read);
   return (
