@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, pageQuery } from './fields';
+import { currencyFields, id, instant, pageQuery } from './fields';
 
 const snapshot = z.record(z.string(), z.unknown()).nullable();
 
@@ -11,6 +11,10 @@ export const auditEntrySchema = z.object({
   /** `{record}.{verb}`, such as `payment.approve`. */
   action: z.string(),
   entityId: z.string(),
+  /** The record's present name or number; for a payment, its customer's name. */
+  entityName: z.string().nullable(),
+  /** The currency of any amounts in `before` and `after`. */
+  unit: z.object(currencyFields).nullable(),
   before: snapshot,
   after: snapshot,
   reason: z.string().nullable(),

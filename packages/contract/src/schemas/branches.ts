@@ -49,3 +49,10 @@ export type BranchCreateRequest = z.input<typeof branchCreateRequest>;
 
 export const branchEditRequest = z.object({ ...editable, active: z.boolean() }).partial();
 export type BranchEditRequest = z.input<typeof branchEditRequest>;
+
+/** `GET /branch-choices`: listed by the server, since Hermes cannot list or name either. */
+export const branchChoicesSchema = z.object({
+  currencies: z.array(z.object({ code: z.string(), name: z.string() })),
+  timezones: z.array(z.object({ id: z.string(), name: z.string() })),
+});
+export type BranchChoices = z.output<typeof branchChoicesSchema>;

@@ -1,6 +1,6 @@
 import { auditEntrySchema, auditListQuery, pageOf } from '@portal/contract';
-import { fetchPage } from '../paging';
 import { type Route, route } from '../route';
+import { listAudit } from './list-audit';
 
 export const auditRoutes: Route[] = [
   route({
@@ -10,23 +10,6 @@ export const auditRoutes: Route[] = [
     access: 'owner',
     query: auditListQuery,
     returns: pageOf(auditEntrySchema),
-    handle({ ctx, query }) {
-      let entries = ctx.db
-        .selectFrom('audit_log')
-        .leftJoin('staff', 'staff.id', 'audit_log.actorId')
-        .selectAll('audit_log')
-        .select('staff.displayName as actorName');
-      if (query.entityId) entries = entries.where('entityId', '=', query.entityId);
-      return fetchPage(
-        entries,
-        { table: 'audit_log', by: 'at', direction: 'desc' },
-        query,
-        row => ({
-          ...row,
-          before: JSON.parse(row.beforeJson ?? 'null'),
-          after: JSON.parse(row.afterJson ?? 'null'),
-        }),
-      );
-    },
+    handle: ({ ctx, query }) => listAudit(ctx.db, query),
   }),
 ];

@@ -1,4 +1,5 @@
 import {
+  branchChoicesSchema,
   branchCreateRequest,
   branchEditRequest,
   branchSchema,
@@ -9,6 +10,7 @@ import {
 import { inScope } from '../caller';
 import { fetchPage } from '../paging';
 import { type Route, route } from '../route';
+import { branchChoices } from './choices';
 import { createBranch } from './create-branch';
 import { editBranch } from './edit-branch';
 import { presentBranch } from './queries';
@@ -28,6 +30,14 @@ export const branchRoutes: Route[] = [
         query,
         row => presentBranch(row, ctx.clock.now()),
       ),
+  }),
+  route({
+    method: 'GET',
+    url: '/branch-choices',
+    summary: 'List the currencies and time zones that a branch can have',
+    access: 'owner',
+    returns: branchChoicesSchema,
+    handle: async ({ reader }) => branchChoices(reader.language),
   }),
   route({
     method: 'POST',
