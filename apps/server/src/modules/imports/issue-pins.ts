@@ -1,0 +1,70 @@
+import type { Slip, SlipAudience } from '@portal/contract';
+import pLimit from 'p-limit';
+import { hashSecret, randomPin } from '../../adapters/secrets';
+import type { Context } from '../../context';
+import type { CustomerRow } from '../../db/tables/core';
+import { transact } from '../../db/transact';
+import type { Db } from '../../db/types';
+import { notFound } from '../../refusal';
+import { scanAll } from '../../tables/scan';
+import { inScope, type Scope, type StaffCaller } from '../caller';
+import { storeOneTimePin } from '../customers/reset-pin';
+import { lockCustomer } from '../ledger/lock';
+import { NO_PIN } from './import-customers';
+
+/** Slips take one of the two hashing slots at most, which leaves the other for sign-ins. */
+const oneHashAtATime = pLimit(1);
+
+export type SlipHolder = Pick<CustomerRow, 'id' | 'name' | 'code' | 'legacyNumber'>;
+
+/** The ids of a branch's customers who need a slip, in order of name. */
+export async function slipAudienceOf(
+  db: Db,
+  branchId: string,
+  who: SlipAudience,
+): Promise<string[]> {
+  const customers = db
+    .selectFrom('customers')
+    .select(['id', 'searchText'])
+    .where('branchId', '=', branchId)
+    .where('mustChangePin', '=', 1)
+    .$if(who === 'no_pin', query => query.where('pinHash', '=', NO_PIN));
+  return (await scanAll(customers, { table: 'customers', by: 'searchText' })).map(({ id }) => id);
+}
+
+/** These customers by id, all of whom must be in scope. */
+export async function slipHolders(
+  db: Db,
+  scope: Scope,
+  ids: string[],
+): Promise<Map<string, SlipHolder>> {
+  const holders = await db
+    .selectFrom('customers')
+    .select(['id', 'name', 'code', 'legacyNumber'])
+    .where('id', 'in', ids)
+    .where(inScope(scope, 'branchId'))
+    .execute();
+  if (holders.length < new Set(ids).size) throw notFound();
+  return new Map(holders.map(holder => [holder.id, holder]));
+}
+
+/** Gives new one-time PINs, which only the reply holds. Anyone who has chosen their own is left out. */
+export async function issuePins(
+  { db, clock }: Context,
+  staff: StaffCaller,
+  customerIds: string[],
+): Promise<Slip[]> {
+  await slipHolders(db, staff.scope, customerIds);
+  const slips: Slip[] = [];
+  for (const customerId of new Set(customerIds)) {
+    const oneTimePin = randomPin();
+    const pinHash = await oneHashAtATime(() => hashSecret(oneTimePin));
+    const stored = await transact(db, async trx => {
+      const { mustChangePin } = await lockCustomer(trx, customerId, staff.scope);
+      if (mustChangePin) await storeOneTimePin(trx, clock.now(), staff, customerId, pinHash);
+      return mustChangePin;
+    });
+    if (stored) slips.push({ customerId, oneTimePin });
+  }
+  return slips;
+}

@@ -1,0 +1,85 @@
+import {
+  customerIdsSchema,
+  importCustomersRequest,
+  importOutcomeSchema,
+  importPreviewSchema,
+  issuePinsRequest,
+  slipAudienceQuery,
+  slipsPdfRequest,
+  slipsSchema,
+  TABLE_LIMITS,
+  tableUploadParts,
+} from '@portal/contract';
+import { readTableUpload } from '../../tables/upload';
+import { findBranch } from '../branches/queries';
+import { type Route, route } from '../route';
+import { importCustomers } from './import-customers';
+import { issuePins, slipAudienceOf } from './issue-pins';
+import { previewImport } from './preview-import';
+import { CUSTOMER_VOCABULARY } from './vocabulary';
+
+const CUSTOMER_LIST = { maxRows: TABLE_LIMITS.customerRows, vocabulary: CUSTOMER_VOCABULARY };
+const LONG_BODY = { bodyLimit: 1024 * 1024 };
+
+export const importRoutes: Route[] = [
+  route({
+    method: 'POST',
+    url: '/imports/preview',
+    summary: 'Read a customer list without storing it: its problems, and the rows that are ready',
+    access: 'staff',
+    multipart: tableUploadParts,
+    returns: importPreviewSchema,
+    handle: async ({ ctx, caller, request, reader }) =>
+      previewImport(
+        ctx,
+        await readTableUpload(ctx.db, caller.scope, request, CUSTOMER_LIST),
+        reader,
+      ),
+  }),
+  route({
+    method: 'POST',
+    url: '/imports/customers',
+    summary: 'Import previewed customers. Those of an earlier import are not added again',
+    access: 'staff',
+    body: importCustomersRequest,
+    options: LONG_BODY,
+    returns: importOutcomeSchema,
+    handle: ({ ctx, caller, body }) => importCustomers(ctx, caller, body),
+  }),
+  route({
+    method: 'GET',
+    url: '/slips',
+    summary: "List a branch's customers who need a sign-in slip",
+    access: 'staff',
+    query: slipAudienceQuery,
+    returns: customerIdsSchema,
+    async handle({ ctx: { db }, caller, query }) {
+      await findBranch(db, caller.scope, query.branchId);
+      return { customerIds: await slipAudienceOf(db, query.branchId, query.who) };
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/slips',
+    summary: 'Give new one-time PINs to customers who have not yet chosen their own',
+    access: 'staff',
+    body: issuePinsRequest,
+    returns: slipsSchema,
+    handle: async ({ ctx, caller, body }) => ({
+      slips: await issuePins(ctx, caller, body.customerIds),
+    }),
+  }),
+  route({
+    method: 'POST',
+    url: '/slips/pdf',
+    summary: 'Lay out slips for printing. The server keeps no PIN, so the caller sends them back',
+    access: 'staff',
+    body: slipsPdfRequest,
+    options: LONG_BODY,
+    returns: 'application/pdf',
+    async handle({ ctx, caller, body, reader }) {
+      const { slipsPdf } = await import('./slips-pdf');
+      return slipsPdf(ctx, caller.scope, body.slips, reader);
+    },
+  }),
+];

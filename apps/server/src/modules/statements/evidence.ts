@@ -1,0 +1,65 @@
+import { addDays, type Deposit, type Evidence, LIMITS } from '@portal/contract';
+import type { Db } from '../../db/types';
+import type { StaffCaller } from '../caller';
+import { findPayment } from '../payments/queries';
+import { depositDays } from './closeness';
+import { booksAround, depositsOf, statementsThrough, type StoredClaim } from './queries';
+import { reconcile } from './reconcile';
+import { appearsWhole, isTelling, textKeyOf } from './references';
+
+const LOOKALIKES = 3;
+
+/**
+ * Used deposits that the reference and dates alone would miss: one that staff already recorded for
+ * this customer under the bank's wording, and an old one that is claimed again with a new date.
+ */
+async function usedLookalikes(db: Db, branchId: string, claim: StoredClaim): Promise<Deposit[]> {
+  const used = depositsOf(db, branchId)
+    .where('deposits.amount', '=', claim.amount)
+    .where('state', '=', 'used')
+    .orderBy('day', 'desc')
+    .limit(LOOKALIKES);
+  const ownPayments = db
+    .selectFrom('payments')
+    .select('id')
+    .where('customerId', '=', claim.customerId);
+  const own = await used
+    .where('day', 'in', depositDays(claim.transferDate))
+    .where('paymentId', 'in', ownPayments)
+    .execute();
+  if (!isTelling(claim.bankReference)) return own;
+  const earlier = await used
+    .where('day', '>=', addDays(claim.transferDate, -LIMITS.transferAgeDays))
+    .where('textKey', 'like', `%${textKeyOf(claim.bankReference)}%`)
+    .execute();
+  return [...own, ...earlier.filter(deposit => appearsWhole(claim.bankReference, deposit.text))];
+}
+
+/** What the statements say about a payment: the deposit that backs it, or those that might. */
+export async function evidenceFor(
+  db: Db,
+  staff: StaffCaller,
+  paymentId: string,
+): Promise<Evidence> {
+  const { branchId, status, transferDate } = await findPayment(db, staff, paymentId);
+  const backedBy = await depositsOf(db, branchId)
+    .where('paymentId', '=', paymentId)
+    .executeTakeFirst();
+  const evidence: Evidence = {
+    statementsThrough: await statementsThrough(db, branchId),
+    backedBy: backedBy ?? null,
+    exact: null,
+    suggestions: [],
+    used: [],
+  };
+  if (status !== 'pending' || !transferDate) return evidence;
+
+  const books = await booksAround(db, branchId, transferDate, transferDate);
+  const claim = books.claims.find(({ id }) => id === paymentId);
+  if (!claim) return evidence;
+  const findings = (await reconcile(books)).findingsOf(claim);
+  if (findings.exact) return { ...evidence, ...findings };
+  const used = [...findings.used, ...(await usedLookalikes(db, branchId, claim))];
+  const distinct = new Map(used.map(deposit => [deposit.id, deposit]));
+  return { ...evidence, ...findings, used: [...distinct.values()].slice(0, LOOKALIKES) };
+}

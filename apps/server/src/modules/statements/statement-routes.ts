@@ -1,0 +1,130 @@
+import {
+  approvedMatchesSchema,
+  approveMatchesRequest,
+  branchPageQuery,
+  checkedClaimSchema,
+  claimListQuery,
+  evidenceSchema,
+  idParams,
+  oneBranchQuery,
+  pageOf,
+  reconciliationSchema,
+  statementPreviewSchema,
+  statementSchema,
+  statementUploadParts,
+  TABLE_LIMITS,
+  tableUploadParts,
+} from '@portal/contract';
+import { transact } from '../../db/transact';
+import { readTableUpload } from '../../tables/upload';
+import { findBranch } from '../branches/queries';
+import { fetchPage } from '../paging';
+import { type Route, route } from '../route';
+import { approveMatches } from './approve-matches';
+import { evidenceFor } from './evidence';
+import { listClaims, readReconciliation } from './lists';
+import { previewStatement } from './preview-statement';
+import { readStatement } from './read-statement';
+import { storeStatement } from './store-statement';
+import { STATEMENT_VOCABULARY } from './vocabulary';
+import { withdrawStatement } from './withdraw-statement';
+
+const STATEMENT = { maxRows: TABLE_LIMITS.statementRows, vocabulary: STATEMENT_VOCABULARY };
+
+export const statementRoutes: Route[] = [
+  route({
+    method: 'POST',
+    url: '/statements/preview',
+    summary: 'Read a bank statement without storing it: its columns, questions and problems',
+    access: 'staff',
+    multipart: tableUploadParts,
+    returns: statementPreviewSchema,
+    async handle({ ctx, caller, request, reader }) {
+      const upload = await readTableUpload(ctx.db, caller.scope, request, STATEMENT);
+      return previewStatement(ctx.db, upload.branch.id, await readStatement(ctx, upload, reader));
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/statements',
+    summary: "Store a bank statement's new deposits, and remember its columns",
+    access: 'staff',
+    multipart: statementUploadParts,
+    returns: statementSchema,
+    async handle({ ctx, caller, request, reader }) {
+      const upload = await readTableUpload(ctx.db, caller.scope, request, STATEMENT);
+      const statement = await readStatement(ctx, upload, reader);
+      const skipProblems = upload.fields.get('skipProblems') === 'true';
+      return storeStatement(ctx, caller, upload.branch.id, statement, skipProblems);
+    },
+  }),
+  route({
+    method: 'GET',
+    url: '/statements',
+    summary: "List a branch's uploaded statements, newest first",
+    access: 'staff',
+    query: branchPageQuery,
+    returns: pageOf(statementSchema),
+    async handle({ ctx: { db }, caller, query }) {
+      await findBranch(db, caller.scope, query.branchId);
+      return fetchPage(
+        db.selectFrom('statements').selectAll().where('branchId', '=', query.branchId),
+        { table: 'statements', by: 'uploadedAt', direction: 'desc' },
+        query,
+        row => row,
+      );
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/statements/:id/withdraw',
+    summary: 'Withdraw a mistaken upload. Its deposits that back a payment stay',
+    access: 'staff',
+    params: idParams,
+    returns: statementSchema,
+    handle: ({ ctx, caller, params }) =>
+      transact(ctx.db, trx => withdrawStatement(trx, ctx.clock.now(), caller, params.id)),
+  }),
+  route({
+    method: 'GET',
+    url: '/reconciliation',
+    summary: "Match a branch's pending transfers to its deposits",
+    access: 'staff',
+    query: oneBranchQuery,
+    returns: reconciliationSchema,
+    async handle({ ctx: { db }, caller, query }) {
+      await findBranch(db, caller.scope, query.branchId);
+      return readReconciliation(db, query.branchId);
+    },
+  }),
+  route({
+    method: 'GET',
+    url: '/reconciliation/claims',
+    summary: 'List the pending transfers that have an exact match, or those that have none',
+    access: 'staff',
+    query: claimListQuery,
+    returns: pageOf(checkedClaimSchema),
+    async handle({ ctx: { db }, caller, query }) {
+      await findBranch(db, caller.scope, query.branchId);
+      return listClaims(db, query);
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/reconciliation/approve',
+    summary: 'Approve confirmed matches. Those that are no longer exact are skipped',
+    access: 'staff',
+    body: approveMatchesRequest,
+    returns: approvedMatchesSchema,
+    handle: ({ ctx, caller, body }) => approveMatches(ctx, caller, body),
+  }),
+  route({
+    method: 'GET',
+    url: '/payments/:id/evidence',
+    summary: 'Read what the bank statements say about a payment',
+    access: 'staff',
+    params: idParams,
+    returns: evidenceSchema,
+    handle: ({ ctx, caller, params }) => evidenceFor(ctx.db, caller, params.id),
+  }),
+];
