@@ -1,4 +1,8 @@
-import type en from '../en/staff';
+import admin from './staff/admin';
+import billing from './staff/billing';
+import customers from './staff/customers';
+import dashboard from './staff/dashboard';
+import general from './staff/general';
+import review from './staff/review';
 
-/** Model-translated. */
-export default { dashboard: { title: 'Panel' } } satisfies typeof en;
+export default { ...general, ...dashboard, ...review, ...customers, ...billing, ...admin };

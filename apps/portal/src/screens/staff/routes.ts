@@ -1,11 +1,33 @@
+import type { CustomerFilter } from '@portal/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { WithTabs } from '../route-types';
 
-export type StaffTab = 'DashboardTab';
+export type StaffTab = 'DashboardTab' | 'ReviewTab' | 'CustomersTab' | 'MoreTab';
+
+/** A list, with the record that is open beside it or in its place. */
+type Listed = { id?: string } | undefined;
 
 export type StaffScreens = {
   Dashboard: undefined;
+  Collections: Listed;
+  CardAlerts: undefined;
+  Review: undefined;
+  ReviewItem: { id: string };
+  Customers: { id?: string; filter?: CustomerFilter } | undefined;
+  Customer: { id: string; filter?: CustomerFilter };
+  NewCustomer: undefined;
+  EditCustomer: { id: string };
+  IssueInvoice: { id: string };
+  Invoice: { id: string };
+  Payment: { id: string };
+  More: undefined;
+  Plans: Listed;
+  Branches: Listed;
+  Staff: Listed;
+  Audit: undefined;
+  Provider: undefined;
+  Password: undefined;
   Statements: undefined;
   Import: undefined;
 };

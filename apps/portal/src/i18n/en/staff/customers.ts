@@ -1,0 +1,65 @@
+export default {
+  customers: {
+    title: 'Customers',
+    new: 'New customer',
+    create: 'Create customer',
+    created: 'Customer created',
+    another: 'Add another',
+    search: 'Search by code or name',
+    view: {
+      all: 'All',
+      overdue: 'Overdue',
+      reconnect: 'Reconnect',
+    },
+    none: {
+      all: 'No customers yet',
+      search: 'No customer found',
+      overdue: 'Nobody is overdue',
+      reconnect: 'Nobody to reconnect',
+    },
+    noneHint: {
+      all: 'Add one, or import a spreadsheet from More.',
+      search: 'Check the spelling, the branch and the tab.',
+      overdue: 'Customers who fall behind appear here.',
+      reconnect: 'Suspended and cut-off customers appear here once they have paid up.',
+    },
+  },
+  customer: {
+    edit: 'Edit details',
+    editTitle: 'Edit customer',
+    statusSince: 'Status since',
+    nextDue: 'Next due date',
+    overdue: 'Overdue, was due',
+    locked: 'Sign-in is locked until {{time}}. Resetting the PIN lifts the lock.',
+    noOwnPin: 'Has not replaced the one-time PIN yet.',
+    invoices: 'Invoices',
+    payments: 'Payments',
+    noInvoices: 'No invoices yet',
+    noPayments: 'No payments yet',
+    dueDayHint: 'The day of each month, from 1 to 28.',
+    dueDayChange: 'From 1 to 28. After a change, one prorated invoice bridges to the new day.',
+    firstDueHint: 'Leave empty for the next due day. Nothing earlier is billed.',
+  },
+  pin: {
+    oneTime: 'One-time PIN',
+    shownOnce:
+      'This PIN is shown only now. Give both to the customer, who chooses a new PIN at the first sign-in.',
+    reset: 'Reset PIN',
+    resetTitle: 'Reset the PIN?',
+    resetMessage:
+      '{{name}} will be signed out everywhere, and will need the new one-time PIN to sign in.',
+    newTitle: 'PIN reset',
+  },
+  status: {
+    title: 'Change status',
+    changed: 'Status changed. The customer has been sent a notice.',
+    reason: 'Reason (optional)',
+    effect: {
+      active: 'In service, and billed monthly',
+      suspended: 'Out of service, and still billed',
+      cut_off: 'Out of service, and no longer billed',
+    },
+    bills: 'Reconnecting bills {{amount}} now, for these days of service:',
+    billsNothing: 'Reconnecting bills nothing now.',
+  },
+};

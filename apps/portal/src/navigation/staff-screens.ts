@@ -1,0 +1,111 @@
+import { lazy } from 'react';
+import type { StaffScreens, StaffTab } from '../screens/staff/routes';
+import type { ScreenTable } from './tabbed-area';
+
+export const staffScreens: ScreenTable<StaffScreens, StaffTab> = {
+  Dashboard: {
+    path: 'staff',
+    tab: 'DashboardTab',
+    component: lazy(() => import('../screens/staff/dashboard/dashboard-screen')),
+  },
+  Collections: {
+    path: 'staff/collections/:id?',
+    tab: 'DashboardTab',
+    component: lazy(() => import('../screens/staff/dashboard/collections-screen')),
+  },
+  CardAlerts: {
+    path: 'staff/card-alerts',
+    tab: 'DashboardTab',
+    component: lazy(() => import('../screens/staff/dashboard/card-alerts-screen')),
+  },
+  Review: {
+    path: 'staff/review',
+    tab: 'ReviewTab',
+    component: lazy(() => import('../screens/staff/review/review-screen')),
+  },
+  ReviewItem: {
+    path: 'staff/review/:id',
+    tab: 'ReviewTab',
+    component: lazy(() => import('../screens/staff/review/review-item-screen')),
+  },
+  Customers: {
+    path: 'staff/customers',
+    tab: 'CustomersTab',
+    component: lazy(() => import('../screens/staff/customers/customers-screen')),
+  },
+  Customer: {
+    path: 'staff/customers/:id',
+    tab: 'CustomersTab',
+    component: lazy(() => import('../screens/staff/customers/customers-screen')),
+  },
+  NewCustomer: {
+    path: 'staff/customers/new',
+    tab: 'CustomersTab',
+    component: lazy(() => import('../screens/staff/customers/new-customer-screen')),
+  },
+  EditCustomer: {
+    path: 'staff/customers/:id/edit',
+    tab: 'CustomersTab',
+    component: lazy(() => import('../screens/staff/customers/edit-customer-screen')),
+  },
+  IssueInvoice: {
+    path: 'staff/customers/:id/invoice',
+    tab: 'CustomersTab',
+    component: lazy(() => import('../screens/staff/billing/issue-invoice-screen')),
+  },
+  Invoice: {
+    path: 'staff/invoices/:id',
+    tab: 'CustomersTab',
+    component: lazy(() => import('../screens/staff/billing/invoice-screen')),
+  },
+  Payment: {
+    path: 'staff/payments/:id',
+    tab: 'CustomersTab',
+    component: lazy(() => import('../screens/staff/billing/payment-screen')),
+  },
+  More: {
+    path: 'staff/more',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/more/more-screen')),
+  },
+  Plans: {
+    path: 'staff/plans/:id?',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/admin/plans-screen')),
+  },
+  Branches: {
+    path: 'staff/branches/:id?',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/admin/branches-screen')),
+  },
+  Staff: {
+    path: 'staff/accounts/:id?',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/admin/staff-screen')),
+  },
+  Audit: {
+    path: 'staff/audit',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/audit/audit-screen')),
+  },
+  Provider: {
+    path: 'staff/provider',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/more/provider-screen')),
+  },
+  Password: {
+    path: 'staff/password',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/more/password-screen')),
+  },
+  Statements: {
+    path: 'staff/statements',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/statements/statements-screen')),
+  },
+  Import: {
+    path: 'staff/import',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/import/import-screen')),
+  },
+};

@@ -1,0 +1,5 @@
+/** What each key does, by its lower-case character. */
+export type Shortcuts = Record<string, (() => void) | false | undefined>;
+
+/** Keys of the `page` rest while a dialog is open. Returns the function that stops listening. */
+export type ListenForKeys = (scope: 'page' | 'dialog', onKey: (key: string) => void) => () => void;

@@ -1,0 +1,14 @@
+import type { ListenForKeys } from './shortcuts-types';
+
+export const hasShortcuts: boolean = true;
+
+export const listenForKeys: ListenForKeys = (scope, onKey) => {
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (event.repeat || event.ctrlKey || event.metaKey || event.altKey) return;
+    if ((event.target as Element).matches('input, textarea')) return;
+    if (scope === 'page' && document.querySelector('[aria-modal]')) return;
+    onKey(event.key.toLowerCase());
+  };
+  document.addEventListener('keydown', onKeyDown);
+  return () => document.removeEventListener('keydown', onKeyDown);
+};

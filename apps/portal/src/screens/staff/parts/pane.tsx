@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../../../theme/theme';
+
+/** A column of cards that scrolls by itself, beside other columns. */
+export function Pane({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.pane}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A scroll view clips, so it reaches out to leave room for shadows and focus rings.
+  pane: { flex: 1, marginHorizontal: -space.s },
+  content: {
+    flexGrow: 1,
+    gap: space.m + 2,
+    paddingHorizontal: space.s,
+    paddingBottom: space.gutter,
+  },
+});

@@ -1,0 +1,33 @@
+import { reasonRequest } from '@portal/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Field } from '../../../components/field';
+import { Text } from '../../../components/text';
+import { useForm } from '../../../hooks/use-form';
+import { FormDialog } from './form-dialog';
+
+interface ReasonDialogProps {
+  title: string;
+  /** What the action will do. */
+  message: string;
+  submitLabel: string;
+  danger?: boolean;
+  send: (reason: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks for the reason that an action needs, and closes once the action is done. */
+export function ReasonDialog({ message, send, ...dialog }: ReasonDialogProps): ReactNode {
+  const { t } = useTranslation('staff');
+  const form = useForm({
+    defaults: { reason: '' },
+    schema: reasonRequest,
+    onSubmit: ({ reason }) => send(reason).then(dialog.onClose),
+  });
+  return (
+    <FormDialog form={form} {...dialog}>
+      <Text tone="quiet">{message}</Text>
+      <Field label={t('field.reason')} {...form.field('reason')} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,67 @@
+import { reasonRequest } from '@portal/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Field } from '../../../components/field';
+import { useControlStyles } from '../../../components/field-frame';
+import { Column } from '../../../components/layout';
+import { Pill } from '../../../components/pill';
+import { Text } from '../../../components/text';
+import { Touchable } from '../../../components/touchable';
+import { useForm } from '../../../hooks/use-form';
+import { useShortcuts } from '../../../hooks/use-shortcuts';
+import { space } from '../../../theme/theme';
+import { FormDialog } from '../parts/form-dialog';
+
+const COMMON_REASONS = ['notReceived', 'unreadable', 'duplicate', 'mismatch'] as const;
+
+interface RejectDialogProps {
+  keys: boolean;
+  reject: (reason: string) => Promise<void>;
+  onClose: () => void;
+}
+
+export function RejectDialog({ keys, reject, onClose }: RejectDialogProps): ReactNode {
+  const { t } = useTranslation('staff');
+  const control = useControlStyles();
+  const form = useForm({
+    defaults: { reason: '' },
+    schema: reasonRequest,
+    onSubmit: ({ reason }) => reject(reason).then(onClose),
+  });
+  const reasons = COMMON_REASONS.map((name, at) => {
+    const text = t(`reject.common.${name}`);
+    const send = (): void => {
+      form.set('reason', text);
+      form.submit();
+    };
+    return { text, key: String(at + 1), send };
+  });
+  const usable = keys && !form.submitting;
+  useShortcuts(Object.fromEntries(reasons.map(({ key, send }) => [key, usable && send])), 'dialog');
+  return (
+    <FormDialog
+      danger
+      {...{ form, onClose }}
+      title={t('reject.title')}
+      submitLabel={t('review.reject')}
+    >
+      <Text variant="detail" tone="quiet">
+        {t('reject.hint')}
+      </Text>
+      <Column gap={space.s}>
+        {reasons.map(({ text, key, send }) => (
+          <Touchable key={key} disabled={form.submitting} onPress={send} style={control.box}>
+            <Text variant="detail" style={styles.reason}>
+              {text}
+            </Text>
+            {keys && <Pill tone="quiet" label={key} />}
+          </Touchable>
+        ))}
+      </Column>
+      <Field label={t('reject.own')} {...form.field('reason')} />
+    </FormDialog>
+  );
+}
+
+const styles = StyleSheet.create({ reason: { flex: 1, minWidth: 0, paddingVertical: space.s } });

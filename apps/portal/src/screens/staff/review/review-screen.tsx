@@ -1,0 +1,73 @@
+import { type ReactNode, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Column, Row } from '../../../components/layout';
+import { Page, RefreshButton } from '../../../components/page';
+import { Text } from '../../../components/text';
+import { Switch } from '../../../components/toggles';
+import { hasShortcuts } from '../../../platform/shortcuts';
+import { space } from '../../../theme/theme';
+import { BranchPicker } from '../branch-choice';
+import type { StaffScreenProps } from '../routes';
+import { OpenTransfer, useEmptyQueue } from './open-transfer';
+import { QueueList } from './queue-list';
+import { KeysSetting, useKeysOn } from './use-keys-setting';
+import { useReviewQueue } from './use-review-queue';
+
+/** The rail, the queue, a readable photo and the figures need this much side by side. */
+const THREE_PANES_FROM = 1180;
+
+export default function ReviewScreen({ navigation }: StaffScreenProps<'Review'>): ReactNode {
+  const { t } = useTranslation('staff');
+  const queue = useReviewQueue();
+  const empty = useEmptyQueue();
+  const setting = useContext(KeysSetting);
+  const keys = useKeysOn();
+  const { read } = queue;
+  const title = t('review.title');
+
+  if (useWindowDimensions().width < THREE_PANES_FROM) {
+    return (
+      <Page {...{ title, read }} scroll={false}>
+        <BranchPicker />
+        <QueueList {...{ read, empty }} onOpen={id => navigation.navigate('ReviewItem', { id })} />
+      </Page>
+    );
+  }
+  return (
+    <Page title={title} hideTitle width="full" scroll={false}>
+      <View style={styles.split}>
+        <Column style={styles.queue}>
+          <Row spread>
+            <Text variant="title" level={1}>
+              {title}
+            </Text>
+            <RefreshButton read={read} />
+          </Row>
+          <BranchPicker />
+          <Column grow>
+            {read.data?.length ? (
+              <QueueList {...{ read, empty }} selectedId={queue.openId} onOpen={queue.open} />
+            ) : null}
+          </Column>
+          {hasShortcuts && (
+            <Switch
+              label={t('review.keys')}
+              detail={t('review.keysHint')}
+              value={setting.on}
+              onChange={setting.set}
+            />
+          )}
+        </Column>
+        <Column grow>
+          <OpenTransfer {...{ queue, keys }} />
+        </Column>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { flex: 1, minHeight: 0, flexDirection: 'row', gap: space.gutter },
+  queue: { width: 260, paddingBottom: space.m },
+});
