@@ -1,0 +1,119 @@
+import { sql } from 'kysely';
+import { raiseAlert } from '../../src/modules/cards/alerts';
+import { type Client, ok } from '../support/client';
+import { OWNER } from '../support/portal';
+import { PIN, samplePhoto, STAFF_PASSWORD } from '../support/seeding';
+import { usePortal } from '../support/use-portal';
+
+export interface Actor {
+  api: Client;
+  /** Their PIN or password. */
+  secret?: string;
+}
+
+/**
+ * `target` holds one customer's and one branch's records. Everyone in `outsiders` must be kept
+ * from them, and those in `insiders` may use them.
+ */
+export async function useWorld() {
+  const portal = await usePortal();
+  const { owner, ctx } = portal;
+  const branch = await portal.addBranch({ taxId: 'Private tax id', bankAccount: '7700 1122' });
+  const customer = await portal.addCustomer(branch, { name: 'Private Customer' });
+  const admin = await portal.addAdmin([branch], { displayName: 'Private Admin' });
+  const addInvoice = () => portal.addInvoice(customer, { description: 'Private charge' });
+  const nextInvoice = async () => ({ amount: 2500, invoiceIds: [(await addInvoice()).id] });
+  const approved = await portal.addApprovedTransfer(customer, await nextInvoice());
+  const pending = await portal.addTransfer(customer, await nextInvoice());
+  const doubtful = await portal.addTransfer(customer, await nextInvoice());
+  const startCard = async () => ok(await customer.api.post('/payments/card', await nextInvoice()));
+  const card = await startCard();
+  const { id: paymentId, processorRef } = await startCard();
+  const alert = { kind: 'unconfirmed', about: paymentId, paymentId, processorRef } as const;
+  await raiseAlert(ctx.db, ctx.clock.now(), alert);
+  const target = {
+    branch,
+    plan: branch.plan,
+    admin,
+    customer,
+    forgetful: await portal.addNewCustomer(branch, { name: 'Private Newcomer' }),
+    invoice: await addInvoice(),
+    mistakenInvoice: await addInvoice(),
+    approved,
+    receipt: approved.receipt,
+    pending,
+    doubtful,
+    card,
+    alert: (await owner.read('/card-alerts')).items[0],
+    notice: (await customer.api.read('/notifications')).items[0],
+  };
+
+  const neighbour = await portal.addCustomer(branch, { name: 'Next Door' });
+  await portal.addInvoice(neighbour);
+  const newcomer = await portal.addNewCustomer(branch);
+  const formerAdmin = await portal.addAdmin([branch]);
+  ok(await owner.patch(`/staff/${formerAdmin.id}`, { active: false }));
+  const elsewhere = await portal.addBranch({ name: 'South' });
+  const otherAdmin = await portal.addAdmin([elsewhere]);
+  const otherCustomer = await portal.addCustomer(elsewhere);
+  await portal.addInvoice(otherCustomer);
+  // The same reference as the target's, so that a review flag could name the target.
+  const lookalike = await portal.addTransfer(otherCustomer, {
+    bankReference: doubtful.bankReference,
+  });
+
+  const targetIds: string[] = Object.values(target).map(record => record.id);
+  const ownIds = [neighbour.id, newcomer.id, otherAdmin.id];
+
+  async function allRows() {
+    const rows: Record<string, unknown>[] = [];
+    for (const { name } of await ctx.db.introspection.getTables())
+      rows.push(...(await sql<any>`select * from ${sql.table(name)}`.execute(ctx.db)).rows);
+    return rows;
+  }
+
+  return {
+    portal,
+    target,
+    photo: await samplePhoto(),
+    /** The other administrator's own records, to send together with the target's. */
+    elsewhere: { branch: elsewhere, customer: otherCustomer, lookalike },
+    outsiders: {
+      stranger: { api: portal.stranger },
+      formerAdmin: { api: formerAdmin.api, secret: STAFF_PASSWORD },
+      newcomer: {
+        api: await portal.signIn(newcomer.code, newcomer.oneTimePin),
+        secret: newcomer.oneTimePin,
+      },
+      neighbour: { api: neighbour.api, secret: PIN },
+      otherAdmin: { api: otherAdmin.api, secret: STAFF_PASSWORD },
+    } satisfies Record<string, Actor>,
+    insiders: {
+      customer: { api: customer.api, secret: PIN },
+      admin: { api: admin.api, secret: STAFF_PASSWORD },
+      owner: { api: owner, secret: OWNER.password },
+    } satisfies Record<string, Actor>,
+    /** What no outsider may be told. The neighbour shares the branch and the plan. */
+    secretsFrom(outsider: string): string[] {
+      const shared = [branch.id, branch.plan.id, branch.bankAccount];
+      const facts = [customer.code, target.invoice.number, pending.bankReference, processorRef];
+      return ['Private', target.receipt.verificationCode, ...facts, ...targetIds, ...shared].filter(
+        secret => outsider !== 'neighbour' || !shared.includes(secret),
+      );
+    },
+    /** Every stored row that mentions the target, apart from the outsiders' own. */
+    async targetRows() {
+      const mentions = (row: string, ids: string[]) => ids.some(id => row.includes(id));
+      const rows = (await allRows()).map(row => JSON.stringify(row));
+      return rows.filter(row => mentions(row, targetIds) && !mentions(row, ownIds)).sort();
+    },
+    async storedHashes() {
+      const cells = (await allRows()).flatMap(row => Object.entries(row));
+      return cells.flatMap(([column, value]) =>
+        /Hash$/.test(column) && value ? String(value) : [],
+      );
+    },
+  };
+}
+
+export type World = Awaited<ReturnType<typeof useWorld>>;
