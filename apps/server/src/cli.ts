@@ -33,6 +33,14 @@ program
     await resetOwnerPassword(readSettings(process.env), username);
   });
 
+program
+  .command('check-card-processor')
+  .description("run the contract test on CARD_PROCESSOR's adapter, with the processor's test keys")
+  .action(async () => {
+    const { checkCardProcessor } = await import('./commands/check-card-processor');
+    await checkCardProcessor(readSettings(process.env));
+  });
+
 const maintenance = () => import('./commands/maintenance');
 
 program

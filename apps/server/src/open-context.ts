@@ -20,7 +20,7 @@ export async function openContext(settings: Settings): Promise<Context> {
     const clock = new Clock();
     clock.heldAt = installation.clockHeldAt;
     const files = await openFileStore(settings);
-    const cards = await loadCardProcessor(settings, db, clock);
+    const cards = await loadCardProcessor(settings, db);
     return { db, clock, files, cards, log, sandbox: installation.mode === 'sandbox' };
   } catch (error) {
     await db.destroy();

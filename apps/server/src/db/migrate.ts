@@ -24,8 +24,8 @@ function forEngine(statement: string, engine: Engine): string {
 }
 
 /** Refuses data that a later version has written, which this one could misread or damage. */
-export function refuseIfNewer(applied: string[], known = MIGRATIONS): void {
-  const unknown = applied.filter(name => !(name in known));
+export function refuseIfNewer(applied: string[]): void {
+  const unknown = applied.filter(name => !(name in MIGRATIONS));
   if (unknown.length > 0) {
     throw new StartError(
       `The database is newer than this program (it has ${unknown.join(', ')}). Run the later version, or restore a backup made before the upgrade.`,
@@ -33,10 +33,7 @@ export function refuseIfNewer(applied: string[], known = MIGRATIONS): void {
   }
 }
 
-export async function schemaVersion(
-  db: Db,
-  known = MIGRATIONS,
-): Promise<{ applied: string[]; pending: string[] }> {
+export async function schemaVersion(db: Db): Promise<{ applied: string[]; pending: string[] }> {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
   const { rows } = tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)
     ? await sql<{ name: string }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(
@@ -44,26 +41,22 @@ export async function schemaVersion(
       )
     : { rows: [] };
   const applied = rows.map(row => row.name).sort();
-  refuseIfNewer(applied, known);
-  return { applied, pending: Object.keys(known).filter(name => !applied.includes(name)) };
+  refuseIfNewer(applied);
+  return { applied, pending: Object.keys(MIGRATIONS).filter(name => !applied.includes(name)) };
 }
 
 /**
  * Applies every pending migration in one transaction. Servers that start together take turns.
  * `beforeUpgrade` runs first when there is data of an earlier version to protect.
  */
-export async function migrate(
-  db: Db,
-  beforeUpgrade?: () => Promise<void>,
-  known = MIGRATIONS,
-): Promise<void> {
-  const { applied, pending } = await schemaVersion(db, known);
+export async function migrate(db: Db, beforeUpgrade?: () => Promise<void>): Promise<void> {
+  const { applied, pending } = await schemaVersion(db);
   if (pending.length === 0) return;
   if (applied.length > 0) await beforeUpgrade?.();
 
   const engine = engineOf(db);
   const migrations: Record<string, Migration> = {};
-  for (const [name, steps] of Object.entries(known)) {
+  for (const [name, steps] of Object.entries(MIGRATIONS)) {
     migrations[name] = {
       async up(trx) {
         for (const step of steps) await sql.raw(forEngine(step, engine)).execute(trx);

@@ -72,8 +72,25 @@ function word(
   return { code, message, ...details, ...(fields && { fields: Object.fromEntries(worded) }) };
 }
 
+const LINGER_MS = 30_000;
+
+/**
+ * Closing on a client that is still sending resets the connection, and it never reads our refusal.
+ * So the rest of its body is thrown away, for a limited time.
+ */
+function discardRest({ raw }: FastifyRequest, reply: FastifyReply): void {
+  const { socket } = raw;
+  reply.removeHeader('connection');
+  const cutOff = setTimeout(() => raw.complete || socket.destroy(), LINGER_MS).unref();
+  raw
+    .once('end', () => clearTimeout(cutOff))
+    .unpipe()
+    .resume();
+}
+
 /** The one place where a failure becomes an HTTP status. */
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  if (!request.raw.complete) discardRest(request, reply);
   const reader = new Reader(request.headers['accept-language']);
   const expected = asRefusal(error);
   if (!expected)

@@ -108,6 +108,14 @@ const transferPhotos = `
   select ${PAYMENT} || 'it is a transfer with no photo' as problem
   from payments p where method = 'transfer' and "receiptPhotoKey" is null`;
 
+const cards = `
+  select ${PAYMENT} || 'it is an approved card payment with no capture' as problem
+    from payments p where method = 'card' and status = 'approved'
+    and not exists (select 1 from card_captures where "paymentId" = p.id)
+  union all
+  select ${PAYMENT} || 'it is ' || status || ', but still holds invoice ' || "invoiceId"
+    from card_holds join payments p on p.id = "paymentId" where status <> 'processing'`;
+
 export const INVARIANTS: string[] = [
   invoices,
   payments,
@@ -119,4 +127,5 @@ export const INVARIANTS: string[] = [
   gaplessNumbers('receipt'),
   daysBilledOnce,
   transferPhotos,
+  cards,
 ];

@@ -24,6 +24,9 @@ beforeAll(async () => {
   const reversal = { reason: 'Bounced', reversePayment: true };
   ok(await owner.post(`/receipts/${bounced.receipt.id}/void`, reversal));
   const pending = await portal.addTransfer(debtor);
+  const card = ok(await debtor.api.post('/payments/card', { invoiceIds: [open.id] }));
+  // An opened sheet waits for a card, and does not confirm by itself.
+  await fetch(card.checkoutUrl);
 
   const voided = await portal.addInvoice(creditor);
   const credit = await portal.addApprovedTransfer(creditor);
@@ -39,6 +42,7 @@ beforeAll(async () => {
     payment,
     bounced,
     pending,
+    card,
     credit,
   };
   for (const [name, { id }] of Object.entries(records)) ids[name] = id;
@@ -58,6 +62,8 @@ test.each([
   ['payments', 'id', 'payment', 'status', 'rejected', 'payment', 'it brought 0'],
   ['payments', 'id', 'pending', 'unapplied', 5, 'debtor', '5 is credit while 2500 is owed'],
   ['payments', 'id', 'pending', 'receiptPhotoKey', null, 'pending', 'transfer with no photo'],
+  ['payments', 'id', 'payment', 'method', 'card', 'payment', 'card payment with no capture'],
+  ['payments', 'id', 'card', 'status', 'failed', 'card', 'still holds invoice'],
   ['customers', 'id', 'debtor', 'openingCredit', 700, 'debtor', 'the opening credit was 700'],
   ['customers', 'id', 'creditor', 'balance', 0, 'creditor', 'is 0, but should be -2500'],
   ['customers', 'id', 'debtor', 'oldestDueDate', null, 'debtor', 'none, but should be 2027-01-08'],

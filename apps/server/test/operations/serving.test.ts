@@ -1,0 +1,90 @@
+import { once } from 'node:events';
+import { rmSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { expect, test } from 'vitest';
+import { outageOf } from '../../src/db/outage';
+import { describeError } from '../../src/log';
+import { OWNER } from '../support/portal';
+import { useDebtor, usePortal } from '../support/use-portal';
+import { usePaidServer, useServer, useSettings } from './installation';
+
+test('private replies and refusals carry the security headers and are never cached', async () => {
+  const { portal, customer } = await useDebtor();
+  for (const { headers } of [await customer.api.get('/home'), await portal.stranger.get('/home')]) {
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'cache-control': 'no-store',
+      'content-security-policy': expect.stringMatching(
+        /script-src 'self';.*frame-ancestors 'none'/,
+      ),
+      'referrer-policy': 'no-referrer',
+      'strict-transport-security': 'max-age=31536000',
+      'x-content-type-options': 'nosniff',
+    });
+  }
+});
+
+test('the rate limit stops one account and spares its neighbours at the same address', async () => {
+  const { portal, branch, customer } = await useDebtor({ env: { CALLS_PER_MINUTE: '5' } });
+  const neighbour = await portal.addCustomer(branch);
+  const replies = await Promise.all(Array.from({ length: 12 }, () => customer.api.get('/home')));
+  const refused = replies.find(reply => reply.status === 429);
+  expect(refused.body.code).toBe('too_many');
+  expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
+  expect((await neighbour.api.get('/home')).status).toBe(200);
+});
+
+test.each([
+  ['a trusted proxy', 'loopback', 200],
+  ['anyone else', '', 429],
+])('X-Forwarded-For from %s', async (_, TRUST_PROXY, status) => {
+  const { stranger } = await usePortal({ env: { TRUST_PROXY } });
+  const from = (address: string) => ({ 'x-forwarded-for': address });
+  for (let attempt = 0; attempt < 10; attempt++)
+    await stranger.post('/auth/staff', { ...OWNER, password: 'wrong-guess' }, from('192.0.2.1'));
+  // The proxy appends the address that it saw. What comes before is the caller's own word.
+  expect((await stranger.post('/auth/staff', OWNER, from('192.0.2.2, 192.0.2.1'))).status).toBe(
+    429,
+  );
+  expect((await stranger.post('/auth/staff', OWNER, from('192.0.2.2'))).status).toBe(status);
+});
+
+test('a photo folder that cannot be written refuses the transfer and leaves no record', async () => {
+  const { customer, payment, ...server } = await usePaidServer(await useSettings());
+  const photos = join(server.photoPath, '../..');
+  rmSync(photos, { recursive: true });
+  expect((await customer.api.get(`/payments/${payment.id}/photo`)).body.code).toBe('photo_missing');
+
+  writeFileSync(photos, '');
+  const { status, body } = await server.sendTransfer(customer, {}, { 'accept-language': 'es' });
+  expect([status, body.code]).toEqual([503, 'photos_unavailable']);
+  expect(body.message).toContain('No se pueden guardar');
+  expect((await customer.api.read('/payments')).items).toHaveLength(1);
+});
+
+test('a request under way at shutdown is answered', async () => {
+  const server = await useServer(await useSettings());
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const call = request(`${server.url}/api/auth/staff`, { method: 'POST', headers });
+  await once(call, 'continue');
+  const stopped = server.stop();
+  const [response] = await once(call.end(JSON.stringify(OWNER)), 'response');
+  expect(JSON.parse(await text(response))).toHaveProperty('token');
+  await stopped;
+});
+
+test("a logged database error holds none of the row's values", async () => {
+  const { portal, customer } = await useDebtor({ env: { LOG_LEVEL: 'silent' } });
+  for (const change of [{ dueDay: 99 }, { dueDay: customer.code }]) {
+    const error = await portal.ctx.db
+      .updateTable('customers')
+      .set(change)
+      .execute()
+      .catch(e => e);
+    const logged = JSON.stringify(describeError(new AggregateError([error], 'A job failed')));
+    expect(logged).toContain(error.code);
+    expect(logged).not.toMatch(new RegExp(`${customer.code}|argon2|Sample Customer`));
+    expect(outageOf(error)).toBeNull();
+  }
+});
