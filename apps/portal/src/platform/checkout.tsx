@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { Empty, Loading } from '../components/states';
 import { useTheme } from '../theme/theme';
@@ -16,10 +16,15 @@ export function Checkout({ url, paymentId, onClose }: CheckoutProps): ReactNode 
   const [address, setAddress] = useState(url);
   const [attempt, setAttempt] = useState(0);
   const closed = useRef(false);
+  const [visible, setVisible] = useState(true);
 
+  // iOS strands a modal that is closed together with one above it, and the pay sheet lies under
+  // this one. So there `onClose` waits until this one has gone.
   function close() {
-    if (!closed.current) onClose();
+    if (closed.current) return;
     closed.current = true;
+    if (Platform.OS === 'ios') setVisible(false);
+    else onClose();
   }
 
   // The host is not compared: it is the server's setting, and coming back approves nothing.
@@ -30,7 +35,13 @@ export function Checkout({ url, paymentId, onClose }: CheckoutProps): ReactNode 
   }
 
   return (
-    <FullScreen title={t('checkout.title')} subtitle={ADDRESS.exec(address)?.[1]} onClose={close}>
+    <FullScreen
+      title={t('checkout.title')}
+      subtitle={ADDRESS.exec(address)?.[1]}
+      onClose={close}
+      visible={visible}
+      onDismiss={onClose}
+    >
       <WebView
         key={attempt}
         source={{ uri: url }}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View, type ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/button';
 import { Text } from '../components/text';
@@ -33,12 +33,25 @@ export function FullScreenBar({ title, subtitle, onClose }: BarProps): ReactNode
   );
 }
 
+type FullScreenProps = BarProps & Pick<ModalProps, 'children' | 'visible' | 'onDismiss'>;
+
 /** Covers the app with the camera, a photo or the processor's page, under a bar that closes it. */
-export function FullScreen({ children, ...bar }: BarProps & { children: ReactNode }): ReactNode {
+export function FullScreen({
+  children,
+  visible = true,
+  onDismiss,
+  ...bar
+}: FullScreenProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
-    <Modal statusBarTranslucent aria-label={bar.title} onRequestClose={bar.onClose}>
+    <Modal
+      statusBarTranslucent
+      visible={visible}
+      onDismiss={onDismiss}
+      aria-label={bar.title}
+      onRequestClose={bar.onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <FullScreenBar {...bar} />
         <View style={[styles.fill, { paddingBottom }]}>{children}</View>

@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { PhoneApp } from '../../src/phone-app';
 import { PIN } from './accounts';
 
@@ -45,4 +45,11 @@ export async function openHome({ code }: { code: string }) {
   launch();
   await signIn(code);
   await see('Your service');
+}
+
+export const findWebView = () => waitFor(() => screen.UNSAFE_getByType('WebView' as never));
+
+/** Android's Back, as the system sends it to the app. */
+export function pressBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }

@@ -8,7 +8,8 @@ export const testServer = (): {
 
 /** Sends a call for the brand's address to the test server, and refuses any other address. */
 export function fetchFromPortal(url: string, init?: RequestInit) {
-  if (!url.startsWith(`${brand.serverUrl}/`)) throw new Error(`${url} is not the portal`);
-  const local = testServer().address + url.slice(brand.serverUrl.length);
+  const { address } = testServer();
+  const local = url.replace(brand.serverUrl, address);
+  if (!local.startsWith(`${address}/`)) throw new Error(`${url} is not the portal`);
   return fetch(local, { ...init, redirect: 'manual' });
 }
