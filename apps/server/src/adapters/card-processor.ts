@@ -11,7 +11,7 @@ export interface CheckoutRequest {
   currencyDigits: number;
   /** The provider's name, for the payment sheet. */
   merchant: string;
-  /** The customer's language, such as `en` or `es`. */
+  /** The customer's language as a BCP 47 tag, such as `en` or `es-419`. */
   language: string;
   /** Where the browser goes afterwards, whatever the outcome. Arriving there approves nothing. */
   returnUrl: string;
@@ -84,8 +84,10 @@ export interface CardProcessor {
 
 /** The module's optional `testCards` export, with which the contract test plays the customer. */
 export interface TestCards {
+  /** What each test checkout is for, if the account cannot take 25.99 USD. */
+  price?: Pick<CheckoutRequest, 'amount' | 'currency' | 'currencyDigits'>;
   /** Finishes the checkout with a test card, and gives the callback if one can be had. */
-  submit(checkout: Checkout, card: 'approve' | 'decline'): Promise<Callback | null>;
+  submit?(checkout: Checkout, card: 'approve' | 'decline'): Promise<Callback | null>;
 }
 
 export interface CardProcessorModule {

@@ -3,7 +3,6 @@ import type { Db } from '../db/types';
 import type { Settings } from '../settings';
 import { StartError } from '../start-error';
 import type { CardProcessor, CardProcessorModule } from './card-processor';
-import type { Clock } from './clock';
 
 const METHODS = ['startCheckout', 'lookUp', 'cancel', 'readCallback'] as const;
 
@@ -28,11 +27,7 @@ export async function importCardProcessor(path: string): Promise<CardProcessorMo
 }
 
 /** The operator's adapter. Without one, a sandbox has the stand-in and a live installation none. */
-export async function loadCardProcessor(
-  settings: Settings,
-  db: Db,
-  _clock?: Clock,
-): Promise<CardProcessor | null> {
+export async function loadCardProcessor(settings: Settings, db: Db): Promise<CardProcessor | null> {
   if (settings.CARD_PROCESSOR) return (await importCardProcessor(settings.CARD_PROCESSOR)).default;
   if (settings.PORTAL_MODE !== 'sandbox') return null;
   const { createStandIn } = await import('./stand-in');

@@ -1,4 +1,6 @@
 import type { TestCard } from '../../src/adapters/stand-in';
+import { findCheckout } from '../../src/modules/cards/checkouts';
+import { reconcile } from '../../src/modules/cards/reconcile';
 import { ok } from './client';
 import type { TestPortal } from './portal';
 
@@ -16,15 +18,26 @@ export function submitTestCard(checkoutUrl: string, card: string) {
   return fetch(checkoutUrl, { method: 'POST', body, redirect: 'manual' });
 }
 
-/** Takes a card payment through the stand-in without waiting, and gives it decided. */
+/** Submits a card for a checkout and settles it without waiting. Gives the payment as it then is. */
+export async function finishCheckout(
+  portal: Pick<TestPortal, 'ctx'>,
+  customer: any,
+  { id, checkoutUrl }: { id: string; checkoutUrl: string },
+  card: TestCard = 'approve',
+) {
+  await submitTestCard(checkoutUrl, card);
+  await hurryStandIn(portal);
+  await reconcile(portal.ctx, (await findCheckout(portal.ctx.db, id))!);
+  return customer.api.read(`/payments/${id}`);
+}
+
+/** Takes a card payment through the stand-in from start to end. */
 export async function payByCard(
   portal: Pick<TestPortal, 'ctx'>,
   customer: any,
   invoiceIds: string[],
-  card: TestCard = 'approve',
+  card?: TestCard,
 ) {
-  const { id, checkoutUrl } = ok(await customer.api.post('/payments/card', { invoiceIds }));
-  await submitTestCard(checkoutUrl, card);
-  await hurryStandIn(portal);
-  return customer.api.read(`/payments/${id}`);
+  const payment = ok(await customer.api.post('/payments/card', { invoiceIds }));
+  return finishCheckout(portal, customer, payment, card);
 }

@@ -40,7 +40,6 @@ export const cards: string[] = [
     amount INTEGER NOT NULL,
     currency TEXT NOT NULL,
     currencyDigits INTEGER NOT NULL,
-    merchant TEXT NOT NULL,
     language TEXT NOT NULL,
     returnUrl TEXT NOT NULL,
     card TEXT,

@@ -31,7 +31,6 @@ export interface StandInRow {
   amount: number;
   currency: string;
   currencyDigits: number;
-  merchant: string;
   language: string;
   returnUrl: string;
   card: 'approve' | 'decline' | 'cancel' | null;

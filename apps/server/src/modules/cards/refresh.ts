@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { once } from 'node:events';
 import type { Context } from '../../context';
 import { findCheckout } from './checkouts';
 import { reconcile } from './reconcile';
@@ -8,12 +8,16 @@ const PATIENCE_MS = 1000;
 const underWay = new WeakMap<Context, Map<string, Promise<void>>>();
 
 /** Waits only briefly for the processor. A slower answer is still recorded when it comes. */
-function reconcileBriefly(ctx: Context, paymentId: string, onEnd?: () => void): Promise<void> {
+async function reconcileBriefly(
+  ctx: Context,
+  paymentId: string,
+  onEnd?: () => void,
+): Promise<void> {
   const work = findCheckout(ctx.db, paymentId)
     .then(async payment => void (payment && (await reconcile(ctx, payment))))
     .catch((error: unknown) => ctx.log.error({ err: error, paymentId }, 'settlement failed'))
     .finally(onEnd);
-  return Promise.race([work, setTimeout(PATIENCE_MS, undefined, { ref: false })]);
+  await Promise.race([work, once(AbortSignal.timeout(PATIENCE_MS), 'abort')]);
 }
 
 /** For a poll. Polls of one payment share one question, so a hanging processor is not piled upon. */

@@ -42,8 +42,8 @@ export const cardRoutes: Route[] = [
         customerId: caller.id,
         invoiceIds,
         attempt: attemptOf(request, ['card', invoiceIds]),
-        language: reader.language,
-        returnOrigin: ctx.sandbox ? addressUsed(request) : undefined,
+        language: reader.locale,
+        addressUsed: ctx.sandbox ? addressUsed(request) : undefined,
       });
       return paymentDetail(ctx, caller, id);
     },

@@ -29,7 +29,7 @@ export interface CardOrder {
   attempt: Attempt;
   language: string;
   /** Where the browser comes back to, if not to the portal's public address. */
-  returnOrigin?: string;
+  addressUsed?: string;
 }
 
 async function refuseAfterManyFailures(trx: Trx, now: Instant, customerId: string): Promise<void> {
@@ -52,6 +52,12 @@ async function join(trx: Trx, holder: CardPayment, order: CardOrder, amount: num
   const same = holder.amount === amount && held.sort().join() === order.invoiceIds.join();
   if (!same || (holder.checkoutUrl === null && !awaitsSheet(holder))) throw cardInProgress();
   return holder.id;
+}
+
+/** On the public host, the public address knows of TLS that a proxy may have hidden. */
+function returnOrigin({ addressUsed }: CardOrder, publicUrl: string | null): string | null {
+  const hostOf = (origin: string | null) => origin?.toLowerCase().split('//')[1];
+  return addressUsed && hostOf(addressUsed) !== hostOf(publicUrl) ? addressUsed : publicUrl;
 }
 
 async function storePayment(ctx: Context, trx: Trx, order: CardOrder): Promise<string> {
@@ -80,7 +86,7 @@ async function storePayment(ctx: Context, trx: Trx, order: CardOrder): Promise<s
     currencyDigits: branch.currencyDigits,
     merchant: providerName ?? branch.name,
     language: order.language,
-    returnUrl: `${order.returnOrigin ?? publicUrl}/payments/${paymentId}`,
+    returnUrl: `${returnOrigin(order, publicUrl)}/payments/${paymentId}`,
     callbackUrl: `${publicUrl}/api/card-callback`,
   };
   await trx

@@ -41,7 +41,7 @@ export const sheetRoutes: Route[] = [
     summary: "Show the stand-in's payment sheet",
     async handle({ ctx, params }) {
       const { sheetPage } = await import('./page');
-      return sheetPage(found(await sheetOf(ctx).open(params.processorRef)));
+      return sheetPage(ctx, found(await sheetOf(ctx).open(params.processorRef)));
     },
   }),
   route({
