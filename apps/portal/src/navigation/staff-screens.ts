@@ -103,6 +103,11 @@ export const staffScreens: ScreenTable<StaffScreens, StaffTab> = {
     tab: 'MoreTab',
     component: lazy(() => import('../screens/staff/statements/statements-screen')),
   },
+  StatementUpload: {
+    path: 'staff/statements/upload',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/statements/upload-screen')),
+  },
   Import: {
     path: 'staff/import',
     tab: 'MoreTab',

@@ -1,1 +1,5 @@
-export default { statements: { title: 'Bank statements' }, import: { title: 'Import customers' } };
+import files from './tables/files';
+import moving from './tables/moving';
+import statements from './tables/statements';
+
+export default { ...files, ...statements, ...moving };

@@ -1,7 +1,5 @@
-import type en from '../en/tables';
+import files from './tables/files';
+import moving from './tables/moving';
+import statements from './tables/statements';
 
-/** Model-translated. */
-export default {
-  statements: { title: 'Extractos bancarios' },
-  import: { title: 'Importar clientes' },
-} satisfies typeof en;
+export default { ...files, ...statements, ...moving };

@@ -29,6 +29,7 @@ export type StaffScreens = {
   Provider: undefined;
   Password: undefined;
   Statements: undefined;
+  StatementUpload: undefined;
   Import: undefined;
 };
 

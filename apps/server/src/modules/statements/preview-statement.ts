@@ -6,7 +6,7 @@ import { BY_DAY, depositsOf } from './queries';
 import { identityOf } from './read-lines';
 import type { ReadStatement } from './read-statement';
 
-const SAMPLE_LINES = 5;
+const SAMPLE_LINES = 3;
 
 /**
  * Counts the deposits that are already stored, and the new ones that have the day and amount of a

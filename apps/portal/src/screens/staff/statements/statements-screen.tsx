@@ -1,8 +1,101 @@
-import type { ReactNode } from 'react';
+import type { Branch } from '@portal/contract';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/button';
+import { Column, Row } from '../../../components/layout';
 import { Page } from '../../../components/page';
+import { PageTabs } from '../../../components/page-tabs';
+import { Empty, Loaded } from '../../../components/states';
+import { Text } from '../../../components/text';
+import { useRead } from '../../../hooks/use-read';
+import { useFormat } from '../../../i18n/format';
+import { tablesApi } from '../../../store/tables-api';
+import { useStaffNavigation } from '../routes';
+import { ForOneBranch, WorkingBranchSelect } from '../tables/one-branch';
+import { ApproveMatches } from './approve-matches';
+import { ClaimList } from './claim-list';
+import { DepositList } from './deposit-list';
+
+const LISTS = ['exact', 'none', 'deposits'] as const;
+
+function BranchStatements({ branch }: { branch: Branch }): ReactNode {
+  const { t } = useTranslation('tables');
+  const format = useFormat();
+  const navigation = useStaffNavigation();
+  const read = useRead(tablesApi.endpoints.reconciliation, { branchId: branch.id });
+  const [list, setList] = useState<(typeof LISTS)[number]>('exact');
+  const upload = {
+    icon: 'upload',
+    label: t('upload.open'),
+    onPress: () => navigation.navigate('StatementUpload'),
+  } as const;
+
+  const page = { title: t('statements.title'), read };
+  const { data } = read;
+  if (!data?.statementsThrough) {
+    return (
+      <Page {...page}>
+        <WorkingBranchSelect />
+        <Loaded read={read}>
+          {() => (
+            <Empty
+              icon="file-text"
+              title={t('statements.none')}
+              message={t('statements.noneHint')}
+              action={{ ...upload, variant: 'primary' }}
+            />
+          )}
+        </Loaded>
+      </Page>
+    );
+  }
+
+  const counts = {
+    exact: data.matches.length,
+    none: data.unmatchedClaims,
+    deposits: data.unclaimedDeposits,
+  };
+  const header = (
+    <>
+      <WorkingBranchSelect />
+      <Row>
+        <Column grow>
+          <Text variant="detail" tone="quiet">
+            {t('statements.through', { day: format.day(data.statementsThrough) })}
+          </Text>
+        </Column>
+        <Button compact variant="secondary" {...upload} label={t('upload.short')} />
+      </Row>
+      <PageTabs
+        options={LISTS.map(value => ({
+          value,
+          label: t(`list.${value}`, { number: counts[value] }),
+        }))}
+        value={list}
+        onChange={setList}
+      />
+    </>
+  );
+  return (
+    <Page
+      {...page}
+      scroll={false}
+      footer={<ApproveMatches branch={branch} reconciliation={data} />}
+    >
+      {list === 'deposits' ? (
+        <DepositList {...{ branch, header }} />
+      ) : (
+        <ClaimList {...{ branch, header }} match={list} />
+      )}
+    </Page>
+  );
+}
 
 export default function StatementsScreen(): ReactNode {
   const { t } = useTranslation('tables');
-  return <Page title={t('statements.title')} />;
+  return (
+    <ForOneBranch title={t('statements.title')}>
+      {branch => <BranchStatements key={branch.id} branch={branch} />}
+    </ForOneBranch>
+  );
 }

@@ -1,0 +1,52 @@
+import type { Currency, ImportPreview } from '@portal/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/card';
+import { DetailRow } from '../../../components/detail-row';
+import { Divider } from '../../../components/layout';
+import { ListRow } from '../../../components/list-row';
+import { Text } from '../../../components/text';
+import { useFormat } from '../../../i18n/format';
+import { useBalanceText } from '../parts/use-balance-text';
+
+const CUSTOMERS_SHOWN = 3;
+
+/** Who a file would add, with its first customers as they were read. */
+export function ImportSummary({
+  preview,
+  unit,
+}: {
+  preview: ImportPreview;
+  unit: Currency;
+}): ReactNode {
+  const { t } = useTranslation(['tables', 'common']);
+  const format = useFormat();
+  const balanceText = useBalanceText();
+  const { customers, known, debt, credit } = preview;
+  return (
+    <Card title={t('import.ready', { count: customers.length })}>
+      <DetailRow label={t('import.known')} value={known ? t('number', { number: known }) : null} />
+      {customers.length > 0 && (
+        <>
+          <DetailRow label={t('import.debt')} value={format.money(debt, unit)} />
+          <DetailRow label={t('import.credit')} value={format.money(credit, unit)} />
+          <Divider />
+        </>
+      )}
+      {customers.slice(0, CUSTOMERS_SHOWN).map((customer, at) => {
+        const { name, serviceStatus, firstDueDate, dueDay, openingBalance } = customer;
+        const due = firstDueDate
+          ? t('import.firstDue', { day: format.day(firstDueDate) })
+          : t('import.dueDay', { dueDay });
+        return (
+          <ListRow
+            key={at}
+            title={name}
+            subtitle={`${t(`common:serviceStatus.${serviceStatus}`)} · ${due}`}
+            trailing={<Text variant="label">{balanceText(openingBalance, unit)}</Text>}
+          />
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Statement } from '@portal/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/banner';
+import { Button } from '../../../components/button';
+import { Card } from '../../../components/card';
+import { useConfirm } from '../../../components/confirm';
+import { ListRow } from '../../../components/list-row';
+import { Pill } from '../../../components/pill';
+import { usePagedRead } from '../../../hooks/use-read';
+import { useFormat } from '../../../i18n/format';
+import { tablesApi } from '../../../store/tables-api';
+import { useAction } from '../tables/use-action';
+
+/** A branch's uploads, any of which can be withdrawn if it was a mistake. */
+export function EarlierUploads({ branchId }: { branchId: string }): ReactNode {
+  const { t } = useTranslation(['tables', 'common']);
+  const format = useFormat();
+  const confirm = useConfirm();
+  const action = useAction();
+  const uploads = usePagedRead(tablesApi.endpoints.statements, { branchId });
+  const [send] = tablesApi.useWithdrawStatementMutation();
+
+  async function withdraw({ id }: Statement): Promise<void> {
+    const agreed = await confirm({
+      title: t('uploads.confirmTitle'),
+      message: t('uploads.confirm'),
+      confirmLabel: t('uploads.withdraw'),
+      danger: true,
+    });
+    if (agreed) await send({ id }).unwrap();
+  }
+
+  if (!uploads.data?.length) return null;
+  return (
+    <Card title={t('uploads.title')}>
+      <Banner tone="bad" message={action.error} />
+      {uploads.data.map(upload => (
+        <ListRow
+          key={upload.id}
+          title={`${format.day(upload.firstDay, 'short')} – ${format.day(upload.lastDay)}`}
+          subtitle={t('uploads.added', {
+            count: upload.added,
+            when: format.dateTime(upload.uploadedAt),
+          })}
+          action={
+            upload.withdrawnAt ? (
+              <Pill tone="quiet" label={t('uploads.withdrawn')} />
+            ) : (
+              <Button
+                compact
+                variant="plain"
+                label={t('uploads.withdraw')}
+                busy={action.busy === upload.id}
+                onPress={() => action.run(upload.id, () => withdraw(upload))}
+              />
+            )
+          }
+        />
+      ))}
+      {uploads.hasMore && (
+        <Button
+          variant="plain"
+          label={t('common:action.showMore')}
+          busy={uploads.loadingMore}
+          onPress={uploads.loadMore}
+        />
+      )}
+    </Card>
+  );
+}
