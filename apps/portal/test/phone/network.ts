@@ -44,9 +44,13 @@ function bodyOf({ data, headers }: Call) {
   return form;
 }
 
+// A reply that comes after a file's last test has no app left to hear it.
+let running = true;
+afterAll(() => void (running = false));
+
 async function perform(id: number, call: Call) {
   const emit = (event: string, ...values: unknown[]) =>
-    DeviceEventEmitter.emit(event, [id, ...values]);
+    running && DeviceEventEmitter.emit(event, [id, ...values]);
   const { method, url, headers, responseType } = call;
   const lost = network.loseReplyTo !== null && url.endsWith(network.loseReplyTo);
   if (lost) network.loseReplyTo = null;

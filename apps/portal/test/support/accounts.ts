@@ -51,7 +51,7 @@ export async function newCustomer() {
   });
   const dueDate = addDays(today(), 2);
   const invoice = await call('/invoices', { customerId: customer.id, amount: 2500, dueDate });
-  return { ...customer, invoiceId: invoice.id as string, dueDate };
+  return { ...customer, branchId: branchId as string, invoiceId: invoice.id as string, dueDate };
 }
 
 /** The same customer, after choosing a PIN on another device. */

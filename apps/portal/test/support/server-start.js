@@ -4,8 +4,6 @@ const { tmpdir } = require('node:os');
 const path = require('node:path');
 const { brand } = require('../../src/config/brand');
 
-const OWNER = { username: 'owner', password: 'a long test password' };
-
 function addressOf(server) {
   return new Promise((resolve, reject) => {
     server.stdout.on('data', text => {
@@ -38,7 +36,8 @@ module.exports = async () => {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({
-      ...OWNER,
+      username: 'owner',
+      password: 'a long test password',
       token: 'phone-tests-setup-token',
       providerName: 'Sample Fibre',
       publicUrl: brand.serverUrl,
@@ -46,5 +45,5 @@ module.exports = async () => {
     }),
   });
   if (!reply.ok) throw new Error(await reply.text());
-  process.env.TEST_SERVER = JSON.stringify({ address, OWNER, token: (await reply.json()).token });
+  process.env.TEST_SERVER = JSON.stringify({ address, token: (await reply.json()).token });
 };

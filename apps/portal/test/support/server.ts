@@ -3,7 +3,6 @@ import { brand } from '../../src/config/brand';
 export const testServer = (): {
   address: string;
   token: string;
-  OWNER: { username: string; password: string };
 } => JSON.parse(process.env.TEST_SERVER!);
 
 /** Sends a call for the brand's address to the test server, and refuses any other address. */
