@@ -51,6 +51,16 @@ test('the demo outlives an interrupted seeding and a restart on another port', a
   expect((await admin.get(`/payments/${pending.id}/photo`)).status).toBe(200);
   const { receipt } = ok(await admin.post(`/payments/${pending.id}/approve`));
   expect(Date.parse(receipt.issuedAt)).toBeGreaterThan(Date.parse(processing.createdAt));
+  const upload = new FormData();
+  upload.set('branchId', pending.branchId);
+  upload.set(
+    'file',
+    new Blob([readFileSync(join(cwd, 'demo-data/sample-statement.csv'))]),
+    'a.csv',
+  );
+  ok(await admin.post('/statements', upload));
+  const exact = await admin.read(`/reconciliation/claims?branchId=${pending.branchId}&match=exact`);
+  expect(exact.items).toHaveLength(2);
   await first.stop();
 
   const second = await startDemo(cwd);

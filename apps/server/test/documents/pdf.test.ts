@@ -139,6 +139,16 @@ describe('both documents', () => {
     }
   });
 
+  test('are still made for a name that the font cannot print', async () => {
+    const portal = await usePortal();
+    const name = 'Cafe مقهى 咖啡 कैफ़े กาแฟ 카페 ☕👩‍🍳 Ọ̀ṣun';
+    const customer = await portal.addCustomer(await portal.addBranch(), { name });
+    const invoice = await portal.addInvoice(customer);
+    const { receipt } = await portal.addApprovedTransfer(customer);
+    for (const path of [`/receipts/${receipt.id}`, `/invoices/${invoice.id}`])
+      expect((await download(customer.api, path, 'en')).text).toMatch(/Cafe .*ṣun .*\$25\.00/);
+  });
+
   test('show the branch’s days, whatever the zone of the machine', async () => {
     vi.stubEnv('TZ', 'Asia/Tokyo');
     onTestFinished(() => void vi.unstubAllEnvs());
