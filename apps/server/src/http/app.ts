@@ -3,7 +3,6 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import type { Context } from '../context';
-import { tooMany } from '../refusal';
 import type { Settings } from '../settings';
 import { drainOnClose } from './drain';
 import { sendError } from './errors';
@@ -12,6 +11,7 @@ import { openApiRoute, registerOpenApi } from './openapi';
 import { limitCalls } from './rate-limit';
 import { ROUTES } from './routes';
 import { addSecurityHeaders } from './security-headers';
+import { limitUploads } from './upload-budget';
 import { serveWebApp } from './web-app';
 
 const BODY_BYTES = 64 * 1024;
@@ -48,12 +48,11 @@ export async function buildApp(ctx: Context, settings: Settings): Promise<Fastif
   acceptEmptyJson(app);
   await app.register(formbody);
   await app.register(multipart);
-  await app.register(rateLimit, {
-    global: false,
-    errorResponseBuilder: (_request, { ttl }) => tooMany(Math.ceil(ttl / 1000)),
-  });
+  // Receipt checks are limited by address with this.
+  await app.register(rateLimit, { global: false });
   addSecurityHeaders(app, settings.WEB_DIR);
   limitCalls(app, settings.CALLS_PER_MINUTE);
+  limitUploads(app);
   drainOnClose(app);
   await registerOpenApi(app);
 
