@@ -32,7 +32,7 @@ test.describe('on a 360 × 640 screen', () => {
       const customer = await portal.addCustomer(await portal.addBranch());
       await arrange(portal, customer);
       await openHome(page, customer);
-      const buttons = button(page, /^(Pay now|Record transfer|\w+ payment)$/);
+      const buttons = button(page, /^(Pay now|Record transfer|Continue|Cancel payment)$/);
       await expect(buttons).toHaveText(labels);
       const facts = shows.map(text => page.getByText(text, { exact: true }).first());
       const expectAllInView = async () => {

@@ -1,28 +1,8 @@
-import type { Page } from '@playwright/test';
 import { ok } from '../apps/server/test/support/portal';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { button, openHome } from './support/home';
-
-/** Headless Chromium has no notification tray, so this one keeps what it is asked to show. */
-async function installTray(page: Page, permission: NotificationPermission) {
-  await page.addInitScript(initial => {
-    class Tray {
-      static permission = initial;
-      static shown: Tray[] = [];
-      static requestPermission = async () => (Tray.permission = 'granted');
-      title: string;
-      constructor(title: string) {
-        this.title = title;
-        Tray.shown.push(this);
-      }
-      close() {}
-    }
-    Object.assign(window, { Notification: Tray });
-  }, permission);
-  return () =>
-    page.evaluate(() => (Notification as any).shown.map((one: Notification) => one.title));
-}
+import { installTray } from './support/tray';
 
 test('Acceptance check 10: one reminder three days before, and none with nothing owed', async ({
   page,

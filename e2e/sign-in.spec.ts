@@ -4,6 +4,7 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { button, openHome, signOutFromSettings, stored } from './support/home';
 import { enterCodeAndPin, enterStaffPassword } from './support/sign-in';
+import { dialog, fill, pick, press } from './support/staff';
 
 test.describe('a new installation', () => {
   test.use({ portalOptions: { setUp: false } });
@@ -26,6 +27,39 @@ test.describe('a new installation', () => {
     await page.goto(`/setup#token=${portal.setupToken}`);
     await expect(page.getByText('This portal is already set up')).toBeVisible();
   });
+});
+
+test('Acceptance check 1: an admin creates a customer, whose first sign-in forces a PIN change', async ({
+  page,
+}) => {
+  await page.goto('/staff/sign-in');
+  await enterStaffPassword(page, OWNER.username, OWNER.password);
+  await button(page, /^Create a branch/).click();
+  await fill(page, { Name: 'North' });
+  await pick(page, 'Currency', /^USD/, 'usd');
+  await pick(page, 'Time zone', /Bogota/, 'bogota');
+  await press(page, 'Save');
+  await button(page, /^Create a plan/).click();
+  await fill(page, { Name: 'Fibre 100', 'Speed (Mbps)': '100', 'Monthly price (USD)': '25' });
+  await press(page, 'Save');
+  await button(page, /^Add your first customer/).click();
+  await fill(page, { Name: 'Corner Bakery', 'Due day': '28' });
+  await pick(page, 'Plan', 'Fibre 100');
+  await press(page, 'Create customer');
+  const code = await page.getByTestId('customer-code').innerText();
+  const oneTimePin = await page.getByTestId('one-time-pin').innerText();
+  expect(await stored(page)).not.toMatch(new RegExp(`oneTimePin|"${oneTimePin}\\b`));
+
+  await page.goto('/staff/more');
+  await press(page, 'Sign out');
+  await press(dialog(page), 'Sign out');
+  await button(page, "I'm a customer").click();
+  await enterCodeAndPin(page, code, oneTimePin);
+  await expect(page.getByRole('heading', { name: 'Choose your PIN' })).toBeVisible();
+  await fill(page, { 'New PIN': PIN, 'Repeat the new PIN': PIN });
+  await press(page, 'Save PIN');
+  await expect(page.getByRole('heading', { name: 'Corner Bakery' })).toBeVisible();
+  await expect(page.getByText('Fibre 100 · 100 Mbps')).toBeVisible();
 });
 
 test('Acceptance check 2: five wrong PINs lock the account for 15 minutes', async ({

@@ -64,7 +64,7 @@ export const homeStates: Record<string, HomeState> = {
       await fetch(payment.checkoutUrl);
     },
     shows: ['Your $25.00 card payment is processing.'],
-    buttons: ['Continue payment', 'Cancel payment', 'Record transfer'],
+    buttons: ['Continue', 'Cancel payment', 'Record transfer'],
   },
   'just rejected': {
     async arrange(portal, customer) {

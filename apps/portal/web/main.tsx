@@ -2,8 +2,9 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/app';
 import { storageKey } from '../src/config/storage-keys';
 import { onForegroundChange } from '../src/platform/foreground';
-import { storedSession } from '../src/platform/head-start.web';
+import { headStart, storedSession } from '../src/platform/head-start.web';
 import { start } from '../src/start';
+import { homeApi } from '../src/store/home-api';
 import type { AppStore } from '../src/store/store';
 
 /** The worker fetches the whole release, which must not compete with the first screen. */
@@ -28,7 +29,10 @@ function followOtherTabs(store: AppStore): void {
   });
 }
 
-void start().then(store => {
+void start().then(async store => {
+  // With the fresh figures already in the store, Home is drawn once and not twice.
+  if (headStart().home?.arrived)
+    await store.dispatch(homeApi.endpoints.home.initiate(undefined, { subscribe: false }));
   createRoot(document.getElementById('root')!).render(<App store={store} />);
   followOtherTabs(store);
   keepReleaseCached();

@@ -22,7 +22,7 @@ body {
   display: flex;
 }
 
-:focus-visible {
+:where(:focus-visible) {
   outline: 2px solid var(--focus);
   outline-offset: 2px;
 }

@@ -18,11 +18,13 @@ export function InvoiceRow({ invoice, ...row }: InvoiceRowProps): ReactNode {
   const amount = partPaid
     ? t('invoice.remaining', { amount: format.money(invoice.remaining, invoice) })
     : format.money(invoice.amount, invoice);
+  const day = format.day(invoice.dueDate, 'short').replace(/ /g, '\u00a0');
+  const due = t('invoice.due', { day });
   return (
     <ListRow
       icon="file-text"
       title={titleOf(invoice)}
-      subtitle={`${amount} · ${t('invoice.due', { day: format.day(invoice.dueDate, 'short') })}`}
+      subtitle={`${amount} · ${due}`}
       trailing={<InvoicePill invoice={invoice} />}
       {...row}
     />

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { radius, size, space } from '../theme/theme';
 import { Icon, IconDisc, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const CRAMPED_BELOW = 380;
 
 export interface ListRowProps {
   title: string;
@@ -20,9 +22,11 @@ export interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, tone, trailing, action, onPress } = props;
+  // On a phone, a pill and a button together leave the words too little room for an icon as well.
+  const cramped = useWindowDimensions().width < CRAMPED_BELOW && Boolean(trailing && action);
   const content = (
     <>
-      {icon && <IconDisc name={icon} tone={tone} />}
+      {icon && !cramped && <IconDisc name={icon} tone={tone} />}
       <View style={styles.words}>
         <Text variant="label">{title}</Text>
         {subtitle ? (

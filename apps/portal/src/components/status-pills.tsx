@@ -9,7 +9,7 @@ const SERVICE_LOOKS = {
   cut_off: { tone: 'bad', icon: 'x-circle' },
 } as const;
 
-export const PAYMENT_TONES = {
+const PAYMENT_TONES = {
   pending: 'warning',
   processing: 'brand',
   approved: 'good',
@@ -32,6 +32,11 @@ export function shownPaymentStatus(payment: PaymentState): keyof typeof PAYMENT_
   return payment.reversedAt ? 'reversed' : payment.status;
 }
 
+/** A card payment that failed only because its customer did not go through with it. */
+export function wasCancelled({ failureReason }: Partial<PaymentSummary>): boolean {
+  return failureReason === 'cancelled' || failureReason === 'abandoned';
+}
+
 export function ServicePill({ status }: { status: ServiceStatus }): ReactNode {
   const { t } = useTranslation();
   return <Pill label={t(`serviceStatus.${status}`)} {...SERVICE_LOOKS[status]} />;
@@ -39,6 +44,7 @@ export function ServicePill({ status }: { status: ServiceStatus }): ReactNode {
 
 export function PaymentPill({ payment }: { payment: PaymentState }): ReactNode {
   const { t } = useTranslation();
+  if (wasCancelled(payment)) return <Pill label={t('paymentStatus.cancelled')} tone="quiet" />;
   const status = shownPaymentStatus(payment);
   return <Pill label={t(`paymentStatus.${status}`)} tone={PAYMENT_TONES[status]} />;
 }

@@ -15,6 +15,8 @@ export interface ReadOptions {
   pollMs?: number;
   /** Keeps the last result on screen while another argument loads, as a search box needs. */
   keepPrevious?: boolean;
+  /** A reply younger than this is not asked for again when the screen opens. */
+  freshSeconds?: number;
 }
 
 interface Endpoint {
@@ -40,12 +42,12 @@ function useSavedQuery(
   endpointName: string,
   useQuery: QueryHook,
   queryArgs: unknown,
-  { skip = false, pollMs = 0, keepPrevious = false }: ReadOptions,
+  { skip = false, pollMs = 0, keepPrevious = false, freshSeconds }: ReadOptions,
 ): [Read<unknown>, QueryResult] {
   const focused = useScreenFocused();
   const result = useQuery(queryArgs, {
     skip,
-    refetchOnMountOrArgChange: true,
+    refetchOnMountOrArgChange: freshSeconds ?? true,
     refetchOnFocus: focused,
     refetchOnReconnect: focused,
     pollingInterval: focused ? pollMs : 0,

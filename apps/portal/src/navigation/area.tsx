@@ -9,6 +9,7 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import {
   type ComponentType,
+  memo,
   type ReactNode,
   type RefObject,
   Suspense,
@@ -59,7 +60,10 @@ interface ScreenStackProps {
   first: string;
 }
 
-export function ScreenStack({ screens, first }: ScreenStackProps): ReactNode {
+export const ScreenStack = memo(function ScreenStack({
+  screens,
+  first,
+}: ScreenStackProps): ReactNode {
   return (
     <Stack.Navigator
       initialRouteName={first}
@@ -77,4 +81,4 @@ export function ScreenStack({ screens, first }: ScreenStackProps): ReactNode {
       ))}
     </Stack.Navigator>
   );
-}
+});

@@ -6,8 +6,8 @@ import type { ViewLifetime } from './saved-view';
 // What the page's inline script and the app's bundle share. Each holds its own copy of this file.
 
 export interface HeadStart {
-  /** `GET /home`, sent before the bundle had loaded. */
-  home?: { token: string; reply: Promise<Response> };
+  /** `GET /home`, sent before the bundle had loaded. `reply` is undefined after a refusal. */
+  home?: { token: string; reply: Promise<unknown>; arrived?: boolean };
   handOver?: () => void;
   discard?: () => void;
 }

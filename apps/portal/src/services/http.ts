@@ -77,7 +77,7 @@ export async function send(request: ApiRequest, token: string | undefined): Prom
   restartTimer();
   try {
     const early = await takeEarlyReply(url, token);
-    if (early?.ok) return { data: await early.json() };
+    if (early) return { data: early };
     const response = await axios.request({
       ...rest,
       url: apiUrl(url),

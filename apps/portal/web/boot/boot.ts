@@ -1,5 +1,10 @@
 import { TIMEOUT_MS } from '../../src/config/network';
-import { headStart, storedScheme, storedSession } from '../../src/platform/head-start.web';
+import {
+  type HeadStart,
+  headStart,
+  storedScheme,
+  storedSession,
+} from '../../src/platform/head-start.web';
 import { paintSavedView } from './paint-saved-view';
 
 // Inlined in index.html: what can be done before the app's code has arrived.
@@ -15,6 +20,15 @@ function runApp(): void {
   document.head.append(script);
 }
 
+async function readHome(token: string): Promise<unknown> {
+  const response = await fetch('/api/home', {
+    headers: { Authorization: `Bearer ${token}` },
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  });
+  if (response.status === 401) headStart().discard?.();
+  return response.ok ? response.json() : undefined;
+}
+
 const scheme = storedScheme();
 document.documentElement.style.colorScheme = scheme;
 document.documentElement.style.background = PAGE_COLOURS[scheme];
@@ -26,13 +40,10 @@ const opensHome =
   /^\/(home)?$/.test(location.pathname);
 
 if (opensHome) {
-  const reply = fetch('/api/home', {
-    headers: { Authorization: `Bearer ${session.token}` },
-    signal: AbortSignal.timeout(TIMEOUT_MS),
-  });
-  headStart().home = { token: session.token, reply };
-  reply.then(
-    ({ status }) => status === 401 && headStart().discard?.(),
+  const home: HeadStart['home'] = { token: session.token, reply: readHome(session.token) };
+  headStart().home = home;
+  home.reply.then(
+    figures => (home.arrived = Boolean(figures)),
     // The app reports the failure when it takes the reply.
     () => undefined,
   );

@@ -38,14 +38,15 @@ export function paintSavedView(): boolean {
   let tapped: HTMLElement | null = null;
   let fingerDown = false;
   let appReady = false;
+  let scrolled = 0;
 
   function swapWhenFree(): void {
     if (!appReady || fingerDown || !host.isConnected) return;
     const live = document.getElementById('root')!;
-    const scrolled = scrollerIn(shadow)?.scrollTop;
     host.remove();
     if (scrolled) scrollerIn(live)?.scrollTo(0, scrolled);
-    const name = tapped && nameOf(tapped);
+    if (!tapped) return;
+    const name = nameOf(tapped);
     // After the effects in which the navigators finish mounting.
     setTimeout(() =>
       [...live.querySelectorAll<HTMLElement>(CONTROLS)].find(one => nameOf(one) === name)?.click(),
@@ -59,6 +60,11 @@ export function paintSavedView(): boolean {
     tapped = control;
     tapped.style.opacity = '0.6';
   });
+  shadow.addEventListener(
+    'scroll',
+    ({ target }) => (scrolled = (target as Element).scrollTop),
+    true,
+  );
   // Removing the view between a press and its release would lose that tap.
   host.onpointerdown = () => (fingerDown = true);
   for (const release of ['pointerup', 'pointercancel'])

@@ -68,6 +68,7 @@ export default {
     approved: 'Approved',
     rejected: 'Rejected',
     failed: 'Failed',
+    cancelled: 'Cancelled',
     reversed: 'Reversed',
   },
   invoiceStatus: { open: 'Open', partPaid: 'Part paid', paid: 'Paid', void: 'Void' },

@@ -71,6 +71,7 @@ export default {
     approved: 'Aprobado',
     rejected: 'Rechazado',
     failed: 'Fallido',
+    cancelled: 'Cancelado',
     reversed: 'Revertido',
   },
   invoiceStatus: { open: 'Por pagar', partPaid: 'Pago parcial', paid: 'Pagada', void: 'Anulada' },

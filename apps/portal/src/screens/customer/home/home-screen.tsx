@@ -52,7 +52,7 @@ function Standing({ home, read }: { home: Home; read: Read<Home> }): ReactNode {
 export default function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const processing = useAppSelector(state => isProcessing(selectHome(state).data));
-  const read = useHome({ pollMs: processing ? PROCESSING_POLL_MS : POLL_MS });
+  const read = useHome({ pollMs: processing ? PROCESSING_POLL_MS : POLL_MS, freshSeconds: 2 });
   useSavedView(read);
   return (
     <Page hideTitle title={t('tabs.home')} read={read}>

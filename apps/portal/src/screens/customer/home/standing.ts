@@ -1,5 +1,7 @@
 import { daysBetween, type Home, type PaymentSummary, SCHEDULE } from '@portal/contract';
+import { wasCancelled } from '../../../components/status-pills';
 import type { Tone } from '../../../theme/palette';
+import { onItsWay } from '../amounts';
 
 /** How long Home mentions a payment that went wrong, while nothing newer has replaced it. */
 const SETBACK_DAYS = 14;
@@ -25,13 +27,9 @@ export function countdownOf({ today, nextDueDate, balance }: Home): Countdown | 
 }
 
 /** What stands between a suspended or cut-off customer and their service. */
-export function reconnectionStep({
-  balance,
-  unsettledPayments,
-}: Home): 'pay' | 'confirm' | 'staff' {
-  if (balance <= 0) return 'staff';
-  const onItsWay = unsettledPayments.reduce((sum, payment) => sum + payment.amount, 0);
-  return onItsWay >= balance ? 'confirm' : 'pay';
+export function reconnectionStep(home: Home): 'pay' | 'confirm' | 'staff' {
+  if (home.balance <= 0) return 'staff';
+  return onItsWay(home) >= home.balance ? 'confirm' : 'pay';
 }
 
 export interface PaymentNews {
@@ -44,8 +42,7 @@ export interface PaymentNews {
 function setbackKind(payment: PaymentSummary): PaymentNews['kind'] | null {
   if (payment.reversedAt) return 'reversed';
   if (payment.status === 'rejected') return 'rejected';
-  const ownChoice = payment.failureReason === 'cancelled' || payment.failureReason === 'abandoned';
-  return payment.status === 'failed' && !ownChoice ? 'failed' : null;
+  return payment.status === 'failed' && !wasCancelled(payment) ? 'failed' : null;
 }
 
 /** What a customer should know before paying, most pressing first. */
