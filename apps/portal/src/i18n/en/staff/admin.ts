@@ -2,7 +2,7 @@ export default {
   more: {
     title: 'More',
     statements: 'Bank statements',
-    import: 'Import customers',
+    import: 'Import and export',
   },
   plans: {
     title: 'Plans',
@@ -86,6 +86,14 @@ export default {
       staff_create: 'Created a staff account',
       staff_edit: 'Edited a staff account',
       staff_reset_password: 'Reset a password',
+      statement_upload: 'Uploaded a bank statement',
+      statement_withdraw: 'Withdrew a bank statement',
+      payment_match_deposit: 'Matched a transfer to a deposit',
+      deposit_set_aside: 'Set a deposit aside, or brought it back',
+      customer_import: 'Imported customers',
+      export_customers: 'Exported customers',
+      export_invoices: 'Exported invoices',
+      export_payments: 'Exported payments',
     },
   },
 };

@@ -5,7 +5,7 @@ export default {
   more: {
     title: 'Más',
     statements: 'Extractos bancarios',
-    import: 'Importar clientes',
+    import: 'Importar y exportar',
   },
   plans: {
     title: 'Planes',
@@ -89,6 +89,14 @@ export default {
       staff_create: 'Creó una cuenta de personal',
       staff_edit: 'Editó una cuenta de personal',
       staff_reset_password: 'Restableció una contraseña',
+      statement_upload: 'Subió un extracto bancario',
+      statement_withdraw: 'Retiró un extracto bancario',
+      payment_match_deposit: 'Asoció una transferencia a un depósito',
+      deposit_set_aside: 'Apartó o recuperó un depósito',
+      customer_import: 'Importó clientes',
+      export_customers: 'Exportó clientes',
+      export_invoices: 'Exportó facturas',
+      export_payments: 'Exportó pagos',
     },
   },
 } satisfies typeof en;
