@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import type { Access } from '../../src/modules/route';
 import type { Reply } from '../support/client';
-import { transferForm } from '../support/seeding';
-import { type Sample, samplesFor } from './samples';
-import { type Actor, useWorld, type World } from './world';
+import type { Sample } from './sample';
+import { samplesFor } from './samples';
+import { type Actor, uploadForm, useWorld, type World } from './world';
 
 type Outsider = keyof World['outsiders'];
 
@@ -48,7 +48,7 @@ function call(name: string, { path = {}, query, body }: Sample, actor: Actor): P
   const [method = '', pattern = ''] = name.split(' ');
   const address = pattern.replace(/{(\w+)}/g, (_match, key) => path[key]!);
   const fields = typeof body === 'function' ? body(actor) : body;
-  const content = fields?.photo ? transferForm(fields) : fields;
+  const content = fields?.photo || fields?.file ? uploadForm(fields) : fields;
   return actor.api.send(method, `${address}?${new URLSearchParams(query)}`, content);
 }
 

@@ -1,27 +1,10 @@
-import type { Access } from '../../src/modules/route';
 import { OWNER, START } from '../support/portal';
 import { PIN } from '../support/seeding';
-import type { Actor, World } from './world';
+import { on, OPEN, type Sample, type Samples, sends } from './sample';
+import { tableSamples } from './table-samples';
+import type { World } from './world';
 
-export interface Sample {
-  path?: Record<string, string>;
-  query?: Record<string, string>;
-  body?: Record<string, unknown> | ((actor: Actor) => Record<string, unknown>);
-  /** The answer to an outsider whose role the rule admits. A filter may be refused or find nothing. */
-  outsider: 200 | 401 | 404 | 409 | 422 | [200, 404];
-  /** The answer to an insider, which shows that the call is real. It is 200 unless given. */
-  insider?: 401 | 404 | 409 | 422;
-}
-
-/** The rule is stated again here, so that loosening a route's takes a change to this test. */
-export type Samples = Record<string, [rule: Access, ...calls: Sample[]]>;
-
-const OPEN: Sample = { outsider: 200 };
 const reason = { reason: 'A sample reason' };
-
-function on({ id }: { id: string }, body?: Sample['body']): Sample {
-  return { path: { id }, body, outsider: 404 };
-}
 
 function reads({ target }: World): Samples {
   const branchId = target.branch.id;
@@ -57,6 +40,7 @@ function reads({ target }: World): Samples {
     'GET /customers/{id}/reconnection': ['staff', on(target.customer)],
     'GET /plans': ['staff', OPEN, inBranch],
     'GET /branches': ['staff', OPEN],
+    'GET /branch-choices': ['owner', OPEN],
     'GET /staff': ['owner', OPEN],
     'GET /audit': ['owner', OPEN, finds({ entityId: target.admin.id })],
   };
@@ -76,10 +60,6 @@ function writes({ target, elsewhere, photo }: World): Samples {
     invoiceIds,
     photo,
   };
-  const sends = (body: Sample['body'], outsider: Sample['outsider'] = 404): Sample => ({
-    body,
-    outsider,
-  });
   return {
     'POST /setup': ['public', { body: setup, outsider: 409, insider: 409 }],
     'POST /card-callback': [
@@ -152,5 +132,5 @@ function signIns({ target }: World): Samples {
 
 /** Calls for every route, in the order in which they are made. */
 export function samplesFor(world: World): Samples {
-  return { ...reads(world), ...writes(world), ...signIns(world) };
+  return { ...reads(world), ...tableSamples(world), ...writes(world), ...signIns(world) };
 }

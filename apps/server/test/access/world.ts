@@ -2,13 +2,25 @@ import { sql } from 'kysely';
 import { raiseAlert } from '../../src/modules/cards/alerts';
 import { type Client, ok } from '../support/client';
 import { OWNER } from '../support/portal';
-import { PIN, samplePhoto, STAFF_PASSWORD } from '../support/seeding';
+import { PIN, samplePhoto, STAFF_PASSWORD, transferForm } from '../support/seeding';
 import { usePortal } from '../support/use-portal';
 
 export interface Actor {
   api: Client;
   /** Their PIN or password. */
   secret?: string;
+}
+
+/** A multipart form with a `photo`, or with the text of a CSV `file`. */
+export function uploadForm({ file, ...fields }: Record<string, any>) {
+  const form = transferForm(fields);
+  if (file) form.set('file', new Blob([file]), 'sample.csv');
+  return form;
+}
+
+export function statementOf(...descriptions: string[]) {
+  const lines = descriptions.map(description => `2027-01-06,${description},25.00`);
+  return ['Date,Description,Amount', ...lines].join('\n');
 }
 
 /**
@@ -31,6 +43,20 @@ export async function useWorld() {
   const { id: paymentId, processorRef } = await startCard();
   const alert = { kind: 'unconfirmed', about: paymentId, paymentId, processorRef } as const;
   await raiseAlert(ctx.db, ctx.clock.now(), alert);
+  async function addStatement(branchId: string, ...descriptions: string[]) {
+    const form = uploadForm({ branchId, file: statementOf(...descriptions) });
+    const statement = ok(await owner.post('/statements', form));
+    const deposits = await ctx.db.selectFrom('deposits').selectAll().execute();
+    const ofLine = (line: string) => deposits.find(({ text }) => text === line)!;
+    return [statement, ...descriptions.map(ofLine)];
+  }
+  const matched = await portal.addTransfer(customer, await nextInvoice());
+  const unmatched = await portal.addTransfer(customer, await nextInvoice());
+  const [statement, match, toAssign, toRecord, toSetAside] = await addStatement(
+    branch.id,
+    matched.bankReference,
+    ...['one', 'two', 'three'].map(word => `Private deposit ${word}`),
+  );
   const target = {
     branch,
     plan: branch.plan,
@@ -44,6 +70,13 @@ export async function useWorld() {
     pending,
     doubtful,
     card,
+    matched,
+    unmatched,
+    statement,
+    match,
+    toAssign,
+    toRecord,
+    toSetAside,
     alert: (await owner.read('/card-alerts')).items[0],
     notice: (await customer.api.read('/notifications')).items[0],
   };
@@ -62,6 +95,8 @@ export async function useWorld() {
     bankReference: doubtful.bankReference,
   });
 
+  const [, deposit] = await addStatement(elsewhere.id, 'Their own deposit');
+
   const targetIds: string[] = Object.values(target).map(record => record.id);
   const ownIds = [neighbour.id, newcomer.id, otherAdmin.id];
 
@@ -77,7 +112,7 @@ export async function useWorld() {
     target,
     photo: await samplePhoto(),
     /** The other administrator's own records, to send together with the target's. */
-    elsewhere: { branch: elsewhere, customer: otherCustomer, lookalike },
+    elsewhere: { branch: elsewhere, customer: otherCustomer, lookalike, deposit },
     outsiders: {
       stranger: { api: portal.stranger },
       formerAdmin: { api: formerAdmin.api, secret: STAFF_PASSWORD },
