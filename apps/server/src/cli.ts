@@ -13,8 +13,8 @@ program
   .command('serve', { isDefault: true })
   .description('serve the API, the web app and the jobs')
   .action(async () => {
-    const { serve } = await import('./commands/serve');
-    await serve(readSettings(process.env));
+    const { serveWithWorkers } = await import('./commands/serve');
+    await serveWithWorkers(readSettings(process.env));
   });
 
 program

@@ -1,6 +1,5 @@
 import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import type { Context } from '../context';
 import type { Settings } from '../settings';
@@ -48,8 +47,6 @@ export async function buildApp(ctx: Context, settings: Settings): Promise<Fastif
   acceptEmptyJson(app);
   await app.register(formbody);
   await app.register(multipart);
-  // Receipt checks are limited by address with this.
-  await app.register(rateLimit, { global: false });
   addSecurityHeaders(app, settings.WEB_DIR);
   limitCalls(app, settings.CALLS_PER_MINUTE);
   limitUploads(app);

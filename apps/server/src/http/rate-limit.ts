@@ -1,27 +1,61 @@
 import type { FastifyInstance } from 'fastify';
 import { tooMany } from '../refusal';
 
-const WINDOW_MS = 60_000;
 const STAFF_FACTOR = 10;
 
-/**
- * Limits signed-in calls by account, never by address, since many subscribers share one.
- * Each process counts alone and in memory, so a call pays one map look-up for it.
- */
-export function limitCalls(app: FastifyInstance, perMinute: number): void {
+/** Counts a call. Gives 0, or the seconds to wait once `key` has made more than `allowed`. */
+type Counter = (key: string, allowed: number) => number;
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** Counts a call against its address. Gives 0, or the seconds to wait. */
+    countByAddress(request: { ip: string }, perMinute: number): number;
+    createRateLimit(limit: {
+      max: number;
+      timeWindow: number;
+    }): (request: { ip: string }) => {
+      isAllowed: false;
+      isExceeded: boolean;
+      ttlInSeconds: number;
+    };
+  }
+}
+
+/** Each process counts alone and in memory, so a call pays one map look-up for it. */
+function windowCounter(windowMs: number): Counter {
   const calls = new Map<string, number>();
   let windowEnd = 0;
-  app.addHook('preParsing', ({ caller }, _reply, _body, done) => {
-    if (!caller) return done();
+  return (key, allowed) => {
     const now = performance.now();
     if (now >= windowEnd) {
       calls.clear();
-      windowEnd = now + WINDOW_MS;
+      windowEnd = now + windowMs;
     }
-    const count = (calls.get(caller.id) ?? 0) + 1;
-    calls.set(caller.id, count);
-    const allowed = caller.role === 'customer' ? perMinute : perMinute * STAFF_FACTOR;
-    if (count > allowed) throw tooMany(Math.ceil((windowEnd - now) / 1000));
+    const count = (calls.get(key) ?? 0) + 1;
+    calls.set(key, count);
+    return count > allowed ? Math.ceil((windowEnd - now) / 1000) : 0;
+  };
+}
+
+/** Limits signed-in calls by account, never by address, since many subscribers share one. */
+export function limitCalls(app: FastifyInstance, perMinute: number): void {
+  const count = windowCounter(60_000);
+  app.addHook('preParsing', ({ caller }, _reply, _body, done) => {
+    if (!caller) return done();
+    const wait = count(
+      caller.id,
+      caller.role === 'customer' ? perMinute : perMinute * STAFF_FACTOR,
+    );
+    if (wait) throw tooMany(wait);
     done();
+  });
+  const countAddress = windowCounter(60_000);
+  app.decorate('countByAddress', ({ ip }, allowed) => countAddress(ip, allowed));
+  app.decorate('createRateLimit', ({ max, timeWindow }) => {
+    const byAddress = windowCounter(timeWindow);
+    return ({ ip }) => {
+      const ttlInSeconds = byAddress(ip, max);
+      return { isAllowed: false, isExceeded: ttlInSeconds > 0, ttlInSeconds };
+    };
   });
 }
