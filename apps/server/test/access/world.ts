@@ -38,7 +38,12 @@ export async function useWorld() {
   const approved = await portal.addApprovedTransfer(customer, await nextInvoice());
   const pending = await portal.addTransfer(customer, await nextInvoice());
   const doubtful = await portal.addTransfer(customer, await nextInvoice());
-  const startCard = async () => ok(await customer.api.post('/payments/card', await nextInvoice()));
+  async function startCard() {
+    const payment = ok(await customer.api.post('/payments/card', await nextInvoice()));
+    // A checkout whose sheet is never opened would confirm by itself during a slow run.
+    await (await fetch(payment.checkoutUrl)).text();
+    return payment;
+  }
   const card = await startCard();
   const { id: paymentId, processorRef } = await startCard();
   const alert = { kind: 'unconfirmed', about: paymentId, paymentId, processorRef } as const;

@@ -18,7 +18,7 @@ interface Visit {
 
 async function lookUp({ ctx, request, reply }: Visit, typed: string): Promise<Outcome> {
   if (!typed.trim()) return { state: 'blank', typed: '' };
-  const wait = await secondsToWait(request);
+  const wait = secondsToWait(request);
   if (wait) {
     reply.code(429).header('retry-after', wait);
     return { state: 'throttled', typed };
@@ -45,7 +45,7 @@ export const verifyRoutes: Route[] = [
     params: z.object({ code: z.string() }),
     returns: verificationSchema,
     async handle({ ctx, params, request }) {
-      const wait = await secondsToWait(request);
+      const wait = secondsToWait(request);
       if (wait) throw tooMany(wait);
       return found(await verifyReceipt(ctx, params.code));
     },
