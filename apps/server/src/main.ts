@@ -1,50 +1,53 @@
-import type { AddressInfo } from 'node:net';
 import type { Context } from './context';
-import { buildApp } from './http/app';
+import type { Listener } from './http/listen';
 import { scheduleJobs } from './jobs/schedule';
+import { listenToCardProcessor } from './modules/cards/callbacks';
 import { issueSetupToken } from './modules/installation/set-up';
 import { openContext } from './open-context';
 import type { Settings } from './settings';
-import { StartError } from './start-error';
+import { listenInWorkers } from './workers';
 
-export interface RunningPortal {
+export interface Server {
   ctx: Context;
   url: string;
-  /** Null once the portal has an owner. */
-  setupToken: string | null;
   stop(): Promise<void>;
 }
 
-function localUrl({ address, family, port }: AddressInfo): string {
-  if (address === '0.0.0.0' || address === '::') return `http://localhost:${port}`;
-  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+export interface RunningPortal extends Server {
+  /** Null once the portal has an owner. */
+  setupToken: string | null;
 }
 
-/** Serves the API, the web app and the jobs on one port. */
-export async function startPortal(settings: Settings): Promise<RunningPortal> {
-  const { HOST: host, PORT: port } = settings;
+/** Fastify is loaded only by a process that answers requests. */
+async function listenOn(ctx: Context, settings: Settings, workers: number): Promise<Listener> {
+  return workers > 1
+    ? listenInWorkers(ctx, workers)
+    : (await import('./http/listen')).listen(ctx, settings);
+}
+
+/** Serves the API and the web app, in this process or in several. */
+export async function startServer(settings: Settings, workers = 1): Promise<Server> {
   const ctx = await openContext(settings);
-  const app = await buildApp(ctx, settings);
-  try {
-    await app.listen({ host, port, listenTextResolver: address => `listening on ${address}` });
-  } catch (error) {
+  const { url, close } = await listenOn(ctx, settings, workers).catch(async (error: unknown) => {
     await ctx.db.destroy();
-    const { code, message } = error as NodeJS.ErrnoException;
-    throw new StartError(
-      code === 'EADDRINUSE'
-        ? `Port ${port} on ${host} is busy. Set PORT to a free one.`
-        : `Cannot listen on HOST ${host}, PORT ${port}: ${message}`,
-    );
-  }
-  const setupToken = await issueSetupToken(ctx.db, settings.SETUP_TOKEN);
-  const stopJobs = scheduleJobs(ctx);
+    throw error;
+  });
+  const stopListening = listenToCardProcessor(ctx);
   return {
     ctx,
-    url: localUrl(app.server.address() as AddressInfo),
-    setupToken,
+    url,
     async stop() {
-      await Promise.all([app.close(), stopJobs()]);
+      await close();
+      await stopListening();
       await ctx.db.destroy();
     },
   };
+}
+
+/** The server and the jobs. With workers, the jobs have this process to themselves. */
+export async function startPortal(settings: Settings, workers = 1): Promise<RunningPortal> {
+  const server = await startServer(settings, workers);
+  const setupToken = await issueSetupToken(server.ctx.db, settings.SETUP_TOKEN);
+  const stopJobs = scheduleJobs(server.ctx);
+  return { ...server, setupToken, stop: () => stopJobs().then(server.stop) };
 }

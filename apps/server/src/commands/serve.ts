@@ -1,17 +1,40 @@
-import { type RunningPortal, startPortal } from '../main';
+import cluster from 'node:cluster';
+import { type RunningPortal, startPortal, startServer } from '../main';
 import type { Settings } from '../settings';
+import { workerCount, type WorkerReport } from '../workers';
+
+function stopOnSignal(stop: () => Promise<void>): void {
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+}
 
 /** Starts the portal, says where it is, and stops it cleanly on a signal. */
-export async function serve(settings: Settings): Promise<RunningPortal> {
-  const portal = await startPortal(settings);
+export async function serve(settings: Settings, workers = 1): Promise<RunningPortal> {
+  const portal = await startPortal(settings, workers);
+  stopOnSignal(portal.stop);
   console.log(`The portal (${settings.PORTAL_MODE}) is at ${portal.url}`);
-  // After the #, the token is not sent with the page request, so it reaches no proxy's log.
-  if (portal.setupToken)
+  if (portal.setupToken) {
+    // After the #, the token is not sent with the page request, so it reaches no proxy's log.
     console.log(
       `Create the owner at ${portal.url}/setup#token=${encodeURIComponent(portal.setupToken)}`,
     );
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.on(signal, () => (stopping ??= portal.stop()));
+  }
   return portal;
+}
+
+/** A worker runs the same command as the main process, which words its failure for the operator. */
+async function work(settings: Settings): Promise<void> {
+  const report = (news: WorkerReport, then?: () => void): unknown =>
+    cluster.worker?.send(news, then);
+  try {
+    const { url, stop } = await startServer(settings);
+    stopOnSignal(() => stop().then(() => void cluster.worker?.disconnect()));
+    report({ url });
+  } catch (error) {
+    report({ failure: (error as Error).message }, () => process.exit(1));
+  }
+}
+
+export async function serveWithWorkers(settings: Settings): Promise<void> {
+  await (cluster.isWorker ? work(settings) : serve(settings, workerCount(settings)));
 }

@@ -1,18 +1,47 @@
-import type { InsertObject } from 'kysely';
+import type { CompiledQuery, Insertable } from 'kysely';
+import { engineOf } from './snapshot';
 import type { Tables, Trx } from './types';
 
-/** Keeps a statement well under both engines' limits on bound values. */
-const ROWS_PER_STATEMENT = 250;
+/** Rows go in statements of only these sizes, so that each is compiled once. */
+const SIZES = [64, 8, 1];
 
+const statements = new Map<string, CompiledQuery>();
+
+function statementFor(
+  trx: Trx,
+  table: keyof Tables,
+  columns: string[],
+  size: number,
+): CompiledQuery {
+  const key = `${engineOf(trx)} ${table} ${size} ${columns.join()}`;
+  let statement = statements.get(key);
+  if (!statement) {
+    const blank = Object.fromEntries(columns.map(column => [column, null]));
+    statement = trx.insertInto(table).values(Array(size).fill(blank)).compile();
+    statements.set(key, statement);
+  }
+  return statement;
+}
+
+/** Inserts plain values. A column that a row leaves out is null. */
 export async function insertMany<Table extends keyof Tables>(
   trx: Trx,
   table: Table,
-  rows: InsertObject<Tables, Table>[],
+  rows: Insertable<Tables[Table]>[],
 ): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await trx
-      .insertInto(table)
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-      .execute();
+  const names = new Set<string>();
+  for (const row of rows) for (const column in row) names.add(column);
+  const columns = [...names];
+  let next = 0;
+  for (const size of SIZES) {
+    if (rows.length - next < size) continue;
+    const statement = statementFor(trx, table, columns, size);
+    for (; rows.length - next >= size; next += size) {
+      const parameters: unknown[] = [];
+      for (const row of rows.slice(next, next + size)) {
+        for (const column of columns) parameters.push(row[column as keyof typeof row] ?? null);
+      }
+      await trx.executeQuery({ ...statement, parameters });
+    }
   }
 }

@@ -1,21 +1,6 @@
 import Database from 'better-sqlite3';
-import {
-  CompiledQuery,
-  type DatabaseConnection,
-  type Dialect,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  type SqliteStatement,
-} from 'kysely';
-import { LRUCache } from 'lru-cache';
-
-/** Takes the write lock at once, so that what a transaction has read cannot change under it. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
+import { type Dialect, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { SharedFileDriver } from './sqlite-driver';
 
 /** SQLite can roll back schema changes, though Kysely's adapter says that it cannot. */
 class TransactionalAdapter extends SqliteAdapter {
@@ -25,24 +10,15 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 export function sqliteDialect(file: string): Dialect {
-  const connection = new Database(file, { timeout: 10_000 });
-  connection.pragma('journal_mode = WAL');
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
   // WAL's default, NORMAL, can lose acknowledged commits in a power cut.
-  connection.pragma('synchronous = FULL');
-  connection.pragma('foreign_keys = ON');
-
-  const statements = new LRUCache<string, SqliteStatement>({
-    max: 300,
-    memoMethod: text => connection.prepare(text) as SqliteStatement,
-  });
-  const config = {
-    database: { prepare: (text: string) => statements.memo(text), close: () => connection.close() },
-  };
-  const standard = new SqliteDialect(config);
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
   return {
-    createDriver: () => new ImmediateDriver(config),
+    createDriver: () => new SharedFileDriver(database),
     createAdapter: () => new TransactionalAdapter(),
-    createQueryCompiler: () => standard.createQueryCompiler(),
-    createIntrospector: db => standard.createIntrospector(db),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: db => new SqliteIntrospector(db),
   };
 }

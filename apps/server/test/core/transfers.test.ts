@@ -115,6 +115,8 @@ test('a repeated request makes one payment, at once or after approval; other con
     body: { code: 'idempotency_conflict' },
   });
   expect(storedPhotos(portal)).toHaveLength(1);
+  const sentWith = async key => (await customer.api.read(`/payments?idempotencyKey=${key}`)).items;
+  expect([await sentWith('one'), await sentWith('two')]).toMatchObject([[{ id: ids[0] }], []]);
 });
 
 test('a customer has at most ten transfers under review', async () => {

@@ -1,6 +1,6 @@
 import { addDays } from '@portal/contract';
 import { ok } from '../support/client';
-import { payByCard } from '../support/stand-in';
+import { finishCheckout } from '../support/stand-in';
 
 /** A 4xx is a rule at work. Anything else that is not a success is a fault. */
 function attempt(reply) {
@@ -95,19 +95,25 @@ export const ACTIONS = {
     },
   ],
 
-  card: [
+  startCard: [
     3,
     async world => {
       const invoice = world.pick(await listed(world, '/invoices?status=open'));
-      return (
+      const payment =
         invoice &&
-        payByCard(
-          world.portal,
-          world.customer,
-          [invoice.id],
-          world.pick(['approve', 'approve', 'decline', 'cancel']),
-        )
-      );
+        attempt(await world.customer.api.post('/payments/card', { invoiceIds: [invoice.id] }));
+      // Opening the sheet keeps the stand-in from confirming by itself.
+      if (payment?.checkoutUrl) await (await fetch(payment.checkoutUrl)).text();
+      return payment;
+    },
+  ],
+
+  finishCard: [
+    6,
+    async world => {
+      const payment = world.pick(await listed(world, '/payments?status=processing'));
+      const card = world.pick(['approve', 'approve', 'decline', 'cancel']);
+      return payment?.checkoutUrl && finishCheckout(world.portal, world.customer, payment, card);
     },
   ],
 

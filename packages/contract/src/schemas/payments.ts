@@ -85,12 +85,16 @@ export const paymentDetailSchema = paymentSchema.extend({
 });
 export type PaymentDetail = z.output<typeof paymentDetailSchema>;
 
+export const idempotencyKey = z.string().regex(/^[ -~]{1,200}$/);
+
 export const paymentListQuery = pageQuery.extend({
   status: paymentStatus.optional(),
   customerId: id.optional(),
   branchId: id.optional(),
   /** For staff: the payments approved or reversed on their branch's today. */
   collected: z.literal('today').optional(),
+  /** The payment that was created with this Idempotency-Key, if it arrived. */
+  idempotencyKey: idempotencyKey.optional(),
 });
 
 const invoiceIds = z.array(id).max(LIMITS.invoicesPerPayment);

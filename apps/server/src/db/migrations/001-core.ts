@@ -80,7 +80,7 @@ export const core: string[] = [
     createdAt TEXT NOT NULL
   )`,
   `CREATE INDEX customers_search ON customers (searchText, id, branchId)`,
-  `CREATE INDEX customers_billing ON customers (branchId, nextBillDate)`,
+  `CREATE INDEX customers_billing ON customers (nextBillDate, branchId, id)`,
   `CREATE INDEX customers_owing ON customers (branchId, oldestDueDate) WHERE oldestDueDate IS NOT NULL`,
   `CREATE INDEX customers_off ON customers (branchId, balance) WHERE serviceStatus <> 'active'`,
 
@@ -121,13 +121,14 @@ export const core: string[] = [
     issuedOn TEXT NOT NULL,
     voidedAt TEXT,
     voidReason TEXT,
-    UNIQUE (branchId, sequence),
+    UNIQUE (sequence, branchId),
     CHECK ((status = 'open') = (remaining > 0))
   )`,
   `CREATE UNIQUE INDEX invoices_monthly ON invoices (customerId, periodStart) WHERE kind = 'monthly'`,
   `CREATE INDEX invoices_customer ON invoices (customerId, dueDate, id)`,
   `CREATE INDEX invoices_open ON invoices (customerId, dueDate, id) WHERE status = 'open'`,
   `CREATE INDEX invoices_due ON invoices (dueDate, id)`,
+  `CREATE INDEX invoices_void ON invoices (dueDate, id) WHERE status = 'void'`,
   `CREATE INDEX invoices_service ON invoices (customerId) WHERE kind = 'service'`,
 
   `CREATE TABLE payments (
@@ -165,6 +166,8 @@ export const core: string[] = [
   `CREATE INDEX payments_customer ON payments (customerId, createdAt, id)`,
   `CREATE INDEX payments_created ON payments (createdAt, id)`,
   `CREATE INDEX payments_pending ON payments (createdAt, id, branchId) WHERE status = 'pending'`,
+  `CREATE INDEX payments_unsettled ON payments (customerId, createdAt, id) WHERE status = 'pending' OR status = 'processing'`,
+  `CREATE INDEX payments_rare ON payments (status, createdAt, id) WHERE status = 'rejected' OR status = 'failed' OR status = 'processing'`,
   `CREATE INDEX payments_credit ON payments (customerId) WHERE unapplied > 0`,
   `CREATE INDEX payments_approved ON payments (branchId, approvedOn, amount) WHERE approvedOn IS NOT NULL`,
   `CREATE INDEX payments_reversed ON payments (branchId, reversedOn, amount) WHERE reversedOn IS NOT NULL`,
@@ -213,7 +216,7 @@ export const core: string[] = [
     voided INTEGER NOT NULL,
     voidedAt TEXT,
     voidReason TEXT,
-    UNIQUE (branchId, sequence)
+    UNIQUE (sequence, branchId)
   )`,
   `CREATE UNIQUE INDEX receipts_valid ON receipts (paymentId) WHERE voided = 0`,
   `CREATE INDEX receipts_payment ON receipts (paymentId, sequence)`,

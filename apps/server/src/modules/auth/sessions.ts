@@ -1,6 +1,7 @@
 import type { Account, Instant, SignIn } from '@portal/contract';
 import { minutesAfter } from '../../adapters/clock';
 import { randomToken, sha256 } from '../../adapters/secrets';
+import { prepared } from '../../db/prepared';
 import type { Db, Trx } from '../../db/types';
 import type { Caller } from '../caller';
 import { branchIdsOf } from '../staff/queries';
@@ -32,10 +33,8 @@ export async function endSessions(trx: Trx, ownerId: string, keptTokenHash = '')
     .execute();
 }
 
-/** Reads the account on every call, so that a change to staff takes effect on their next one. */
-export async function findCaller(db: Db, now: Instant, token: string): Promise<Caller | null> {
-  const tokenHash = sha256(token);
-  const row = await db
+const accountOfToken = prepared((db, { tokenHash, now }: { tokenHash: string; now: Instant }) =>
+  db
     .selectFrom('sessions')
     .leftJoin('customers', 'customers.id', 'sessions.ownerId')
     .leftJoin('staff', 'staff.id', 'sessions.ownerId')
@@ -48,8 +47,13 @@ export async function findCaller(db: Db, now: Instant, token: string): Promise<C
       'staff.active',
     ])
     .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+    .where('expiresAt', '>', now),
+);
+
+/** Reads the account on every call, so that a change to staff takes effect on their next one. */
+export async function findCaller(db: Db, now: Instant, token: string): Promise<Caller | null> {
+  const tokenHash = sha256(token);
+  const [row] = await accountOfToken(db, { tokenHash, now });
   if (!row) return null;
   const { id, name, displayName, role } = row;
   if (name !== null)

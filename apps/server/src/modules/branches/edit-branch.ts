@@ -5,19 +5,14 @@ import { flag, type Trx } from '../../db/types';
 import { invalid } from '../../refusal';
 import { audit, changesBetween } from '../audit/record';
 import type { StaffCaller } from '../caller';
-import { lockBranch } from '../ledger/lock';
+import { lockBranch, takeNumbers } from '../ledger/lock';
 import { checkedCurrency, checkedTimezone } from './locale-fields';
 import { findBranch, presentBranch } from './queries';
 
 /** Customers who moved in bring their invoices' currency with them. */
 async function holdsMoney(trx: Trx, branchId: string): Promise<boolean> {
-  const invoice = await trx
-    .selectFrom('invoices')
-    .select('id')
-    .where('branchId', '=', branchId)
-    .limit(1)
-    .executeTakeFirst();
-  if (invoice) return true;
+  const nextInvoice = await takeNumbers(trx, branchId, 'invoice', 0);
+  if (nextInvoice > 1) return true;
   const customer = await trx
     .selectFrom('customers')
     .select('id')

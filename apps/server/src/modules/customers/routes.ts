@@ -18,7 +18,8 @@ import { DONE, type Route, route } from '../route';
 import { previewReconnection } from './change-status';
 import { createCustomer } from './create-customer';
 import { editCustomer } from './edit-customer';
-import { findCustomer, listCustomers } from './queries';
+import { listCustomers } from './list-customers';
+import { findCustomer } from './queries';
 import { resetPin } from './reset-pin';
 
 export const customerRoutes: Route[] = [

@@ -1,28 +1,29 @@
-import { daysBetween, type Home } from '@portal/contract';
+import { daysBetween, type Home, type PaymentSummary } from '@portal/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import { branchTime } from '../../billing/branch-time';
 import { isOverdue, nextDueDate } from '../../billing/due';
 import type { Context } from '../../context';
 import { literal } from '../../db/literal';
+import { prepared } from '../../db/prepared';
+import type { Db, Tables } from '../../db/types';
+import { found } from '../../refusal';
 import { INVOICE_SUMMARY } from '../invoices/queries';
 import { countUnread } from '../notifications/inbox';
+import { PAYMENT_SUMMARY, UNSETTLED } from '../payments/queries';
 
 const RECENT_PAYMENTS = 3;
 
-export async function readHome({ db, clock, cards }: Context, customerId: string): Promise<Home> {
-  const row = await db
+interface Of {
+  customerId: string;
+}
+
+const standing = prepared((db, { customerId }: Of) =>
+  db
     .selectFrom('customers')
     .innerJoin('branches', 'branches.id', 'customers.branchId')
     .innerJoin('plans', 'plans.id', 'customers.planId')
-    .select([
-      'customers.name',
-      'code',
-      'remindersOn',
-      'serviceStatus',
-      'statusSince',
-      'balance',
-      'oldestDueDate',
-      'nextBillDate',
-    ])
+    .select(['customers.name', 'code', 'remindersOn', 'serviceStatus', 'statusSince'])
+    .select(['balance', 'oldestDueDate', 'nextBillDate'])
     .select(['planId', 'plans.name as planName', 'speedMbps', 'monthlyPrice'])
     .select([
       'branches.name as branchName',
@@ -32,24 +33,38 @@ export async function readHome({ db, clock, cards }: Context, customerId: string
       'bankHolder',
     ])
     .select(['currency', 'currencyDigits', 'timezone', 'cardEnabled'])
-    .where('customers.id', '=', customerId)
-    .executeTakeFirstOrThrow();
-  const openInvoices = await db
+    .where('customers.id', '=', customerId),
+);
+
+const openInvoices = prepared((db, { customerId }: Of) =>
+  db
     .selectFrom('invoices')
     .select(INVOICE_SUMMARY)
     .where('customerId', '=', customerId)
     .where('status', '=', literal('open'))
     .orderBy('dueDate')
-    .orderBy('id')
-    .execute();
-  const payments = db
+    .orderBy('id'),
+);
+
+function paymentsOf(
+  db: Db,
+  { customerId }: Of,
+): SelectQueryBuilder<Tables, 'payments', PaymentSummary> {
+  return db
     .selectFrom('payments')
-    .select(['id', 'method', 'status', 'amount', 'currency', 'currencyDigits', 'createdAt'])
-    .select(['rejectionReason', 'failureReason', 'checkoutUrl', 'reversedAt'])
+    .select(PAYMENT_SUMMARY)
     .where('customerId', '=', customerId)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc');
+}
 
+const recentPayments = prepared((db, of: Of) => paymentsOf(db, of).limit(literal(RECENT_PAYMENTS)));
+
+const unsettledPayments = prepared((db, of: Of) => paymentsOf(db, of).where(UNSETTLED));
+
+export async function readHome({ db, clock, cards }: Context, customerId: string): Promise<Home> {
+  const of = { customerId };
+  const row = found((await standing(db, of))[0]);
   const serverTime = clock.now();
   const { today, utcOffsetMinutes } = branchTime(serverTime, row.timezone);
   const due = nextDueDate(row);
@@ -77,9 +92,9 @@ export async function readHome({ db, clock, cards }: Context, customerId: string
     daysUntilDue: due && daysBetween(today, due),
     overdue: isOverdue(row, today),
     cardAvailable: cards !== null && row.cardEnabled === 1,
-    openInvoices,
-    recentPayments: await payments.limit(RECENT_PAYMENTS).execute(),
-    unsettledPayments: await payments.where('status', 'in', ['pending', 'processing']).execute(),
+    openInvoices: row.balance > 0 ? await openInvoices(db, of) : [],
+    recentPayments: await recentPayments(db, of),
+    unsettledPayments: await unsettledPayments(db, of),
     unreadCount: await countUnread(db, customerId),
     today,
     serverTime,

@@ -1,8 +1,12 @@
+import { prepared } from '../../db/prepared';
 import type { InstallationRow } from '../../db/tables/core';
 import type { Db, Trx } from '../../db/types';
+import { found } from '../../refusal';
 
-export function readInstallation(db: Db): Promise<InstallationRow> {
-  return db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
+const installation = prepared(db => db.selectFrom('installation').selectAll());
+
+export async function readInstallation(db: Db): Promise<InstallationRow> {
+  return found((await installation(db, {}))[0]);
 }
 
 /** Makes set-up and changes to staff and branches take turns, across servers too. */

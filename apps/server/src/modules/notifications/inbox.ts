@@ -1,17 +1,20 @@
 import type { Inbox, Instant, PageQuery } from '@portal/contract';
+import { prepared } from '../../db/prepared';
 import type { Db } from '../../db/types';
 import type { Reader } from '../../wording';
 import { fetchPage } from '../paging';
 import { wordNotice } from './word-notice';
 
-export async function countUnread(db: Db, ownerId: string): Promise<number> {
-  const { count } = await db
+const unread = prepared((db, { ownerId }: { ownerId: string }) =>
+  db
     .selectFrom('notifications')
     .select(eb => eb.fn.countAll<number>().as('count'))
     .where('ownerId', '=', ownerId)
-    .where('readAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return count;
+    .where('readAt', 'is', null),
+);
+
+export async function countUnread(db: Db, ownerId: string): Promise<number> {
+  return (await unread(db, { ownerId }))[0]?.count ?? 0;
 }
 
 export async function readInbox(
@@ -35,10 +38,10 @@ export async function markRead(
   ownerId: string,
   ids: string[] | undefined,
 ): Promise<void> {
-  const unread = db
+  const marking = db
     .updateTable('notifications')
     .set({ readAt: now })
     .where('ownerId', '=', ownerId)
     .where('readAt', 'is', null);
-  await (ids ? unread.where('id', 'in', ids) : unread).execute();
+  await (ids ? marking.where('id', 'in', ids) : marking).execute();
 }

@@ -5,6 +5,7 @@ import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
 import { changeStatus } from '../customers/change-status';
 import { lockCustomer } from '../ledger/lock';
+import { takeOwnDeposit } from '../statements/link';
 import { completePayment } from './complete-payment';
 import { lockPendingTransfer } from './decision';
 
@@ -20,11 +21,12 @@ export async function approveTransfer(
   const adjusted = amount !== payment.amount;
   if (adjusted && !reason) throw invalid('reason', 'reasonRequired');
 
-  await completePayment(trx, now, customer, payment, {
+  const approved = await completePayment(trx, now, customer, payment, {
     amount,
     reviewedBy: staff.id,
     adjustmentReason: adjusted ? reason : null,
   });
+  await takeOwnDeposit(trx, now, approved);
   const { currency, currencyDigits } = payment;
   await audit(trx, now, {
     actorId: staff.id,

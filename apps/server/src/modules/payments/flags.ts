@@ -25,7 +25,7 @@ function isDuplicate(payment: Claim, other: Claim): boolean {
 }
 
 /** Marks the pending transfers of a list, with one query for them all. */
-export async function withDuplicates<Row extends PaymentRow>(
+export async function withDuplicates<Row extends Claim & Pick<PaymentRow, 'status'>>(
   db: Db,
   rows: Row[],
 ): Promise<(Row & { possibleDuplicate?: boolean })[]> {

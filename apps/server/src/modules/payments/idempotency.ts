@@ -1,3 +1,4 @@
+import { idempotencyKey } from '@portal/contract';
 import type { FastifyRequest } from 'fastify';
 import { sha256 } from '../../adapters/secrets';
 import type { PaymentRow } from '../../db/tables/core';
@@ -10,9 +11,9 @@ export type Attempt = Pick<PaymentRow, 'idempotencyKey' | 'requestHash'>;
 export function attemptOf(request: FastifyRequest, content: unknown[]): Attempt {
   const key = request.headers['idempotency-key'];
   if (key === undefined) return { idempotencyKey: null, requestHash: null };
-  if (typeof key !== 'string' || !/^[ -~]{1,200}$/.test(key))
-    throw invalid('Idempotency-Key', 'invalid');
-  return { idempotencyKey: key, requestHash: sha256(JSON.stringify(content)) };
+  const { data } = idempotencyKey.safeParse(key);
+  if (data === undefined) throw invalid('Idempotency-Key', 'invalid');
+  return { idempotencyKey: data, requestHash: sha256(JSON.stringify(content)) };
 }
 
 /** The payment that this customer already made with the same key and content, if any. */
