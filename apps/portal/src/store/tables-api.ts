@@ -1,6 +1,7 @@
 import type {
   ApprovedMatches,
   ApproveMatchesRequest,
+  AssignDepositRequest,
   CheckedClaim,
   Claim,
   Evidence,
@@ -105,7 +106,7 @@ export const tablesApi = api.injectEndpoints({
       providesTags: ['Statement'],
       keepUnusedDataFor: 0,
     }),
-    assignDeposit: build.mutation<PaymentDetail, About<{ paymentId: string }>>({
+    assignDeposit: build.mutation<PaymentDetail, About<AssignDepositRequest>>({
       query: postToRecord('/deposits', 'assign'),
       invalidatesTags: LEDGER_TAGS,
     }),

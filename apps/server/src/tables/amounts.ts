@@ -2,7 +2,8 @@ import { type DecimalMark, type ParsedAmount, parseAmount } from '@portal/contra
 import type { Cell } from './cells';
 
 /** Ways to write a negative amount: a sign before or after, brackets, or a bank's DR. */
-const NEGATIVE = /^([^\d(]*)[-−–](.*)$|^(.*?)\s*(?:[-−–]|\b(?:DR|DB)\.?)$|^([^\d(]*)\((.*)\)$/i;
+const NEGATIVE =
+  /^([^\d(]*)[-−–](.*)$|^(.*?)\s*(?:[-−–]|(?<![a-z])(?:DR|DB)\.?)$|^([^\d(]*)\((.*)\)$/i;
 const POSITIVE = /^\+|\+$|\s*(?<![a-z])CR\.?$/i;
 const EXPONENT = /^[-+]?\d(\.\d+)?e[-+]?\d{1,2}$/i;
 

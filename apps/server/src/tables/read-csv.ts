@@ -1,14 +1,15 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { TABLE_LIMITS } from '@portal/contract';
-import chardet from 'chardet';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import type { TableRow } from './cells';
 import { findHeadings, TITLE_ROWS, type Vocabulary } from './headings';
 import { brokenQuotes, notATable, tooManyColumns } from './refusals';
 
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const DELIMITERS = ['\t', ';', ',', '|'];
 const CHUNK_BYTES = 32 * 1024;
 
@@ -20,7 +21,10 @@ const LENIENT: Options = {
 };
 
 function decode(bytes: Buffer): string {
-  const encoding = chardet.detect(bytes);
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length,
+  });
   if (!encoding || !iconv.encodingExists(encoding)) throw notATable();
   return iconv.decode(bytes, encoding);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { day, id } from '../schemas/fields';
+import { approveRequest } from '../schemas/payments';
 import { TABLE_LIMITS } from './limits';
 import { branchPageQuery } from './statements';
 
@@ -91,7 +92,10 @@ export type ApprovedMatches = z.output<typeof approvedMatchesSchema>;
 
 export const depositClaimsQuery = z.object({ customerId: id.optional() });
 
-export const assignDepositRequest = z.object({ paymentId: id });
+export const assignDepositRequest = approveRequest
+  .pick({ activateService: true })
+  .extend({ paymentId: id });
+export type AssignDepositRequest = z.input<typeof assignDepositRequest>;
 
 export const recordDepositRequest = z.object({
   customerId: id,

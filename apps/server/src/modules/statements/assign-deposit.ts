@@ -1,4 +1,4 @@
-import type { Instant } from '@portal/contract';
+import type { AssignDepositRequest, Instant } from '@portal/contract';
 import type { Trx } from '../../db/types';
 import { alreadyDecided, notFound, Refusal } from '../../refusal';
 import type { StaffCaller } from '../caller';
@@ -19,7 +19,7 @@ export async function assignDeposit(
   trx: Trx,
   now: Instant,
   staff: StaffCaller,
-  link: Link,
+  { activateService, ...link }: Link & AssignDepositRequest,
 ): Promise<void> {
   const { payment } = await lockPayment(trx, staff, link.paymentId);
   await lockDeposits(trx, payment.branchId);
@@ -32,5 +32,6 @@ export async function assignDeposit(
     });
   }
   if (!(await linkDeposit(trx, now, staff.id, link))) throw depositTaken();
-  if (payment.status !== 'approved') await approveTransfer(trx, now, staff, payment.id, {});
+  if (payment.status !== 'approved')
+    await approveTransfer(trx, now, staff, payment.id, { activateService });
 }

@@ -55,11 +55,11 @@ export const depositRoutes: Route[] = [
     params: idParams,
     body: assignDepositRequest,
     returns: paymentDetailSchema,
-    async handle({ ctx, caller, params, body: { paymentId } }) {
+    async handle({ ctx, caller, params, body }) {
       await transact(ctx.db, trx =>
-        assignDeposit(trx, ctx.clock.now(), caller, { depositId: params.id, paymentId }),
+        assignDeposit(trx, ctx.clock.now(), caller, { depositId: params.id, ...body }),
       );
-      return paymentDetail(ctx, caller, paymentId);
+      return paymentDetail(ctx, caller, body.paymentId);
     },
   }),
   route({

@@ -1,8 +1,7 @@
 import type { ApproveRequest, PaymentDetail, Review } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/banner';
-import { Button, ButtonRow } from '../../../components/button';
+import { ButtonRow } from '../../../components/button';
 import { Freshness } from '../../../components/freshness';
 import type { Read } from '../../../components/read';
 import { Loaded } from '../../../components/states';
@@ -11,21 +10,23 @@ import { useShortcuts } from '../../../hooks/use-shortcuts';
 import type { RemotePhoto } from '../../../platform/photo-remote';
 import type { ApiError } from '../../../services/http';
 import { billingApi } from '../../../store/staff-billing-api';
+import { tablesApi } from '../../../store/tables-api';
 import { PaymentFlags } from '../billing/payment-flags';
 import { useTransferPhoto } from '../billing/transfer-photo';
 import { useStaffNavigation } from '../routes';
+import { StatementEvidence } from '../statements/statement-evidence';
 import { AdjustDialog } from './adjust-dialog';
 import { ClaimCard } from './claim-card';
+import { DecisionBar } from './decision-bar';
 import { OutcomeCard } from './outcome-card';
 import { RejectDialog } from './reject-dialog';
 import { ReviewLayout } from './review-layout';
 import { useDecision } from './use-decision';
+import { useKeyLabel, useKeysOn } from './use-keys-setting';
 import { useSeen } from './use-seen';
 
 interface ReviewDeskProps {
   id: string;
-  /** Whether the keyboard shortcuts are on. */
-  keys: boolean;
   onDone: () => void;
 }
 
@@ -38,9 +39,11 @@ interface DeskProps extends ReviewDeskProps {
   current: boolean;
 }
 
-function Desk({ id, keys, onDone, payment, review, read, photo, current }: DeskProps): ReactNode {
+function Desk({ id, onDone, payment, review, read, photo, current }: DeskProps): ReactNode {
   const { t } = useTranslation('staff');
   const navigation = useStaffNavigation();
+  const keys = useKeysOn();
+  const withKey = useKeyLabel();
   const decision = useDecision(id, onDone);
   const [activate, setActivate] = useState(false);
   const [dialog, setDialog] = useState<'reject' | 'adjust'>();
@@ -54,7 +57,9 @@ function Desk({ id, keys, onDone, payment, review, read, photo, current }: DeskP
     : t('review.notWaiting');
   const overtaken = decision.overtaken ?? (elsewhere ? byWhom : undefined);
 
-  const seen = useSeen(photo.uri || photo.failed ? JSON.stringify(review) : undefined);
+  const bank = tablesApi.endpoints.evidence.useQueryState(id);
+  const complete = (photo.uri || photo.failed) && (bank.data || bank.error);
+  const seen = useSeen(complete ? JSON.stringify([review, bank.data]) : undefined);
   const open = seen && (current || Boolean(read.error)) && !overtaken;
   const byKey = keys && open && !decision.busy && !photo.failed;
 
@@ -71,39 +76,23 @@ function Desk({ id, keys, onDone, payment, review, read, photo, current }: DeskP
     s: byKey && review.serviceStatus !== 'active' && (() => setActivate(!activate)),
   });
 
-  const withKey = (label: string, key: string): string => (keys ? `${label} (${key})` : label);
   const closeDialog = (): void => setDialog(undefined);
-  const actions = overtaken ? (
-    <>
-      <Banner tone="warning" icon="users" message={overtaken} />
-      <Button label={t('review.next')} onPress={onDone} />
-    </>
-  ) : (
-    <>
-      <Banner tone="bad" message={failure} />
-      <ButtonRow
-        buttons={[
-          {
-            label: withKey(t('review.reject'), 'R'),
-            variant: 'danger',
-            disabled: !open || decision.busy,
-            onPress: () => setDialog('reject'),
-          },
-          {
-            label: withKey(t('review.approve'), 'A'),
-            disabled: !open,
-            busy: decision.busy,
-            onPress: approveAsClaimed,
-          },
-        ]}
-      />
-    </>
+  const actions = (
+    <DecisionBar
+      {...{ overtaken, failure }}
+      disabled={!open}
+      busy={decision.busy}
+      onApprove={approveAsClaimed}
+      onReject={() => setDialog('reject')}
+      onNext={onDone}
+    />
   );
   const claim = (
     <>
       <Freshness read={read} />
       <ClaimCard {...{ payment, review }} />
       <PaymentFlags flags={review.flags} />
+      <StatementEvidence activateService={activate} payment={payment} onApproved={onDone} />
     </>
   );
   const outcome = (
@@ -133,9 +122,7 @@ function Desk({ id, keys, onDone, payment, review, read, photo, current }: DeskP
   return (
     <>
       <ReviewLayout {...{ photo, claim, outcome, actions }} />
-      {dialog === 'reject' && (
-        <RejectDialog keys={keys} reject={decision.reject} onClose={closeDialog} />
-      )}
+      {dialog === 'reject' && <RejectDialog reject={decision.reject} onClose={closeDialog} />}
       {dialog === 'adjust' && <AdjustDialog {...{ payment, approve }} onClose={closeDialog} />}
     </>
   );

@@ -19,12 +19,15 @@ import { VerdictPill } from './verdict-pill';
 
 interface EvidenceProps {
   payment: PaymentDetail;
+  /** Approving with a suggested line also sets the service to active. */
+  activateService?: boolean;
   /** Called when the reviewer approves the transfer with one of the suggested lines. */
   onApproved?: () => void;
 }
 
 function Suggestions({
   payment,
+  activateService,
   onApproved,
   suggestions,
 }: EvidenceProps & Pick<Evidence, 'suggestions'>): ReactNode {
@@ -42,7 +45,7 @@ function Suggestions({
       confirmLabel: t('evidence.approve'),
     });
     if (!agreed) return;
-    await assign({ id, paymentId: payment.id }).unwrap();
+    await assign({ id, paymentId: payment.id, activateService }).unwrap();
     showToast(t('deposit.credited', facts));
     onApproved?.();
   }
