@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { tooMany } from '../refusal';
 
+const WINDOW_MS = 60_000;
 const STAFF_FACTOR = 10;
 
 /** Counts a call. Gives 0, or the seconds to wait once `key` has made more than `allowed`. */
@@ -10,26 +11,18 @@ declare module 'fastify' {
   interface FastifyInstance {
     /** Counts a call against its address. Gives 0, or the seconds to wait. */
     countByAddress(request: { ip: string }, perMinute: number): number;
-    createRateLimit(limit: {
-      max: number;
-      timeWindow: number;
-    }): (request: { ip: string }) => {
-      isAllowed: false;
-      isExceeded: boolean;
-      ttlInSeconds: number;
-    };
   }
 }
 
 /** Each process counts alone and in memory, so a call pays one map look-up for it. */
-function windowCounter(windowMs: number): Counter {
+function windowCounter(): Counter {
   const calls = new Map<string, number>();
   let windowEnd = 0;
   return (key, allowed) => {
     const now = performance.now();
     if (now >= windowEnd) {
       calls.clear();
-      windowEnd = now + windowMs;
+      windowEnd = now + WINDOW_MS;
     }
     const count = (calls.get(key) ?? 0) + 1;
     calls.set(key, count);
@@ -39,7 +32,7 @@ function windowCounter(windowMs: number): Counter {
 
 /** Limits signed-in calls by account, never by address, since many subscribers share one. */
 export function limitCalls(app: FastifyInstance, perMinute: number): void {
-  const count = windowCounter(60_000);
+  const count = windowCounter();
   app.addHook('preParsing', ({ caller }, _reply, _body, done) => {
     if (!caller) return done();
     const wait = count(
@@ -49,13 +42,6 @@ export function limitCalls(app: FastifyInstance, perMinute: number): void {
     if (wait) throw tooMany(wait);
     done();
   });
-  const countAddress = windowCounter(60_000);
+  const countAddress = windowCounter();
   app.decorate('countByAddress', ({ ip }, allowed) => countAddress(ip, allowed));
-  app.decorate('createRateLimit', ({ max, timeWindow }) => {
-    const byAddress = windowCounter(timeWindow);
-    return ({ ip }) => {
-      const ttlInSeconds = byAddress(ip, max);
-      return { isAllowed: false, isExceeded: ttlInSeconds > 0, ttlInSeconds };
-    };
-  });
 }
