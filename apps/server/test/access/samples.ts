@@ -2,7 +2,7 @@ import { OWNER, START } from '../support/portal';
 import { PIN } from '../support/seeding';
 import { on, OPEN, type Sample, type Samples, sends } from './sample';
 import { tableSamples } from './table-samples';
-import type { World } from './world';
+import { RETRY_KEY, type World } from './world';
 
 const reason = { reason: 'A sample reason' };
 
@@ -25,6 +25,7 @@ function reads({ target }: World): Samples {
       ...lists,
       finds({ status: 'pending' }),
       finds({ collected: 'today' }),
+      finds({ idempotencyKey: RETRY_KEY }),
     ],
     'GET /payments/{id}': ['signedIn', on(target.approved), on(target.card)],
     'GET /payments/{id}/photo': ['signedIn', on(target.pending)],

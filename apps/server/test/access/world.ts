@@ -5,6 +5,9 @@ import { OWNER } from '../support/portal';
 import { PIN, samplePhoto, STAFF_PASSWORD, transferForm } from '../support/seeding';
 import { usePortal } from '../support/use-portal';
 
+/** The idempotency key of the target's pending transfer. */
+export const RETRY_KEY = 'sample-key';
+
 export interface Actor {
   api: Client;
   /** Their PIN or password. */
@@ -36,7 +39,8 @@ export async function useWorld() {
   const addInvoice = () => portal.addInvoice(customer, { description: 'Private charge' });
   const nextInvoice = async () => ({ amount: 2500, invoiceIds: [(await addInvoice()).id] });
   const approved = await portal.addApprovedTransfer(customer, await nextInvoice());
-  const pending = await portal.addTransfer(customer, await nextInvoice());
+  const keyed = { 'idempotency-key': RETRY_KEY };
+  const pending = ok(await portal.sendTransfer(customer, await nextInvoice(), keyed));
   const doubtful = await portal.addTransfer(customer, await nextInvoice());
   async function startCard() {
     const payment = ok(await customer.api.post('/payments/card', await nextInvoice()));
