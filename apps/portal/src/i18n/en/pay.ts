@@ -14,6 +14,8 @@ export default {
     upload: 'Upload',
     sending: 'Sending… {{percent}}%',
     saving: 'Saving…',
+    sentAway: 'Your transfer was sent.',
+    unsentAway: 'Your transfer was not confirmed. Open Record transfer to finish it.',
     paidUp: 'You are paid up',
   },
   bank: {

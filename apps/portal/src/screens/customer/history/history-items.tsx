@@ -1,6 +1,7 @@
 import type { Invoice, Payment } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/button';
 import { ListCard } from '../../../components/card';
 import { InvoiceRow } from '../../../components/invoice-row';
@@ -8,6 +9,7 @@ import { PaymentRow } from '../../../components/payment-row';
 import { usePdf } from '../../../hooks/use-pdf';
 import { useFormat } from '../../../i18n/format';
 import { recordPath } from '../../../store/pay-api';
+import { size } from '../../../theme/theme';
 import { useCustomerNavigation } from '../routes';
 
 function Download({ path, name, label }: Record<'path' | 'name' | 'label', string>): ReactNode {
@@ -33,7 +35,7 @@ export function PaymentItem({ payment }: { payment: Payment }): ReactNode {
     <ListCard>
       <PaymentRow
         payment={payment}
-        action={download}
+        action={download || <View style={styles.noDownload} />}
         onPress={() => navigation.navigate('Payment', { id })}
       />
     </ListCard>
@@ -61,3 +63,6 @@ export function InvoiceItem({ invoice }: { invoice: Invoice }): ReactNode {
     </ListCard>
   );
 }
+
+// Keeps the statuses in one column, whether or not a payment has a receipt.
+const styles = StyleSheet.create({ noDownload: { width: size.touch } });

@@ -1,6 +1,7 @@
 import type { PaymentDetail } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/card';
 import { DetailRow } from '../../../components/detail-row';
 import { ListRow } from '../../../components/list-row';
@@ -31,7 +32,13 @@ export function FactsCard({ payment }: { payment: PaymentDetail }): ReactNode {
       <DetailRow label={t('payment.method')} value={t(`payment.by.${payment.method}`)} />
       <DetailRow label={t('transfer.date')} value={transferDate && format.day(transferDate)} />
       <DetailRow label={t('transfer.reference')} value={payment.bankReference} />
-      <DetailRow label={t('payment.processorRef')} value={payment.processorRef} />
+      {payment.processorRef !== null && (
+        <DetailRow label={t('payment.processorRef')}>
+          <Text selectable variant="caption" align="right" style={styles.long}>
+            {payment.processorRef}
+          </Text>
+        </DetailRow>
+      )}
       {receipt && !receipt.voided && <CodeRow receipt={receipt} />}
       {payment.receiptPhotoKey !== null && (
         <DetailRow label={t('photo.title')}>
@@ -80,3 +87,5 @@ export function RelatedCard({ payment }: { payment: PaymentDetail }): ReactNode 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ long: { flexShrink: 1, minWidth: 0 } });

@@ -6,6 +6,7 @@ import { Banner } from '../../../components/banner';
 import { IconDisc } from '../../../components/icon';
 import { Text } from '../../../components/text';
 import { useFormat } from '../../../i18n/format';
+import { useAnnounce } from '../../../platform/announce';
 import { makeStyles, space, useTheme } from '../../../theme/theme';
 import { OUTCOME_LOOKS, outcomeOf } from './outcome';
 
@@ -62,6 +63,8 @@ export function OutcomeHeader({ payment }: { payment: PaymentDetail }): ReactNod
   const outcome = outcomeOf(payment);
   const { icon, tone } = OUTCOME_LOOKS[outcome];
   const waiting = outcome === 'pending' || outcome === 'processing' || outcome === 'cancelling';
+  const title = t(`outcome.${outcome}`);
+  useAnnounce(title);
   return (
     <>
       <View aria-live="polite" style={styles.header}>
@@ -73,7 +76,7 @@ export function OutcomeHeader({ payment }: { payment: PaymentDetail }): ReactNod
           <IconDisc name={icon} tone={tone} size={DISC} />
         )}
         <Text variant="title" level={1} align="center" style={styles.title}>
-          {t(`outcome.${outcome}`)}
+          {title}
         </Text>
         <Text testID="payment-amount" variant="amount" align="center">
           {format.money(payment.amount, payment)}

@@ -1,18 +1,28 @@
 import type { Home } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/banner';
 import { Card } from '../../../components/card';
 import { CopyButton } from '../../../components/copy-button';
 import { DetailRow } from '../../../components/detail-row';
 import { callBranch } from '../call-branch';
 
-function CopyRow({ label, value }: { label: string; value: string | null }): ReactNode {
+interface BankRowProps {
+  label: string;
+  value: string | null;
+  /** What its copy button copies. */
+  copy?: string | null;
+}
+
+function BankRow({ label, value, copy }: BankRowProps): ReactNode {
   if (!value) return null;
   return (
-    <DetailRow label={label} value={value}>
-      <CopyButton label={label} value={value} />
-    </DetailRow>
+    <View style={styles.row}>
+      <DetailRow label={label} value={value}>
+        {copy ? <CopyButton label={label} value={copy} /> : null}
+      </DetailRow>
+    </View>
   );
 }
 
@@ -33,14 +43,19 @@ export function BankCard({ branch, invoiceNumbers }: BankCardProps): ReactNode {
     );
   }
   return (
-    <Card spacing="tight">
-      <DetailRow label={t('bank.name')} value={bankName} />
-      <CopyRow label={t('bank.holder')} value={bankHolder} />
-      <CopyRow label={t('bank.account')} value={bankAccount} />
-      <CopyRow
+    <Card spacing="tight" gap={2}>
+      <BankRow label={t('bank.name')} value={bankName} />
+      <BankRow label={t('bank.holder')} value={bankHolder} copy={bankHolder} />
+      <BankRow label={t('bank.account')} value={bankAccount} copy={bankAccount} />
+      <BankRow
         label={t('bank.quote', { count: invoiceNumbers.length })}
-        value={invoiceNumbers.join(', ')}
+        value={invoiceNumbers.join('\n')}
+        copy={invoiceNumbers.join(', ')}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', minHeight: 36, paddingVertical: 2 },
+});

@@ -35,6 +35,8 @@ export function FiguresCard({ home, form }: { home: Home; form: TransferForm }):
   const ticked = remainingOn(openAmong(home, entries.invoiceIds));
   const typed = typedAmount(entries, home);
   const differs = typed && ticked && typed !== ticked && !form.problem('amount');
+  // In pesos or rupiah an amount is too long to share its row on a small phone.
+  const amountWidth = Math.max(100, 48 + 10 * String(home.balance).length);
   return (
     <Card gap={space.m} style={styles.card}>
       <InvoiceTicks
@@ -45,7 +47,8 @@ export function FiguresCard({ home, form }: { home: Home; form: TransferForm }):
       />
       <Banner tone="bad" message={form.field('invoiceIds').error} />
       <Row wrap style={styles.pair}>
-        <View style={[styles.half, { flexBasis: 100 * fontScale }]}>
+        {/* A message about the amount is too long for half a row. */}
+        <View style={[styles.half, { flexBasis: amountError ? '100%' : amountWidth * fontScale }]}>
           <Field
             {...amount}
             label={t('transfer.amount')}

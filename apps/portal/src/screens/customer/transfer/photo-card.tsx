@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/layout';
 import { PhotoThumb } from '../../../components/photo-thumb';
 import { Text } from '../../../components/text';
 import type { FieldBinding } from '../../../hooks/use-form';
+import { useAnnounce } from '../../../platform/announce';
 import { canDropPhoto, usePhotoUri } from '../../../platform/photo';
 import type { Photo } from '../../../platform/photo-types';
 import { makeStyles, radius, space } from '../../../theme/theme';
@@ -36,6 +37,8 @@ export function PhotoCard({ field, source, disabled }: PhotoCardProps): ReactNod
     if (photo) return t('photo.ready', { size: Math.ceil(photo.bytes / 1000) });
     return t(canDropPhoto && !take ? 'photo.dropHint' : 'photo.hint');
   }
+
+  useAnnounce(failure ? t(`device:photo.${failure}`) : (error ?? (photo && status())));
 
   const button = { compact: true, variant: 'secondary', disabled: disabled || preparing } as const;
   return (

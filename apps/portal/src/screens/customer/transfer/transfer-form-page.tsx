@@ -7,7 +7,6 @@ import { useConfirm } from '../../../components/confirm';
 import { Page } from '../../../components/page';
 import { useTransferDraft } from '../../../hooks/use-transfer-draft';
 import { openAmong } from '../amounts';
-import { useCustomerNavigation } from '../routes';
 import { BankCard } from './bank-card';
 import { FiguresCard } from './figures-card';
 import { PhotoCard } from './photo-card';
@@ -26,13 +25,9 @@ interface TransferFormPageProps {
 export function TransferFormPage(props: TransferFormPageProps): ReactNode {
   const { home, resumed, onSentBefore, onDiscarded } = props;
   const { t } = useTranslation(['pay', 'common']);
-  const navigation = useCustomerNavigation();
   const confirm = useConfirm();
   const { saved, replace } = useTransferDraft();
-  const form = useTransferForm(home, {
-    onRecorded: id => navigation.replace('Payment', { id }),
-    onSentBefore,
-  });
+  const form = useTransferForm(home, onSentBefore);
   const source = useReceiptPhoto(photo => form.edit({ photo }), !form.submitting);
 
   async function discard(): Promise<void> {
@@ -66,7 +61,7 @@ export function TransferFormPage(props: TransferFormPageProps): ReactNode {
       {saved?.rejection ? (
         <Banner tone="warning" message={t('draft.rejected', { reason: saved.rejection })} />
       ) : (
-        resumed && <Banner icon="edit-3" message={t('draft.resumed')} />
+        resumed && saved && <Banner icon="edit-3" message={t('draft.resumed')} />
       )}
       <Banner tone="warning" message={saved?.sent ? undefined : form.payingTwice} />
       <BankCard

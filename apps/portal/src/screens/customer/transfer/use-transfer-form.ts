@@ -2,6 +2,7 @@ import type { Home, TransferField } from '@portal/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/confirm';
+import { showToast } from '../../../components/toast';
 import { type FieldBinding, useForm } from '../../../hooks/use-form';
 import { newDraft, useTransferDraft } from '../../../hooks/use-transfer-draft';
 import { useFormat } from '../../../i18n/format';
@@ -10,6 +11,7 @@ import type { ApiError } from '../../../services/http';
 import { payApi } from '../../../store/pay-api';
 import type { TransferDraft, TransferEntries } from '../../../store/transfer-draft';
 import { usePayingTwice } from '../paying-twice';
+import { useCustomerNavigation } from '../routes';
 import { formOf, problemsOf, typedAmount, usualEntries } from './entries';
 
 export interface TransferForm {
@@ -27,13 +29,9 @@ export interface TransferForm {
   error: string | undefined;
 }
 
-interface Outcomes {
-  onRecorded: (paymentId: string) => void;
-  /** The server holds an earlier version of this draft, whose reply never came. */
-  onSentBefore: () => void;
-}
-
-export function useTransferForm(home: Home, { onRecorded, onSentBefore }: Outcomes): TransferForm {
+/** `onSentBefore`: the server holds an earlier version of this draft, whose reply never came. */
+export function useTransferForm(home: Home, onSentBefore: () => void): TransferForm {
+  const navigation = useCustomerNavigation();
   const { t } = useTranslation(['pay', 'problems']);
   const format = useFormat();
   const confirm = useConfirm();
@@ -65,11 +63,15 @@ export function useTransferForm(home: Home, { onRecorded, onSentBefore }: Outcom
     const { idempotencyKey } = draft;
     const { data, error } = await record({ form: upload, idempotencyKey, onProgress: setProgress });
     setProgress(undefined);
+    // The customer may have gone to another screen during a slow upload, which is then left alone.
+    const watching = navigation.isFocused();
     if (error) {
       if (error.code === 'idempotency_conflict') onSentBefore();
+      if (!watching) showToast(t('transfer.unsentAway'), 'bad');
       throw error;
     }
-    onRecorded(data.id);
+    if (watching) navigation.replace('Payment', { id: data.id });
+    else showToast(t('transfer.sentAway'));
     drafts.replace(null);
   }
 
