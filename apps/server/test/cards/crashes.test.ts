@@ -34,7 +34,14 @@ async function useInstallation(settings: Record<string, string>) {
     rmSync(DATA_DIR, { recursive: true });
   });
   const DATABASE_URL = database.url === ':memory:' ? '' : database.url;
-  const base = { PORT: '0', SETUP_TOKEN: 'token', DATA_DIR, DATABASE_URL, ...settings };
+  const base = {
+    PORT: '0',
+    WORKERS: '1',
+    SETUP_TOKEN: 'token',
+    DATA_DIR,
+    DATABASE_URL,
+    ...settings,
+  };
   const server = await startProcess(base);
   const db = await openDatabase(readSettings(base), () => {});
   onTestFinished(() => db.destroy());
