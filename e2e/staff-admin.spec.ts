@@ -135,6 +135,12 @@ test('a staff account is created, given a new password and deactivated', async (
   await page.getByRole('switch', { name: /^Active/ }).click();
   await press(page, 'Save');
   await expect(shown(page, 'The last owner cannot be deactivated or demoted.')).toBeVisible();
+  await page.getByRole('switch', { name: /^Active/ }).click();
+  await fill(page, { 'Full name': 'Head Office' });
+  await press(page, 'Save');
+  await expect(button(page, /^Head Office/)).toBeVisible();
+  await press(page, 'Back');
+  await expect(shown(page, 'Head Office · Owner')).toBeVisible();
 });
 
 test("an owner changes their password and the provider's details", async ({ page, portal }) => {

@@ -98,6 +98,8 @@ test.describe('at a desk', () => {
     await openStaff(page, portal.owner, '/review');
     await expectOpen(page, 'Corner Bakery');
     await page.keyboard.press('d');
+    await expect(field(page, 'Amount received (USD)')).toBeFocused();
+    await expect(field(page, 'Amount received (USD)')).toBeEmpty();
     await fill(page, { 'Amount received (USD)': '1,250' });
     await press(dialog(page), 'Approve');
     await expectError(page, 'Amount received (USD)', /could mean 1250 or 1\.25/);

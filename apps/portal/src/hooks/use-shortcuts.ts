@@ -9,6 +9,7 @@ export function useShortcuts(shortcuts: Shortcuts, scope: 'page' | 'dialog' = 'p
   const onKey = useEffectEvent((key: string) => {
     const act = shortcuts[key];
     if (act) act();
+    return Boolean(act);
   });
   useEffect(
     () => (focused ? listenForKeys(scope, key => onKey(key)) : undefined),

@@ -47,13 +47,12 @@ export const billingApi = api.injectEndpoints({
       query: id => recordUrl('/payments', id),
       providesTags: ['Payment'],
     }),
+    // The review desk refreshes what these two change, once it has shown the next transfer.
     approveTransfer: build.mutation<PaymentDetail, About<ApproveRequest>>({
       query: postToRecord('/payments', 'approve'),
-      invalidatesTags: LEDGER_TAGS,
     }),
     rejectTransfer: build.mutation<PaymentDetail, About<ReasonRequest>>({
       query: postToRecord('/payments', 'reject'),
-      invalidatesTags: LEDGER_TAGS,
     }),
     voidReceipt: build.mutation<Receipt, About<ReceiptVoidRequest>>({
       query: postToRecord('/receipts', 'void'),

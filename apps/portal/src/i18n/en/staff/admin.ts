@@ -65,6 +65,10 @@ export default {
     yes: 'Yes',
     no: 'No',
     blank: '(empty)',
+    deposit: {
+      open: 'Unclaimed',
+      aside: 'Set aside',
+    },
     action: {
       branch_create: 'Created a branch',
       branch_edit: 'Edited a branch',

@@ -61,5 +61,12 @@ export default {
     transferDate: 'Transfer date',
     username: 'Username',
     voided: 'Voided',
+    openingBalance: 'Opening balance',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    deposits: 'Deposits',
+    day: 'Deposit date',
+    text: 'Statement line',
+    state: 'Deposit',
   },
 };

@@ -38,6 +38,7 @@ export default {
     notWaiting: 'This payment is not waiting for review.',
     next: 'Go on to the next',
     openCustomer: 'Open customer',
+    statements: 'Check against the bank',
     keys: 'Keyboard shortcuts',
     keysHint: 'J next, K previous, S service',
   },

@@ -68,6 +68,10 @@ export default {
     yes: 'Sí',
     no: 'No',
     blank: '(vacío)',
+    deposit: {
+      open: 'Sin reclamar',
+      aside: 'Apartado',
+    },
     action: {
       branch_create: 'Creó una sucursal',
       branch_edit: 'Editó una sucursal',

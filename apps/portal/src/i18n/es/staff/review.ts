@@ -42,6 +42,7 @@ export default {
     notWaiting: 'Este pago no está pendiente de revisión.',
     next: 'Pasar al siguiente',
     openCustomer: 'Abrir cliente',
+    statements: 'Cotejar con el banco',
     keys: 'Atajos de teclado',
     keysHint: 'J siguiente, K anterior, S servicio',
   },

@@ -6,9 +6,17 @@ import { adminApi } from '../../../store/staff-admin-api';
 import { useBranches } from '../branch-choice';
 import { useEveryPage } from '../parts/use-every-page';
 
-const MONEY_FIELDS = ['amount', 'monthlyPrice', 'remaining'];
+const MONEY_FIELDS = ['amount', 'monthlyPrice', 'remaining', 'openingBalance'];
 const RECORD_FIELDS = ['branchId', 'branchIds', 'planId'];
-const DAY_FIELDS = ['dueDate', 'firstDueDate', 'periodStart', 'periodEnd'];
+const DAY_FIELDS = [
+  'dueDate',
+  'firstDueDate',
+  'periodStart',
+  'periodEnd',
+  'day',
+  'firstDay',
+  'lastDay',
+];
 
 export interface AuditWords {
   title: string;
@@ -26,6 +34,7 @@ export function useAuditWords(): (entry: AuditEntry) => AuditWords {
   const labels: Partial<Record<string, string>> = t('field', group);
   const actions: Partial<Record<string, string>> = t('audit.action', group);
   const choices: Partial<Record<string, Partial<Record<string, string>>>> = {
+    state: t('audit.deposit', group),
     role: t('role', group),
     serviceStatus: t('common:serviceStatus', group),
     status: { ...t('common:invoiceStatus', group), ...t('common:paymentStatus', group) },

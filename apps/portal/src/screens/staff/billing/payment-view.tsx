@@ -10,6 +10,7 @@ import { InvoicePill, PaymentPill } from '../../../components/status-pills';
 import { useFormat } from '../../../i18n/format';
 import { useInvoiceTitle } from '../../../i18n/invoice-title';
 import { useStaffNavigation } from '../routes';
+import { StatementEvidence } from '../statements/statement-evidence';
 import { CustomerLink } from './customer-link';
 import { PaymentFlags } from './payment-flags';
 import { ReceiptCard } from './receipt-card';
@@ -58,6 +59,7 @@ export function PaymentView({ payment }: { payment: PaymentDetail }): ReactNode 
         <Button label={t('payment.review')} onPress={() => navigation.push('ReviewItem', { id })} />
       )}
       <PaymentFlags flags={payment.review?.flags ?? []} />
+      <StatementEvidence payment={payment} />
       {payment.receiptPhotoKey && <TransferPhoto photo={photo} />}
       <CustomerLink id={payment.customerId} name={payment.customerName ?? ''} />
       {receipt && <ReceiptCard receipt={receipt} />}

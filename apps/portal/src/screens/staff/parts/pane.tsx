@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useFieldInView } from '../../../platform/keyboard';
 import { space } from '../../../theme/theme';
 
 /** A column of cards that scrolls by itself, beside other columns. */
 export function Pane({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
+      {...useFieldInView()}
       keyboardShouldPersistTaps="handled"
       style={styles.pane}
       contentContainerStyle={styles.content}

@@ -67,6 +67,7 @@ export function AdjustDialog({ payment, approve, onClose }: AdjustDialogProps): 
       <Field
         label={`${t('adjust.received')} (${payment.currency})`}
         inputMode="decimal"
+        autoFocus
         {...form.field('receivedAmount')}
       />
       <Field label={t('field.reason')} hint={t('adjust.reasonHint')} {...form.field('reason')} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/paged-list';
 import type { EmptyProps } from '../../../components/states';
@@ -15,35 +15,58 @@ function waitOf(minutes: number): { unit: 'minutes' | 'hours' | 'days'; count: n
   return hours >= 1 ? { unit: 'hours', count: hours } : { unit: 'minutes', count: minutes };
 }
 
+interface QueueRowProps {
+  id: string;
+  name: string;
+  amount: string;
+  minutes: number;
+  duplicate: boolean;
+  selected: boolean;
+  onOpen: (id: string) => void;
+}
+
+const QueueRow = memo(function QueueRow(props: QueueRowProps) {
+  const { id, name, amount, minutes, duplicate, selected, onOpen } = props;
+  const { t } = useTranslation('staff');
+  const { unit, count } = waitOf(minutes);
+  const wait = count < 1 ? t('review.justIn') : t(`review.waiting.${unit}`, { time: count });
+  return (
+    <EntryCard
+      title={name}
+      figure={amount}
+      note={duplicate ? `${wait} · ${t('review.possibleDuplicate')}` : wait}
+      noteTone={duplicate ? 'warning' : 'quiet'}
+      selected={selected}
+      onPress={() => onOpen(id)}
+    />
+  );
+});
+
 interface QueueListProps {
   read: ReviewQueue['read'];
   empty: EmptyProps;
+  header?: ReactNode;
   selectedId?: string;
   onOpen: (id: string) => void;
 }
 
-export function QueueList({ read, empty, selectedId, onOpen }: QueueListProps): ReactNode {
-  const { t } = useTranslation('staff');
+export function QueueList({ selectedId, onOpen, ...list }: QueueListProps): ReactNode {
   const money = useListMoney();
   const now = useNow(MINUTE_MS);
   return (
     <PagedList
-      {...{ read, empty }}
-      renderItem={payment => {
-        const minutes = Math.floor((now - Date.parse(payment.createdAt)) / MINUTE_MS);
-        const { unit, count } = waitOf(minutes);
-        const wait = count < 1 ? t('review.justIn') : t(`review.waiting.${unit}`, { time: count });
-        return (
-          <EntryCard
-            title={payment.customerName ?? ''}
-            figure={money(payment.amount, payment)}
-            note={payment.possibleDuplicate ? `${wait} · ${t('review.possibleDuplicate')}` : wait}
-            noteTone={payment.possibleDuplicate ? 'warning' : 'quiet'}
-            selected={payment.id === selectedId}
-            onPress={() => onOpen(payment.id)}
-          />
-        );
-      }}
+      {...list}
+      renderItem={payment => (
+        <QueueRow
+          id={payment.id}
+          name={payment.customerName ?? ''}
+          amount={money(payment.amount, payment)}
+          minutes={Math.floor((now - Date.parse(payment.createdAt)) / MINUTE_MS)}
+          duplicate={Boolean(payment.possibleDuplicate)}
+          selected={payment.id === selectedId}
+          onOpen={onOpen}
+        />
+      )}
     />
   );
 }

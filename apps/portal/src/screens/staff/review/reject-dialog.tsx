@@ -12,17 +12,18 @@ import { useForm } from '../../../hooks/use-form';
 import { useShortcuts } from '../../../hooks/use-shortcuts';
 import { space } from '../../../theme/theme';
 import { FormDialog } from '../parts/form-dialog';
+import { useKeysOn } from './use-keys-setting';
 
 const COMMON_REASONS = ['notReceived', 'unreadable', 'duplicate', 'mismatch'] as const;
 
 interface RejectDialogProps {
-  keys: boolean;
   reject: (reason: string) => Promise<void>;
   onClose: () => void;
 }
 
-export function RejectDialog({ keys, reject, onClose }: RejectDialogProps): ReactNode {
+export function RejectDialog({ reject, onClose }: RejectDialogProps): ReactNode {
   const { t } = useTranslation('staff');
+  const keys = useKeysOn();
   const control = useControlStyles();
   const form = useForm({
     defaults: { reason: '' },

@@ -1,18 +1,13 @@
 import type { ApproveRequest, PaymentDetail, Review } from '@portal/contract';
-import { type ReactNode, useState } from 'react';
+import { createContext, memo, type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/button';
 import { Freshness } from '../../../components/freshness';
-import type { Read } from '../../../components/read';
 import { Loaded } from '../../../components/states';
-import { POLL_MS, useRead } from '../../../hooks/use-read';
 import { useShortcuts } from '../../../hooks/use-shortcuts';
-import type { RemotePhoto } from '../../../platform/photo-remote';
+import type { Shortcuts } from '../../../platform/shortcuts-types';
 import type { ApiError } from '../../../services/http';
-import { billingApi } from '../../../store/staff-billing-api';
-import { tablesApi } from '../../../store/tables-api';
 import { PaymentFlags } from '../billing/payment-flags';
-import { useTransferPhoto } from '../billing/transfer-photo';
 import { useStaffNavigation } from '../routes';
 import { StatementEvidence } from '../statements/statement-evidence';
 import { AdjustDialog } from './adjust-dialog';
@@ -23,28 +18,28 @@ import { RejectDialog } from './reject-dialog';
 import { ReviewLayout } from './review-layout';
 import { useDecision } from './use-decision';
 import { useKeyLabel, useKeysOn } from './use-keys-setting';
-import { useSeen } from './use-seen';
+import { type TransferFacts, useTransferFacts } from './use-transfer-facts';
 
-interface ReviewDeskProps {
-  id: string;
+/** Whether a desk is the one on screen. Only its keys follow this at once. */
+export const InFront = createContext(false);
+
+function DeskKeys({ shortcuts }: { shortcuts: Shortcuts }): ReactNode {
+  useShortcuts(useContext(InFront) ? shortcuts : {});
+  return null;
+}
+
+interface DeskProps extends TransferFacts {
+  payment: PaymentDetail;
+  review: Review;
   onDone: () => void;
 }
 
-interface DeskProps extends ReviewDeskProps {
-  payment: PaymentDetail;
-  review: Review;
-  read: Read<unknown>;
-  photo: RemotePhoto;
-  /** False while the figures are those loaded ahead, which the last decision may have changed. */
-  current: boolean;
-}
-
-function Desk({ id, onDone, payment, review, read, photo, current }: DeskProps): ReactNode {
+function Desk({ payment, review, read, photo, seen, onDone }: DeskProps): ReactNode {
   const { t } = useTranslation('staff');
   const navigation = useStaffNavigation();
   const keys = useKeysOn();
   const withKey = useKeyLabel();
-  const decision = useDecision(id, onDone);
+  const decision = useDecision(payment.id, onDone);
   const [activate, setActivate] = useState(false);
   const [dialog, setDialog] = useState<'reject' | 'adjust'>();
   const [failure, setFailure] = useState<string>();
@@ -57,10 +52,7 @@ function Desk({ id, onDone, payment, review, read, photo, current }: DeskProps):
     : t('review.notWaiting');
   const overtaken = decision.overtaken ?? (elsewhere ? byWhom : undefined);
 
-  const bank = tablesApi.endpoints.evidence.useQueryState(id);
-  const complete = (photo.uri || photo.failed) && (bank.data || bank.error);
-  const seen = useSeen(complete ? JSON.stringify([review, bank.data]) : undefined);
-  const open = seen && (current || Boolean(read.error)) && !overtaken;
+  const open = seen && !overtaken;
   const byKey = keys && open && !decision.busy && !photo.failed;
 
   const approve = (request: ApproveRequest): Promise<void> =>
@@ -69,12 +61,12 @@ function Desk({ id, onDone, payment, review, read, photo, current }: DeskProps):
     setFailure(undefined);
     approve({}).catch(({ message }: ApiError) => setFailure(message));
   };
-  useShortcuts({
+  const shortcuts = {
     a: byKey && approveAsClaimed,
     r: byKey && (() => setDialog('reject')),
     d: byKey && (() => setDialog('adjust')),
     s: byKey && review.serviceStatus !== 'active' && (() => setActivate(!activate)),
-  });
+  };
 
   const closeDialog = (): void => setDialog(undefined);
   const actions = (
@@ -122,25 +114,30 @@ function Desk({ id, onDone, payment, review, read, photo, current }: DeskProps):
   return (
     <>
       <ReviewLayout {...{ photo, claim, outcome, actions }} />
+      <DeskKeys shortcuts={shortcuts} />
       {dialog === 'reject' && <RejectDialog reject={decision.reject} onClose={closeDialog} />}
       {dialog === 'adjust' && <AdjustDialog {...{ payment, approve }} onClose={closeDialog} />}
     </>
   );
 }
 
+interface ReviewDeskProps {
+  id: string;
+  /** False while the transfer waits behind the open one. */
+  active: boolean;
+  onDone: (id: string) => void;
+}
+
 /** One transfer and the means to decide it. Key it by the transfer, so that nothing carries over. */
-export function ReviewDesk(props: ReviewDeskProps): ReactNode {
-  const read = useRead(billingApi.endpoints.staffPayment, props.id, { pollMs: POLL_MS });
-  const photo = useTransferPhoto(props.id);
-  const [openedAt] = useState(Date.now);
-  const current = read.fresh && (read.updatedAt ?? 0) >= openedAt;
+export const ReviewDesk = memo(function ReviewDesk({ id, active, onDone }: ReviewDeskProps) {
+  const facts = useTransferFacts(id, active);
   return (
-    <Loaded read={read}>
+    <Loaded read={facts.read}>
       {payment =>
         payment.review && (
-          <Desk {...props} {...{ payment, read, photo, current }} review={payment.review} />
+          <Desk {...facts} payment={payment} review={payment.review} onDone={() => onDone(id)} />
         )
       }
     </Loaded>
   );
-}
+});

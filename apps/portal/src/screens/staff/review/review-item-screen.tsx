@@ -4,7 +4,6 @@ import { Page } from '../../../components/page';
 import { useIsWide } from '../../../theme/theme';
 import type { StaffScreenProps } from '../routes';
 import { OpenTransfer } from './open-transfer';
-import { useKeysOn } from './use-keys-setting';
 import { useReviewQueue } from './use-review-queue';
 
 /** Works through the queue from one transfer on, without the list beside it. */
@@ -14,14 +13,13 @@ export default function ReviewItemScreen({
 }: StaffScreenProps<'ReviewItem'>): ReactNode {
   const { t } = useTranslation('staff');
   const queue = useReviewQueue(route.params.id);
-  const keys = useKeysOn();
   const { openId } = queue;
   useEffect(() => {
     if (openId) navigation.setParams({ id: openId });
   }, [navigation, openId]);
   return (
     <Page title={t('review.title')} width={useIsWide() ? 'full' : 'column'} scroll={false}>
-      <OpenTransfer {...{ queue, keys }} />
+      <OpenTransfer queue={queue} />
     </Page>
   );
 }

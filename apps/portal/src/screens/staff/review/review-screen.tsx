@@ -1,6 +1,7 @@
 import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../../components/button';
 import { Column, Row } from '../../../components/layout';
 import { Page, RefreshButton } from '../../../components/page';
 import { Text } from '../../../components/text';
@@ -11,7 +12,7 @@ import { BranchPicker } from '../branch-choice';
 import type { StaffScreenProps } from '../routes';
 import { OpenTransfer, useEmptyQueue } from './open-transfer';
 import { QueueList } from './queue-list';
-import { KeysSetting, useKeysOn } from './use-keys-setting';
+import { KeysSetting } from './use-keys-setting';
 import { useReviewQueue } from './use-review-queue';
 
 /** The rail, the queue, a readable photo and the figures need this much side by side. */
@@ -22,22 +23,34 @@ export default function ReviewScreen({ navigation }: StaffScreenProps<'Review'>)
   const queue = useReviewQueue();
   const empty = useEmptyQueue();
   const setting = useContext(KeysSetting);
-  const keys = useKeysOn();
   const { read } = queue;
   const title = t('review.title');
+  const statements = (
+    <Button
+      compact
+      variant="secondary"
+      icon="file-text"
+      label={t('review.statements')}
+      onPress={() => navigation.navigate('Statements')}
+    />
+  );
 
   if (useWindowDimensions().width < THREE_PANES_FROM) {
     return (
       <Page {...{ title, read }} scroll={false}>
         <BranchPicker />
-        <QueueList {...{ read, empty }} onOpen={id => navigation.navigate('ReviewItem', { id })} />
+        <QueueList
+          {...{ read, empty }}
+          header={statements}
+          onOpen={id => navigation.navigate('ReviewItem', { id })}
+        />
       </Page>
     );
   }
   return (
     <Page title={title} hideTitle width="full" scroll={false}>
       <View style={styles.split}>
-        <Column style={styles.queue}>
+        <Column gap={space.s} style={styles.queue}>
           <Row spread>
             <Text variant="title" level={1}>
               {title}
@@ -50,6 +63,7 @@ export default function ReviewScreen({ navigation }: StaffScreenProps<'Review'>)
               <QueueList {...{ read, empty }} selectedId={queue.openId} onOpen={queue.open} />
             ) : null}
           </Column>
+          {statements}
           {hasShortcuts && (
             <Switch
               label={t('review.keys')}
@@ -60,7 +74,7 @@ export default function ReviewScreen({ navigation }: StaffScreenProps<'Review'>)
           )}
         </Column>
         <Column grow>
-          <OpenTransfer {...{ queue, keys }} />
+          <OpenTransfer queue={queue} />
         </Column>
       </View>
     </Page>

@@ -12,3 +12,9 @@ export function useKeysOn(): boolean {
   const { on } = useContext(KeysSetting);
   return useIsWide() && hasShortcuts && on;
 }
+
+/** Adds its key to a button's label while the keys are on. */
+export function useKeyLabel(): (label: string, key: string) => string {
+  const on = useKeysOn();
+  return (label, key) => (on ? `${label} (${key})` : label);
+}

@@ -1,5 +1,5 @@
 import type { Payment } from '@portal/contract';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { PagedRead } from '../../../components/read';
 import { POLL_MS, usePagedRead } from '../../../hooks/use-read';
 import { billingApi } from '../../../store/staff-billing-api';
@@ -16,8 +16,8 @@ export interface ReviewQueue {
   previousId: string | undefined;
   /** What follows the open transfer, going round to any that were skipped. */
   upcomingIds: string[];
-  /** Takes the open transfer off the queue and opens the next. */
-  advance: () => void;
+  /** Takes a decided transfer off the queue and opens the next. */
+  advance: (id: string) => void;
 }
 
 /**
@@ -49,16 +49,18 @@ export function useReviewQueue(firstId?: string): ReviewQueue {
     if (runningOut) list.loadMore();
   });
 
-  return {
-    read: { ...list, data: waiting },
-    openId,
-    open: id => setOpened({ id, branchId }),
-    previousId: ids[at - 1],
-    upcomingIds,
-    advance() {
-      if (openId) setDecided(before => [...before, openId]);
-      // The reviewer may have opened another transfer while the decision was on its way.
-      setOpened(now => (now.id === openId ? { ...now, id: upcomingIds[0] } : now));
-    },
-  };
+  const following = useRef<string>(undefined);
+  useEffect(() => {
+    following.current = upcomingIds[0];
+  });
+  const open = useCallback((id: string) => setOpened(now => ({ ...now, id })), []);
+  const advance = useCallback((id: string) => {
+    const next = following.current;
+    setDecided(before => [...before, id]);
+    // The reviewer may have opened another transfer while the decision was on its way.
+    setOpened(now => (now.id === id ? { ...now, id: next } : now));
+  }, []);
+
+  const read = { ...list, data: waiting };
+  return { read, openId, open, previousId: ids[at - 1], upcomingIds, advance };
 }
