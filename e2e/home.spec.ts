@@ -39,6 +39,7 @@ test.describe('on a 360 × 640 screen', () => {
         for (const part of [...facts, ...(await buttons.all())])
           await expect(part).toBeInViewport({ ratio: 1 });
       };
+      await page.evaluate(() => document.fonts.ready);
       await expectAllInView();
       await expectAccessible(page);
 
@@ -143,4 +144,15 @@ test('a payment has one address from any tab, and Back returns to that tab', asy
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   await page.goto('/staff/no-such-page');
   await expect(page).toHaveURL('/home');
+});
+
+test("Home stays up when the pay sheet's code cannot be fetched", async ({ page, debtor }) => {
+  await openHome(page, debtor.customer);
+  await page.route('**/assets/pay-sheet-*', route => route.abort(), { times: 1 });
+  await button(page, 'Pay now').click();
+  await expect(button(page, /could not be loaded/)).toBeVisible();
+  await expect(page.getByTestId('balance')).toHaveText('$25.00');
+  await Promise.all([page.waitForEvent('load'), button(page, /could not be loaded/).click()]);
+  await button(page, 'Pay now').click();
+  await expect(button(page, 'Pay $25.00')).toBeVisible();
 });

@@ -144,7 +144,7 @@ test('a 401 returns to Welcome and clears what was saved', async ({
   await openHome(page, customer);
   await expect.poll(() => stored(page)).toContain('homeView');
   ok(await portal.owner.post(`/customers/${customer.id}/reset-pin`));
-  await button(page, /^Refresh/).click();
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(page.getByText('Your sign-in has ended.')).toBeVisible();
   await expect(page).toHaveURL('/');
   expect(await stored(page)).not.toMatch(

@@ -16,6 +16,24 @@ body {
   display: flex;
 }
 
+/* Turns while the app's code arrives, unless there is a saved view to show. */
+body:not(:has(#saved-view)) #root:empty::before {
+  content: '';
+  width: 28px;
+  height: 28px;
+  margin: auto;
+  border: 4px solid #8884;
+  border-top-color: #888;
+  border-radius: 50%;
+  animation: turn 0.8s linear infinite;
+}
+
+@keyframes turn {
+  to {
+    rotate: 1turn;
+  }
+}
+
 #saved-view {
   position: fixed;
   inset: 0;

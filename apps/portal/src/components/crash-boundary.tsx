@@ -1,11 +1,19 @@
-import { Component, type ReactNode } from 'react';
+import { Component, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restartApp } from '../platform/restart';
 import { savedView } from '../platform/saved-view';
+import { Banner } from './banner';
 import { Empty } from './states';
 
-function Crashed({ onRetry }: { onRetry: () => void }): ReactNode {
+interface CrashBoundaryProps {
+  /** Shows a failure as a banner, and leaves the rest of the screen as it is. */
+  inline?: boolean;
+  children: ReactNode;
+}
+
+function Crashed({ inline, onRetry }: { inline?: boolean; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
+  if (inline) return <Banner tone="bad" message={t('error.partFailed')} onPress={onRetry} />;
   return (
     <Empty
       icon="alert-circle"
@@ -18,7 +26,7 @@ function Crashed({ onRetry }: { onRetry: () => void }): ReactNode {
 }
 
 /** Catches a screen that fails to draw, most often one whose code could not be fetched. */
-export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: boolean }> {
   override state = { crashed: false };
 
   static getDerivedStateFromError(): { crashed: boolean } {
@@ -26,11 +34,22 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
   }
 
   override componentDidCatch(): void {
-    savedView.forget();
+    // The saved view would cover this message.
+    savedView.handOver();
   }
 
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
-    return <Crashed onRetry={() => restartApp(() => this.setState({ crashed: false }))} />;
+    const retry = (): void => restartApp(() => this.setState({ crashed: false }));
+    return <Crashed inline={this.props.inline} onRetry={retry} />;
   }
+}
+
+/** For a part of a screen whose code is fetched on demand, and which the screen can do without. */
+export function LazyPart({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <CrashBoundary inline>
+      <Suspense>{children}</Suspense>
+    </CrashBoundary>
+  );
 }

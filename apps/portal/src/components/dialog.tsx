@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInView } from '../platform/keyboard';
 import { makeStyles, radius, space } from '../theme/theme';
@@ -26,7 +26,6 @@ export function Dialog({ open, title, onClose, children, footer }: DialogProps):
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           style={[
             styles.dialog,
@@ -48,6 +47,8 @@ export function Dialog({ open, title, onClose, children, footer }: DialogProps):
           </ScrollView>
           {footer && <View style={styles.body}>{footer}</View>}
         </View>
+        {/* Last, so that a browser's first focus goes to the dialog and not to this. */}
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -61,7 +62,9 @@ const useStyles = makeStyles(colours => ({
     paddingHorizontal: space.l,
     backgroundColor: colours.scrim,
   },
+  backdrop: { position: 'absolute', inset: 0 },
   dialog: {
+    zIndex: 1,
     flexShrink: 1,
     width: '100%',
     maxWidth: 460,

@@ -2,11 +2,7 @@ import { lazy, type ReactNode, Suspense } from 'react';
 import type { SheetBodyProps } from './sheet-body';
 
 /** The sheet's libraries weigh half as much as the rest of the app, so they load on demand. */
-export function preloadSheet(): Promise<typeof import('./sheet-body')> {
-  return import('./sheet-body');
-}
-
-const SheetBody = lazy(preloadSheet);
+const SheetBody = lazy(() => import('./sheet-body'));
 
 export function Sheet({ open, ...body }: SheetBodyProps & { open: boolean }): ReactNode {
   return (

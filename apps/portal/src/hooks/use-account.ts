@@ -1,17 +1,11 @@
 import type { Account } from '@portal/contract';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components/confirm';
-import { authHeaders } from '../services/http';
 import { signOut } from '../store/sign-out';
 import { useAppDispatch, useAppSelector } from './use-store';
 
 export function useAccount(): Account | undefined {
   return useAppSelector(state => state.session?.account);
-}
-
-/** For a request that the store does not make, such as a phone's image or file download. */
-export function useAuthHeaders(): Record<string, string> {
-  return authHeaders(useAppSelector(state => state.session?.token));
 }
 
 /** Asks first, then signs out. */

@@ -8,17 +8,17 @@ import { useAppSelector } from './use-store';
 /** Takes over from the Home that the web page painted at its start, and saves the next one. */
 export function useSavedView({ data: home, fresh, updatedAt, refreshing }: Read<Home>): void {
   const focused = useScreenFocused();
-  const expiresAt = useAppSelector(state => state.session?.expiresAt);
+  const session = useAppSelector(state => state.session);
   const preferences = useAppSelector(state => state.preferences);
   useLayoutEffect(() => savedView.handOver(), []);
 
   useEffect(() => {
-    if (!home || !fresh || !focused || refreshing || !updatedAt || !expiresAt) return;
+    if (!home || !fresh || !focused || refreshing || !updatedAt || !session) return;
     const onDeviceClock = (time: number): number => updatedAt + time - Date.parse(home.serverTime);
     const midnight = Date.parse(addDays(home.today, 1)) - home.utcOffsetMinutes * 60_000;
-    return savedView.saveSoon({
-      expiresAt: onDeviceClock(Date.parse(expiresAt)),
+    return savedView.saveSoon(session.token, {
+      expiresAt: onDeviceClock(Date.parse(session.expiresAt)),
       dayEndsAt: onDeviceClock(midnight),
     });
-  }, [home, fresh, focused, refreshing, updatedAt, expiresAt, preferences]);
+  }, [home, fresh, focused, refreshing, updatedAt, session, preferences]);
 }

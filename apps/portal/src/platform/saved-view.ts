@@ -10,7 +10,7 @@ export interface SavedViewControl {
   /** The live screen is drawn: removes the saved one and passes on a tap that it took. */
   handOver: () => void;
   /** Saves the screen once it has settled. Returns the function that calls that off. */
-  saveSoon: (lifetime: ViewLifetime) => () => void;
+  saveSoon: (token: string, lifetime: ViewLifetime) => () => void;
   forget: () => void;
 }
 

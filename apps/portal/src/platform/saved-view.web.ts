@@ -1,10 +1,18 @@
-import { headStart, type SavedView, VIEW_KEY, viewConditions } from './head-start.web';
+import {
+  headStart,
+  type SavedView,
+  storedSession,
+  VIEW_KEY,
+  viewConditions,
+} from './head-start.web';
 import type { SavedViewControl, ViewLifetime } from './saved-view';
 import { writeStored } from './storage';
 
 const SETTLE_MS = 300;
 
-function save(lifetime: ViewLifetime): void {
+function save(token: string, lifetime: ViewLifetime): void {
+  // Another tab may have signed this account out, or another one in, a moment ago.
+  if (storedSession()?.token !== token) return;
   const page = document.getElementById('root')!.cloneNode(true) as HTMLElement;
   page.querySelectorAll('[data-offstage], [data-testid^=toast]').forEach(part => part.remove());
   const html = page.innerHTML;
@@ -21,9 +29,18 @@ function save(lifetime: ViewLifetime): void {
 
 export const savedView: SavedViewControl = {
   handOver: () => headStart().handOver?.(),
-  saveSoon(lifetime) {
-    const timer = setTimeout(save, SETTLE_MS, lifetime);
-    return () => clearTimeout(timer);
+  saveSoon(token, lifetime) {
+    function callOff(): void {
+      clearTimeout(timer);
+      removeEventListener('pagehide', saveNow);
+    }
+    function saveNow(): void {
+      callOff();
+      save(token, lifetime);
+    }
+    const timer = setTimeout(saveNow, SETTLE_MS);
+    addEventListener('pagehide', saveNow);
+    return callOff;
   },
   forget() {
     headStart().discard?.();

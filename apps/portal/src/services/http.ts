@@ -30,11 +30,7 @@ export function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'status' in error && 'message' in error;
 }
 
-export function apiUrl(path: string): string {
-  return `${serverUrl}/api${path}`;
-}
-
-export function authHeaders(token: string | undefined): Record<string, string> {
+function authHeaders(token: string | undefined): Record<string, string> {
   return {
     'Accept-Language': i18next.language,
     ...(token && { Authorization: `Bearer ${token}` }),
@@ -80,7 +76,7 @@ export async function send(request: ApiRequest, token: string | undefined): Prom
     if (early) return { data: early };
     const response = await axios.request({
       ...rest,
-      url: apiUrl(url),
+      url: `${serverUrl}/api${url}`,
       adapter: 'xhr',
       headers: { ...authHeaders(token), ...headers },
       signal: abort.signal,

@@ -42,6 +42,7 @@ export default {
     server: 'The server could not answer. Try again in a moment.',
     loadTitle: 'This could not be loaded',
     offlineTitle: 'No connection',
+    partFailed: 'Part of this screen could not be loaded. Try again',
     crashTitle: 'This screen could not open',
     crashBody: 'Check your connection, then try again.',
   },

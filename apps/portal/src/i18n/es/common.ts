@@ -45,6 +45,7 @@ export default {
     server: 'El servidor no pudo responder. Inténtalo de nuevo en un momento.',
     loadTitle: 'No se pudo cargar',
     offlineTitle: 'Sin conexión',
+    partFailed: 'No se pudo cargar parte de esta pantalla. Reintentar',
     crashTitle: 'No se pudo abrir esta pantalla',
     crashBody: 'Revisa tu conexión e inténtalo de nuevo.',
   },

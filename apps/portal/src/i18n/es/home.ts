@@ -3,7 +3,7 @@ import type en from '../en/home';
 /** Model-translated. */
 export default {
   welcome: 'Hola,',
-  updated: 'Actualizado: {{when}}',
+  updated: 'Datos: {{when}}',
   payNow: 'Pagar ahora',
   recordTransfer: 'Registrar transferencia',
   recordTransferBeside: 'Transferencia',

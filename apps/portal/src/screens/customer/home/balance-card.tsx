@@ -1,10 +1,11 @@
 import type { Home } from '@portal/contract';
-import { lazy, type ReactNode, Suspense } from 'react';
+import { lazy, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/banner';
 import { ButtonRow } from '../../../components/button';
 import { Card, type CardSpacing } from '../../../components/card';
+import { LazyPart } from '../../../components/crash-boundary';
 import { DetailRow } from '../../../components/detail-row';
 import { Row } from '../../../components/layout';
 import { Pill } from '../../../components/pill';
@@ -102,7 +103,11 @@ export function BalanceCard({ home, spacing, onPayByCard }: BalanceCardProps): R
       />
       {topNews && <News {...topNews} />}
       <View style={styles.actions}>
-        <Suspense>{checkout && <UnfinishedCheckout payment={checkout} />}</Suspense>
+        {checkout && (
+          <LazyPart>
+            <UnfinishedCheckout payment={checkout} />
+          </LazyPart>
+        )}
         {owes ? (
           <ButtonRow
             buttons={[

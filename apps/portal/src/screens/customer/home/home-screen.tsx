@@ -1,7 +1,8 @@
 import type { Home } from '@portal/contract';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { lazy, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { LazyPart } from '../../../components/crash-boundary';
 import { Column } from '../../../components/layout';
 import { Page } from '../../../components/page';
 import type { Read } from '../../../components/read';
@@ -41,10 +42,14 @@ function Standing({ home, read }: { home: Home; read: Read<Home> }): ReactNode {
       <Greeting name={home.customer.name} read={read} brief={crowded} />
       <ServiceCard home={home} spacing={spacing} />
       <BalanceCard home={home} spacing={spacing} onPayByCard={() => setPaying(true)} />
+      {paying && (
+        <LazyPart>
+          <PaySheet home={home} onClose={() => setPaying(false)} />
+        </LazyPart>
+      )}
       <NoticePermissionBanner />
       <OpenInvoicesCard home={home} />
       <LastPaymentsCard home={home} />
-      <Suspense>{paying && <PaySheet home={home} onClose={() => setPaying(false)} />}</Suspense>
     </Column>
   );
 }
