@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
+import { Image } from 'react-native';
 import { fileCache } from './files-cache';
 import type { LoadBytes } from './files-types';
 import type { Original } from './photo-types';
@@ -6,28 +7,41 @@ import type { Original } from './photo-types';
 /** A reviewer may go through hundreds of photos, so only the most recently used are kept. */
 const KEPT = 20;
 
-const photos = new Map<string, Promise<Original | null>>();
+interface Entry {
+  arrival: Promise<Original | null>;
+  /** Set on arrival, so that a photo loaded ahead shows on the first render. */
+  uri?: string;
+}
 
-function fetchOnce(key: string, load: LoadBytes): Promise<Original | null> {
-  const photo =
-    photos.get(key) ??
-    load()
-      .then(bytes => fileCache.put({ name: 'photo.jpg', mimeType: 'image/jpeg', bytes }))
+const photos = new Map<string, Entry>();
+
+function download(key: string, load: LoadBytes): Entry {
+  const entry: Entry = {
+    arrival: load()
+      .then(bytes => {
+        const file = fileCache.put({ name: 'photo.jpg', mimeType: 'image/jpeg', bytes });
+        entry.uri = file.uri;
+        // Decoding ahead only saves time, so its failure is none of the photo's.
+        Promise.resolve(Image.prefetch(file.uri)).catch(() => undefined);
+        return file;
+      })
       .catch(() => {
         photos.delete(key);
         return null;
-      });
-  photos.delete(key);
-  photos.set(key, photo);
-  for (const [oldKey, old] of [...photos].slice(0, -KEPT)) {
-    photos.delete(oldKey);
-    void old.then(file => file?.release());
-  }
-  return photo;
+      }),
+  };
+  return entry;
 }
 
-export function prefetchPhoto(key: string, load: LoadBytes): void {
-  void fetchOnce(key, load);
+function fetchOnce(key: string, load: LoadBytes): Entry {
+  const entry = photos.get(key) ?? download(key, load);
+  photos.delete(key);
+  photos.set(key, entry);
+  for (const [oldKey, old] of [...photos].slice(0, -KEPT)) {
+    photos.delete(oldKey);
+    void old.arrival.then(file => file?.release());
+  }
+  return entry;
 }
 
 export function forgetRemotePhotos(): void {
@@ -42,14 +56,14 @@ export interface RemotePhoto {
 
 /** A photo that the server gives only with the token, which an image's address can't carry. */
 export function useRemotePhoto(key: string | undefined, load: LoadBytes): RemotePhoto {
-  const [attempt, setAttempt] = useState(0);
+  const [attempt, retry] = useReducer((count: number) => count + 1, 0);
   const [loaded, setLoaded] = useState<{ key: string; attempt: number; uri?: string }>();
   const latestLoad = useRef(load);
   latestLoad.current = load;
   useEffect(() => {
     if (!key) return;
     let wanted = true;
-    void fetchOnce(key, latestLoad.current).then(
+    void fetchOnce(key, latestLoad.current).arrival.then(
       file => wanted && setLoaded({ key, attempt, uri: file?.uri }),
     );
     return () => {
@@ -58,8 +72,8 @@ export function useRemotePhoto(key: string | undefined, load: LoadBytes): Remote
   }, [key, attempt]);
   const current = loaded?.key === key && loaded?.attempt === attempt ? loaded : undefined;
   return {
-    uri: current?.uri,
+    uri: (current ?? photos.get(key ?? ''))?.uri,
     failed: current !== undefined && !current.uri,
-    retry: () => setAttempt(attempt + 1),
+    retry: () => retry(),
   };
 }

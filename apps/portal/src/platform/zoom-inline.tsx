@@ -41,15 +41,14 @@ export function InlineZoom({ uri, label }: InlineZoomProps): ReactNode {
       <View style={styles.frame} onLayout={event => setFrame(event.nativeEvent.layout)}>
         <ZoomSurface label={label} zoomed={view.scale > 1} onAdjust={change}>
           <View style={styles.centre}>
-            {fitted ? (
-              <Image
-                aria-hidden
-                source={{ uri }}
-                // Android would otherwise decode the photo at the size of its view.
-                resizeMethod="none"
-                style={[turn(fitted, turns), { transform }]}
-              />
-            ) : null}
+            <Image
+              aria-hidden
+              source={{ uri }}
+              // Android would otherwise decode the photo at the size of its view.
+              resizeMethod="none"
+              resizeMode="contain"
+              style={fitted ? [turn(fitted, turns), { transform }] : styles.unmeasured}
+            />
           </View>
         </ZoomSurface>
       </View>
@@ -75,5 +74,6 @@ const useStyles = makeStyles(colours => ({
   viewer: { flex: 1, minHeight: 0, backgroundColor: colours.quietTint },
   frame: { flex: 1, minHeight: 0, overflow: 'hidden' },
   centre: { height: '100%', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  unmeasured: { width: '100%', height: '100%' },
   tools: { flexDirection: 'row', justifyContent: 'center', gap: space.s, padding: space.xs },
 }));
