@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { AwsClient } from 'aws4fetch';
+import { s3Store } from '../../apps/server/src/adapters/s3-store';
 import { freePort, scratchFolder, start, until } from './processes';
 import type { Environment } from './server';
 
@@ -34,5 +35,19 @@ export async function startSeaweedFs(): Promise<Environment> {
       () => false,
     ),
   );
+  // A new SeaweedFS takes one write, then stalls for some 15 s while it makes its volumes.
+  const store = s3Store({
+    url,
+    region: 'us-east-1',
+    accessKeyId: accessKey,
+    secretAccessKey: secretKey,
+  });
+  for (const key of ['ready/1', 'ready/2'])
+    await until('SeaweedFS to store a file', () =>
+      store.put(key, Buffer.from('yes')).then(
+        () => true,
+        () => false,
+      ),
+    );
   return { S3_URL: url, S3_ACCESS_KEY: accessKey, S3_SECRET_KEY: secretKey };
 }

@@ -5,8 +5,8 @@ export interface Schema {
   format?: string;
   enum?: unknown[];
   minimum?: number;
-  maxLength?: number;
   properties?: Record<string, Schema>;
+  items?: Schema;
   required?: string[];
 }
 
@@ -16,7 +16,7 @@ export interface Operation {
   /** From the root, with `{name}` for each parameter. */
   path: string;
   'x-access': string;
-  parameters?: { name: string; in: string }[];
+  parameters?: { name: string; in: string; required?: boolean; schema?: Schema }[];
   requestBody?: { content: Record<string, { schema: Schema }> };
 }
 
@@ -25,7 +25,7 @@ export interface BadRequest {
   /** Replaces the path's parameter. */
   id?: string;
   query?: string;
-  /** Replace fields of a good body. */
+  /** Replace fields of a good body. `list.name` is a field of a list's one item. */
   fields?: Record<string, unknown>;
   /** Replaces the whole body. */
   raw?: { type: string; bytes: Uint8Array | string };
@@ -84,7 +84,10 @@ export function bodySchema({ requestBody }: Operation): [string, Schema] | undef
 }
 
 function withField(schema: Schema | undefined, value: fc.Arbitrary<unknown>) {
-  const names = Object.keys(schema?.properties ?? {});
+  const names = Object.entries(schema?.properties ?? {}).flatMap(([name, { items }]) => [
+    name,
+    ...Object.keys(items?.properties ?? {}).map(inner => `${name}.${inner}`),
+  ]);
   if (names.length === 0) return [];
   return [
     fc.tuple(fc.constantFrom(...names), value).map(([name, to]) => ({ fields: { [name]: to } })),
