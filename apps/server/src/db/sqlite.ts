@@ -15,6 +15,8 @@ export function sqliteDialect(file: string): Dialect {
   // WAL's default, NORMAL, can lose acknowledged commits in a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Otherwise each insert of many rows writes its undo log to a temporary file.
+  database.pragma('temp_store = MEMORY');
   return {
     createDriver: () => new SharedFileDriver(database),
     createAdapter: () => new TransactionalAdapter(),

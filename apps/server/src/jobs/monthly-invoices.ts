@@ -1,4 +1,3 @@
-import { sql, type SqlBool } from 'kysely';
 import { billingHorizon, monthlyCharges } from '../billing/cycle';
 import type { Context } from '../context';
 import { branchesToday } from '../modules/branches/queries';
@@ -11,37 +10,43 @@ export async function issueMonthlyInvoices(
   signal?: AbortSignal,
 ): Promise<void> {
   const now = clock.now();
-  for (const { id: branchId, today } of await branchesToday(db, 'all', now)) {
-    const isDue = sql<SqlBool>`"branchId" = ${branchId} and "nextBillDate" <= ${billingHorizon(today)}`;
-    const due = await db.selectFrom('customers').select('id').where(isDue).execute();
-    await inTurn(
-      db,
-      branchId,
-      due.map(({ id }) => id),
-      signal,
-      async (trx, ids) => {
-        // The update changes nothing. It locks the rows, as every money transaction does.
-        const customers = await trx
-          .updateTable('customers')
-          .set(eb => ({ remindersOn: eb.ref('remindersOn') }))
-          .where('id', 'in', ids)
-          .where(isDue)
-          .returning([
-            'id',
-            'name',
-            'balance',
-            'branchId',
-            'planId',
-            'dueDay',
-            'billFrom',
-            'serviceStatus',
-          ])
-          .execute();
-        if (customers.length === 0) return;
-        await billCycles(trx, now, branchId, await loadCycles(trx, customers), cycle =>
-          monthlyCharges(cycle, today),
-        );
-      },
-    );
-  }
+  const branches = await branchesToday(db, 'all', now);
+  const todayIn = new Map(branches.map(({ id, today }) => [id, today]));
+  const due = await db
+    .selectFrom('customers')
+    .select('id')
+    .where(eb =>
+      eb.or(
+        branches.map(({ id, today }) =>
+          eb('branchId', '=', id).and('nextBillDate', '<=', billingHorizon(today)),
+        ),
+      ),
+    )
+    .execute();
+  await inTurn(db, due, signal, async (trx, ids) => {
+    // The update changes nothing. It locks the rows, as every money transaction does.
+    const locked = await trx
+      .updateTable('customers')
+      .set(eb => ({ remindersOn: eb.ref('remindersOn') }))
+      .where('id', 'in', ids)
+      .returning([
+        'id',
+        'name',
+        'balance',
+        'branchId',
+        'planId',
+        'dueDay',
+        'billFrom',
+        'serviceStatus',
+      ])
+      .execute();
+    // Each cycle is read under the lock, so one that another run has just billed gives no charge.
+    const served = locked.filter(customer => customer.serviceStatus !== 'cut_off');
+    if (served.length === 0) return;
+    await billCycles(trx, now, await loadCycles(trx, served), cycle => {
+      // A branch made since this run began waits for the next.
+      const today = todayIn.get(cycle.customer.branchId);
+      return today ? monthlyCharges(cycle, today) : [];
+    });
+  });
 }

@@ -16,11 +16,11 @@ function unreminded(
   branchId: string,
   dueDate: Day,
   reminderKey: string,
-): SelectQueryBuilder<Tables, 'invoices' | 'customers', { customerId: string }> {
+): SelectQueryBuilder<Tables, 'invoices' | 'customers', { id: string }> {
   return db
     .selectFrom('invoices')
     .innerJoin('customers', 'customers.id', 'invoices.customerId')
-    .select('customerId')
+    .select('customers.id')
     .distinct()
     .where('dueDate', '=', dueDate)
     .where('invoices.status', '=', literal('open'))
@@ -44,32 +44,26 @@ export async function sendReminders({ db, clock }: Context, signal?: AbortSignal
       const dueDate = addDays(today, daysBefore);
       const reminderKey = `${dueDate}:${daysBefore}`;
       const owed = await unreminded(db, id, dueDate, reminderKey).execute();
-      await inTurn(
-        db,
-        id,
-        owed.map(row => row.customerId),
-        signal,
-        async (trx, ids) => {
-          const rows = await unreminded(trx, id, dueDate, reminderKey)
-            .select(['balance', UNDER_REVIEW.as('underReview')])
-            .where('customerId', 'in', ids)
-            .execute();
-          const notices = rows.map(({ customerId, balance: amount, underReview }): NoticeDraft => ({
-            ownerId: customerId,
-            facts: {
-              event: 'reminder',
-              dueDate,
-              underReview: Boolean(underReview),
-              amount,
-              currency,
-              currencyDigits,
-            },
-            targetRoute: '/home',
-            reminderKey,
-          }));
-          await notify(trx, now, notices);
-        },
-      );
+      await inTurn(db, owed, signal, async (trx, ids) => {
+        const rows = await unreminded(trx, id, dueDate, reminderKey)
+          .select(['balance', UNDER_REVIEW.as('underReview')])
+          .where('customerId', 'in', ids)
+          .execute();
+        const notices = rows.map(({ id: ownerId, balance: amount, underReview }): NoticeDraft => ({
+          ownerId,
+          facts: {
+            event: 'reminder',
+            dueDate,
+            underReview: Boolean(underReview),
+            amount,
+            currency,
+            currencyDigits,
+          },
+          targetRoute: '/home',
+          reminderKey,
+        }));
+        await notify(trx, now, notices);
+      });
     }
   }
 }

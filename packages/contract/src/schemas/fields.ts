@@ -10,7 +10,7 @@ export function line(max: number): z.ZodString {
     .string()
     .trim()
     .normalize()
-    .max(max)
+    .max(max, { abort: true })
     .refine(text => !hasHiddenCharacters(text), named('hiddenCharacters'));
 }
 

@@ -1,3 +1,4 @@
+// A partial index repeats the column of its condition where a wider index could otherwise win.
 export const core: string[] = [
   `CREATE TABLE installation (
     id INTEGER PRIMARY KEY CHECK (id = 1),
@@ -124,12 +125,12 @@ export const core: string[] = [
     UNIQUE (sequence, branchId),
     CHECK ((status = 'open') = (remaining > 0))
   )`,
-  `CREATE UNIQUE INDEX invoices_monthly ON invoices (customerId, periodStart) WHERE kind = 'monthly'`,
-  `CREATE INDEX invoices_customer ON invoices (customerId, dueDate, id)`,
-  `CREATE INDEX invoices_open ON invoices (customerId, dueDate, id) WHERE status = 'open'`,
+  `CREATE UNIQUE INDEX invoices_monthly ON invoices (periodStart, customerId) WHERE kind = 'monthly'`,
+  `CREATE INDEX invoices_customer ON invoices (customerId, dueDate)`,
+  `CREATE INDEX invoices_open ON invoices (customerId, status, dueDate, remaining) WHERE status = 'open'`,
   `CREATE INDEX invoices_due ON invoices (dueDate, id)`,
   `CREATE INDEX invoices_void ON invoices (dueDate, id) WHERE status = 'void'`,
-  `CREATE INDEX invoices_service ON invoices (customerId) WHERE kind = 'service'`,
+  `CREATE INDEX invoices_service ON invoices (customerId, kind) WHERE kind = 'service'`,
 
   `CREATE TABLE payments (
     id TEXT PRIMARY KEY,
@@ -168,7 +169,7 @@ export const core: string[] = [
   `CREATE INDEX payments_pending ON payments (createdAt, id, branchId) WHERE status = 'pending'`,
   `CREATE INDEX payments_unsettled ON payments (customerId, createdAt, id) WHERE status = 'pending' OR status = 'processing'`,
   `CREATE INDEX payments_rare ON payments (status, createdAt, id) WHERE status = 'rejected' OR status = 'failed' OR status = 'processing'`,
-  `CREATE INDEX payments_credit ON payments (customerId) WHERE unapplied > 0`,
+  `CREATE INDEX payments_credit ON payments (customerId, unapplied) WHERE unapplied > 0`,
   `CREATE INDEX payments_approved ON payments (branchId, approvedOn, amount) WHERE approvedOn IS NOT NULL`,
   `CREATE INDEX payments_reversed ON payments (branchId, reversedOn, amount) WHERE reversedOn IS NOT NULL`,
   `CREATE INDEX payments_reference ON payments (referenceKey) WHERE referenceKey IS NOT NULL`,
@@ -240,8 +241,9 @@ export const core: string[] = [
     readAt TEXT,
     createdAt TEXT NOT NULL
   )`,
-  `CREATE INDEX notifications_owner ON notifications (ownerId, createdAt, id, readAt)`,
-  `CREATE UNIQUE INDEX notifications_reminder ON notifications (ownerId, reminderKey) WHERE reminderKey IS NOT NULL`,
+  `CREATE INDEX notifications_owner ON notifications (ownerId, createdAt)`,
+  `CREATE INDEX notifications_unread ON notifications (ownerId, readAt) WHERE readAt IS NULL`,
+  `CREATE UNIQUE INDEX notifications_reminder ON notifications (reminderKey, ownerId) WHERE reminderKey IS NOT NULL`,
 
   `CREATE TABLE audit_log (
     id TEXT PRIMARY KEY,

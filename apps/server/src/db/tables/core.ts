@@ -43,10 +43,9 @@ export interface BranchRow {
   bankHolder: string | null;
 }
 
-/** The `billing` counter is only a lock, which makes billing runs take turns. */
 export interface CounterRow {
   branchId: string;
-  kind: 'invoice' | 'receipt' | 'billing';
+  kind: 'invoice' | 'receipt';
   lastNumber: number;
 }
 

@@ -43,7 +43,7 @@ export function createBranch(
       })
       .returningAll()
       .executeTakeFirstOrThrow();
-    const kinds = ['invoice', 'receipt', 'billing'] as const;
+    const kinds = ['invoice', 'receipt'] as const;
     await trx
       .insertInto('counters')
       .values(kinds.map(kind => ({ branchId: row.id, kind, lastNumber: 0 })))

@@ -52,10 +52,10 @@ export async function changeStatus(
 
   const cycle = await loadCycle(trx, { ...customer, serviceStatus });
   if (serviceStatus === 'cut_off') {
-    await billCycles(trx, now, branchId, [cycle], current => cutOffCharges(current, today));
+    await billCycles(trx, now, [cycle], current => cutOffCharges(current, today));
   } else if (previous === 'cut_off') {
     const resumed = { ...cycle, ...resumedCycle(cycle, today) };
-    await billCycles(trx, now, branchId, [resumed], current => reconnectionCharges(current, today));
+    await billCycles(trx, now, [resumed], current => reconnectionCharges(current, today));
   }
 
   await notify(trx, now, [

@@ -9,7 +9,7 @@ export async function readInstallation(db: Db): Promise<InstallationRow> {
   return found((await installation(db, {}))[0]);
 }
 
-/** Makes set-up and changes to staff and branches take turns, across servers too. */
+/** Makes set-up, jobs and changes to staff and branches take turns, across servers too. */
 export function lockInstallation(trx: Trx): Promise<InstallationRow> {
   return trx
     .updateTable('installation')

@@ -57,15 +57,14 @@ export async function loadCycle(db: Db, customer: Billable): Promise<CustomerCyc
   return found((await loadCycles(db, [customer]))[0]);
 }
 
-/** Issues the charges that `chargesOf` finds for locked customers of one branch, and moves their cycles on. */
+/** Issues the charges that `chargesOf` finds for locked customers, and moves their cycles on. */
 export async function billCycles(
   trx: Trx,
   now: Instant,
-  branchId: string,
   cycles: CustomerCycle[],
-  chargesOf: (cycle: Cycle) => Charge[],
+  chargesOf: (cycle: CustomerCycle) => Charge[],
 ): Promise<void> {
-  const drafts: InvoiceDraft[] = [];
+  const draftsByBranch = new Map<string, InvoiceDraft[]>();
   // Most customers of one run reach the same dates, so one update serves many.
   const moves = new Map<
     string,
@@ -74,6 +73,8 @@ export async function billCycles(
   for (const cycle of cycles) {
     const { customer, planName } = cycle;
     const charges = chargesOf(cycle);
+    const drafts = draftsByBranch.get(customer.branchId) ?? [];
+    draftsByBranch.set(customer.branchId, drafts);
     for (const charge of charges)
       drafts.push({ ...charge, customer, planName, kind: 'monthly', dueDate: charge.periodStart });
     const { billFrom, nextBillDate } = advance(cycle, charges);
@@ -88,10 +89,10 @@ export async function billCycles(
   }
   for (const { to, ids } of moves.values())
     await trx.updateTable('customers').set(to).where('id', 'in', ids).execute();
-  await issueInvoices(trx, now, branchId, drafts);
+  for (const [branchId, drafts] of draftsByBranch) await issueInvoices(trx, now, branchId, drafts);
 }
 
 /** Finds a locked customer's next bill date again, after the days that are billed have changed. */
 export async function reschedule(trx: Trx, now: Instant, customer: Billable): Promise<void> {
-  await billCycles(trx, now, customer.branchId, [await loadCycle(trx, customer)], () => []);
+  await billCycles(trx, now, [await loadCycle(trx, customer)], () => []);
 }

@@ -4,7 +4,7 @@ import { literal } from '../../db/literal';
 import type { InvoiceRow } from '../../db/tables/core';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
-import { type Caller, visibleTo } from '../caller';
+import { type Caller, inScope, narrow, visibleTo } from '../caller';
 import { appliedBy } from '../ledger/applied';
 import { fetchPage } from '../paging';
 
@@ -40,7 +40,8 @@ export function listInvoices(
   let invoices = db.selectFrom('invoices').selectAll().where(visibleTo(caller, 'invoices'));
   if (query.status) invoices = invoices.where('status', '=', literal(query.status));
   if (query.customerId) invoices = invoices.where('customerId', '=', query.customerId);
-  if (query.branchId) invoices = invoices.where('branchId', '=', query.branchId);
+  if (caller.role !== 'customer' && query.branchId)
+    invoices = invoices.where(inScope(narrow(caller.scope, query.branchId), 'branchId'));
   return fetchPage(
     invoices,
     { table: 'invoices', by: 'dueDate', direction: 'desc' },
