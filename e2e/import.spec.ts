@@ -36,7 +36,7 @@ test('staff import a list, print its slips and export it', async ({ page, portal
   await chooseFile(page, `${listOf(2)}\n=Peña,Fibre 100,5,,`, 'Replace');
   await press(page, 'Import 3 customers');
 
-  await press(page, 'Make slips for 3 imported customers');
+  await press(page, 'Make 3 slips');
   await expect(shown(page, '3 slips are ready.')).toBeVisible();
   await press(page, 'Done');
   await press(dialog(page), 'Cancel');
@@ -69,7 +69,7 @@ test('slips show their progress, and all work after a lost reply', async ({ page
   await tableCalls(portal.owner, await portal.addBranch()).importFile(listOf(27));
   await openStaff(page, portal.owner, '/import');
   await loseSecondReply(page, '/slips');
-  await press(page, 'Make slips for 27 imported customers');
+  await press(page, 'Make 27 slips');
   await expect(page.getByRole('progressbar', { name: 'Issuing PINs' })).toBeVisible();
   await press(page, 'Go on with the rest');
   await expect(shown(page, '27 slips are ready.')).toBeVisible();

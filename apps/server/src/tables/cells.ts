@@ -9,10 +9,14 @@ export interface TableRow {
   cells: Cell[];
 }
 
+/** More than any field keeps. It bounds the work that one cell can cause. */
+const CELL_CHARACTERS = 1000;
+
 /** One line of text: no control characters, direction marks or runs of spaces. */
 export function tidy(cell: Cell): Cell {
   if (typeof cell === 'number') return cell;
   return cell
+    .slice(0, CELL_CHARACTERS)
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim()

@@ -8,6 +8,7 @@ const HEADINGS =
   'Name,Phone,Plan,Due day,Status,Old customer number,Opening balance,First due date';
 const list = (...rows: string[]) => [HEADINGS, ...rows].join('\n');
 const LIST = list(
+  ',,,,,,USD,',
   'José Peña,+57 300 123 4567,fibre 100,5,Active,A-0042,50.00,2027-03-05',
   'Total Gym,,Fibre 100,10,,A-0043,-30.00,',
   'Hill School,,Fibre 100,20,Cut off,,,',
@@ -19,7 +20,7 @@ describe('importing', () => {
     const { portal, owner, previewImport, importFile } = await useBranch();
     expect(await previewImport(LIST)).toMatchObject({
       problems: [],
-      ignoredRows: [5],
+      ignoredRows: [2, 6],
       debt: 5000,
       credit: 3000,
     });

@@ -66,6 +66,7 @@ describe("gives the clean file's result", () => {
       () => CLEAN.replace('Amount', 'Credit,Debit').replace('-3.00', ',3.00'),
     ],
     ['a debit mark', () => CLEAN.replace('Amount', 'Amount,Type').replace('-3.00', '3.00,DEBIT')],
+    ['a column of notes', () => CLEAN.replace('Amount', 'Amount,Notes').replace('.54', '.54,seen')],
     ['xlsx', workbook],
   ])('%s', async (_name, file) => {
     expect(await calls.preview(await file())).toMatchObject({

@@ -10,6 +10,7 @@ let ids = 0;
 function claim(bankReference: string, fields: Partial<Claim> = {}): Claim {
   return {
     id: `c${ids++}`,
+    customerId: `customer ${ids}`,
     customerName: '',
     status: 'pending',
     amount: 2500,
@@ -69,6 +70,17 @@ test('a second candidate on either side leaves only a suggestion', async () => {
     'two_candidates',
   );
   expect(await verdict([first], [line(), { ...line(), paymentId: 'earlier' }])).toBe('used');
+});
+
+test('money approved under a mistyped reference is not matched when its customer claims it again', async () => {
+  const again = claim('TRX-804211');
+  const earlier = (fields: Partial<Claim>) =>
+    claim('TRX-840211', { status: 'approved', ...fields });
+  const given = (other: Claim) => verdict([again, other], [deposit('TRX-804211')]);
+  const { customerId } = again;
+  expect(await given(earlier({ customerId }))).toBe('two_candidates');
+  expect(await given(earlier({ customerId, transferDate: addDays(DAY, -30) }))).toBe('exact');
+  expect(await given(earlier({}))).toBe('exact');
 });
 
 test('a word that is in many lines spoils nobody else’s match', async () => {

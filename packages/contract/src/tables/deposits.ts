@@ -18,6 +18,7 @@ export type Deposit = z.output<typeof depositSchema>;
 /** A transfer that no deposit backs yet. */
 export const claimSchema = z.object({
   id: z.string(),
+  customerId: z.string(),
   customerName: z.string(),
   status: z.enum(['pending', 'approved']),
   amount: z.int(),

@@ -28,10 +28,12 @@ function repeats(row: number): Text {
   };
 }
 
-/** A total, with or without its label. A customer called Total Gym has a plan. */
-function isTotal(sheet: CustomerSheet, row: TableRow, hasPlan: boolean): boolean {
-  const unnamed = !sheet.text(row, 'name') && !sheet.text(row, 'plan');
-  return !hasPlan && (hasTotalLabel(row) || (unnamed && row === sheet.table.rows.at(-1)));
+/** A total, with or without its label, or a row of units. A customer called Total Gym has a plan. */
+function isRemark(sheet: CustomerSheet, row: TableRow, hasPlan: boolean): boolean {
+  if (hasPlan) return false;
+  if (hasTotalLabel(row)) return true;
+  if (sheet.text(row, 'name') || sheet.text(row, 'plan')) return false;
+  return row === sheet.table.rows.at(-1) || !/\d/.test(row.cells.join());
 }
 
 /** Reads a customer list and stores nothing. The rows that are ready come back, to be imported. */
@@ -73,7 +75,7 @@ export async function previewImport(
   }
 
   await eachPaced(table.rows, row => {
-    if (isTotal(sheet, row, plansNamed(sheet.text(row, 'plan')).length > 0))
+    if (isRemark(sheet, row, plansNamed(sheet.text(row, 'plan')).length > 0))
       return sheet.ignore(row);
     if (!sheet.isAligned(row)) return;
     const person = readPerson(sheet, row);

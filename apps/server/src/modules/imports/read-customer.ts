@@ -57,6 +57,13 @@ export function firstDueProblem(date: Day, dueDay: number, today: Day): Problem 
   return fits ? null : { key: 'firstDueDate', params: { earliest } };
 }
 
+function readPlan(sheet: CustomerSheet, row: TableRow, plansNamed: PlanFinder): string | null {
+  const name = sheet.text(row, 'plan');
+  if (!name) return sheet.fault(row, 'plan', { key: 'required' });
+  const [plan, namesake] = plansNamed(name);
+  return plan && !namesake ? plan.id : sheet.fault(row, 'plan', plan ? TWO_PLANS : NO_PLAN);
+}
+
 function readSchedule(
   sheet: CustomerSheet,
   row: TableRow,
@@ -115,8 +122,7 @@ export function readAccount(
   plansNamed: PlanFinder,
   today: Day,
 ): Omit<ImportedCustomer, keyof Person> | null {
-  const [plan, namesake] = plansNamed(sheet.text(row, 'plan'));
-  const planId = plan && !namesake ? plan.id : sheet.fault(row, 'plan', plan ? TWO_PLANS : NO_PLAN);
+  const planId = readPlan(sheet, row, plansNamed);
   const serviceStatus =
     statusNamed(sheet.text(row, 'status') || 'active') ?? sheet.fault(row, 'status', NO_STATUS);
   const schedule = readSchedule(sheet, row, today);

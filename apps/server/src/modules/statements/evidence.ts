@@ -1,9 +1,9 @@
-import { addDays, type Deposit, type Evidence, LIMITS } from '@portal/contract';
+import { addDays, type Claim, type Deposit, type Evidence, LIMITS } from '@portal/contract';
 import type { Db } from '../../db/types';
 import type { StaffCaller } from '../caller';
 import { findPayment } from '../payments/queries';
 import { depositDays } from './closeness';
-import { booksAround, depositsOf, statementsThrough, type StoredClaim } from './queries';
+import { booksAround, depositsOf, statementsThrough } from './queries';
 import { reconcile } from './reconcile';
 import { appearsWhole, isTelling, textKeyOf } from './references';
 
@@ -13,7 +13,7 @@ const LOOKALIKES = 3;
  * Used deposits that the reference and dates alone would miss: one that staff already recorded for
  * this customer under the bank's wording, and an old one that is claimed again with a new date.
  */
-async function usedLookalikes(db: Db, branchId: string, claim: StoredClaim): Promise<Deposit[]> {
+async function usedLookalikes(db: Db, branchId: string, claim: Claim): Promise<Deposit[]> {
   const used = depositsOf(db, branchId)
     .where('deposits.amount', '=', claim.amount)
     .where('state', '=', 'used')

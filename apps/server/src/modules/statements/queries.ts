@@ -9,10 +9,8 @@ import { inScope, type Scope } from '../caller';
 import type { Books } from './reconcile';
 
 export type StoredDeposit = Deposit & Pick<DepositRow, 'state'>;
-export type StoredClaim = Claim & { customerId: string };
 
 export interface StoredBooks extends Books {
-  claims: StoredClaim[];
   deposits: StoredDeposit[];
 }
 
@@ -46,7 +44,7 @@ export async function findDeposit(db: Db, scope: Scope, id: string): Promise<Dep
 export function claimsOf(
   db: Db,
   branchId: string,
-): SelectQueryBuilder<Tables, 'payments' | 'customers', StoredClaim> {
+): SelectQueryBuilder<Tables, 'payments' | 'customers', Claim> {
   return db
     .selectFrom('payments')
     .innerJoin('customers', 'customers.id', 'payments.customerId')
@@ -58,7 +56,7 @@ export function claimsOf(
     .where(({ not, exists, selectFrom }) =>
       not(exists(selectFrom('deposits').select('id').whereRef('paymentId', '=', 'payments.id'))),
     )
-    .$castTo<StoredClaim>();
+    .$castTo<Claim>();
 }
 
 export async function statementsThrough(db: Db, branchId: string): Promise<Day | null> {

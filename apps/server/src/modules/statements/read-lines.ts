@@ -59,7 +59,8 @@ function cut(text: string, characters: number): string {
 
 /** A total, a carried balance or a note: no movement of money. */
 function isRemark(sheet: StatementSheet, row: TableRow, money: StatementField): boolean {
-  if (isCarriedBalance(sheet.text(row, 'description'))) return true;
+  if (isCarriedBalance(sheet.text(row, 'description')) && !sheet.text(row, 'reference'))
+    return true;
   if (sheet.looksLikeDay(row, 'date')) return false;
   const onlyFigures =
     !sheet.text(row, 'date') && !row.cells.some(cell => /\p{L}/u.test(String(cell)));

@@ -1,5 +1,6 @@
-import type { Claim, Deposit, Doubt, Findings } from '@portal/contract';
+import type { Claim, Day, Deposit, Doubt, Findings } from '@portal/contract';
 import { eachPaced } from '../../tables/pace';
+import { depositDays } from './closeness';
 import { DepositShelf, shelveByReference } from './deposit-shelf';
 import { appearsWhole, isTelling, textKeyOf } from './references';
 
@@ -30,6 +31,9 @@ export interface Reconciled {
   findingsOf(claim: Claim): Findings;
 }
 
+const payerOn = ({ customerId, amount }: Claim, day: Day): string =>
+  `${customerId} ${amount} ${day}`;
+
 const isFree = (deposit: Deposit): boolean => deposit.paymentId === null;
 
 function leadOf(claim: Claim, shelf: DepositShelf): Lead {
@@ -55,7 +59,11 @@ export async function reconcile({ claims, deposits }: Books): Promise<Reconciled
   const byReference = await shelveByReference(claims, deposits);
   const leads = new Map<string, Lead>();
   const claimants = new Map<string, number>();
+  // A transfer approved under a mistyped reference may be the money that its customer now claims again.
+  const credited = new Set<string>();
   await eachPaced(claims, claim => {
+    if (claim.status === 'approved')
+      for (const day of depositDays(claim.transferDate)) credited.add(payerOn(claim, day));
     const lead = leadOf(claim, byReference);
     leads.set(claim.id, lead);
     for (const { id } of contended(lead)) claimants.set(id, (claimants.get(id) ?? 0) + 1);
@@ -66,6 +74,7 @@ export async function reconcile({ claims, deposits }: Books): Promise<Reconciled
   await eachPaced(leads.values(), ({ claim, whole: [deposit, second], partial, telling }) => {
     if (claim.status !== 'pending' || !telling || !deposit || second || partial.length > 0) return;
     if (!isFree(deposit) || claimants.get(deposit.id) !== 1) return;
+    if (credited.has(payerOn(claim, deposit.day))) return;
     exact.set(claim.id, deposit);
     matched.add(deposit);
   });

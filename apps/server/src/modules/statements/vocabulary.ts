@@ -8,12 +8,12 @@ export const STATEMENT_VOCABULARY = vocabularyOf<StatementField>({
     posted, txn date, trans date, entry date, fecha contable, value date, fecha valor, data, datum`,
   description: `description, descripción, concepto, transaction description, narrative, narration,
     particulars, transaction details, details, detalle, detalles, glosa, movimiento, memo, text,
-    remarks, descrição`,
+    remarks, observaciones, descrição`,
   reference: `reference, referencia, ref, bank reference, payment reference, reference number,
     reference no, ref no, referencia 1, número de referencia, transaction reference, transaction id,
     documento, comprobante, número de operación, folio`,
   details: `details, detalle, memo, referencia 2, payer, payee, name, sender, counterparty,
-    ordenante, remitente, nombre, notes, observaciones, remarks`,
+    ordenante, remitente, nombre`,
   amount: `amount, importe, monto, valor, transaction amount, net amount, value, cantidad, betrag,
     montant`,
   direction: `debit/credit, credit/debit, dr/cr, cr/dr, d/c, débito/crédito, cargo/abono,
@@ -32,7 +32,7 @@ export function saysOutgoing(cell: string): boolean {
 }
 
 const CARRIED_BALANCE =
-  /^((opening|closing|beginning|starting|ending|previous)balance|balance((brought|carried)?forward)?|saldo(inicial|final|anterior)?)$/;
+  /^((opening|closing|beginning|starting|ending|previous)balance|balance(brought|carried)?forward|saldo(inicial|final|anterior))$/;
 
 /** A line that only restates the account's balance. */
 export function isCarriedBalance(cell: string): boolean {

@@ -15,8 +15,8 @@ export default {
     start_other: 'Import {{count, number}} customers',
     running: 'Importing',
     interrupted: '{{reason}} Importing again adds nobody twice.',
-    done_one: '1 customer imported. They need a slip to sign in.',
-    done_other: '{{count, number}} customers imported. They need slips to sign in.',
+    done_one: '1 customer imported.',
+    done_other: '{{count, number}} customers imported.',
   },
   customerField: {
     name: 'Name',
@@ -32,9 +32,10 @@ export default {
   slips: {
     title: 'Sign-in slips',
     about: "A PDF to print and cut, with each customer's code and one-time PIN.",
+    withoutPin: 'Imported customers have no PIN until you make their slips.',
     nobody: 'Nobody in this branch is waiting for a first sign-in.',
-    first_one: 'Make a slip for 1 imported customer',
-    first_other: 'Make slips for {{count, number}} imported customers',
+    first_one: 'Make 1 slip',
+    first_other: 'Make {{count, number}} slips',
     reissue_one: 'New slip for 1 who has not signed in',
     reissue_other: 'New slips for all {{count, number}} who have not signed in',
     reissueTitle_one: 'Issue 1 new PIN?',

@@ -7,7 +7,7 @@ export default {
     through: 'Statements run to {{day}}',
   },
   list: {
-    exact: 'Exact matches ({{number, number}})',
+    exact: 'Exact match ({{number, number}})',
     none: 'No deposit ({{number, number}})',
     deposits: 'Not claimed ({{number, number}})',
   },
@@ -28,7 +28,7 @@ export default {
     none: 'Not found',
   },
   doubt: {
-    two_candidates: 'The reference fits, but so does another deposit or transfer.',
+    two_candidates: 'The reference fits, but another deposit or transfer may be the same money.',
     short_reference: 'The reference appears, but it is too short or common to be sure.',
     partial_reference: 'The reference is written differently, or is part of a longer one.',
     other_amount: 'The reference fits, but the bank shows another amount.',

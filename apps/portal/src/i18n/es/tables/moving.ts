@@ -18,8 +18,8 @@ export default {
     start_other: 'Importar {{count, number}} clientes',
     running: 'Importando',
     interrupted: '{{reason}} Volver a importar no duplica a nadie.',
-    done_one: '1 cliente importado. Necesita su ficha para entrar.',
-    done_other: '{{count, number}} clientes importados. Necesitan sus fichas para entrar.',
+    done_one: '1 cliente importado.',
+    done_other: '{{count, number}} clientes importados.',
   },
   customerField: {
     name: 'Nombre',
@@ -36,9 +36,10 @@ export default {
     title: 'Fichas de acceso',
     about:
       'Un PDF para imprimir y recortar, con el código y el PIN de un solo uso de cada cliente.',
+    withoutPin: 'Los clientes importados no tienen PIN hasta que crees sus fichas.',
     nobody: 'Nadie en esta sucursal espera su primer acceso.',
-    first_one: 'Crear la ficha de 1 cliente importado',
-    first_other: 'Crear fichas de {{count, number}} clientes importados',
+    first_one: 'Crear 1 ficha',
+    first_other: 'Crear {{count, number}} fichas',
     reissue_one: 'Ficha nueva para 1 que aún no entra',
     reissue_other: 'Fichas nuevas para los {{count, number}} que aún no entran',
     reissueTitle_one: '¿Emitir 1 PIN nuevo?',

@@ -10,7 +10,7 @@ export default {
     through: 'Los extractos llegan hasta el {{day}}',
   },
   list: {
-    exact: 'Exactas ({{number, number}})',
+    exact: 'Coinciden ({{number, number}})',
     none: 'Sin depósito ({{number, number}})',
     deposits: 'Sin dueño ({{number, number}})',
   },
@@ -32,7 +32,8 @@ export default {
     none: 'No aparece',
   },
   doubt: {
-    two_candidates: 'La referencia coincide, pero también otro depósito u otra transferencia.',
+    two_candidates:
+      'La referencia coincide, pero otro depósito u otra transferencia puede ser el mismo dinero.',
     short_reference: 'La referencia aparece, pero es demasiado corta o común para estar seguros.',
     partial_reference: 'La referencia está escrita de otra forma o es parte de una más larga.',
     other_amount: 'La referencia coincide, pero el banco muestra otro importe.',

@@ -42,6 +42,7 @@ export function SlipsCard({ branchId, onStart }: SlipsCardProps): ReactNode {
         {t(waiting?.length === 0 ? 'slips.nobody' : 'slips.about')}
       </Text>
       <Banner tone="bad" message={error} />
+      {withoutPin.length > 0 && <Text variant="detail">{t('slips.withoutPin')}</Text>}
       {withoutPin.length > 0 && (
         <Button
           icon="printer"
