@@ -106,6 +106,6 @@ export function Directory<Item extends { id: string }>(props: DirectoryProps<Ite
 
 const styles = StyleSheet.create({
   split: { flex: 1, minHeight: 0, flexDirection: 'row', gap: space.gutter },
-  list: { width: '38%' },
+  list: { width: '38%', minWidth: 290 },
   fill: { flex: 1, minWidth: 0 },
 });

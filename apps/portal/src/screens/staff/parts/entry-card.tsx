@@ -26,7 +26,7 @@ export function EntryCard(props: EntryCardProps): ReactNode {
   return (
     <ListCard {...{ selected, onPress }} aria-current={selected ? 'page' : undefined}>
       <Row spread gap={space.s}>
-        <Text variant="label" style={styles.words}>
+        <Text variant="label" numberOfLines={2} style={styles.words}>
           {title}
         </Text>
         {figure ? <Text variant="label">{figure}</Text> : null}
