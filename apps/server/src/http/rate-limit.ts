@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { networkOf } from '../adapters/network';
 import { tooMany } from '../refusal';
 
 const WINDOW_MS = 60_000;
@@ -43,5 +44,5 @@ export function limitCalls(app: FastifyInstance, perMinute: number): void {
     done();
   });
   const countAddress = windowCounter();
-  app.decorate('countByAddress', ({ ip }, allowed) => countAddress(ip, allowed));
+  app.decorate('countByAddress', ({ ip }, allowed) => countAddress(networkOf(ip), allowed));
 }

@@ -4,6 +4,7 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { networkOf } from '../../src/adapters/network';
 import { outageOf } from '../../src/db/outage';
 import { describeError } from '../../src/log';
 import { OWNER } from '../support/portal';
@@ -48,6 +49,26 @@ test.each([
     429,
   );
   expect((await stranger.post('/auth/staff', OWNER, from('192.0.2.2'))).status).toBe(status);
+});
+
+test.each([
+  ['2001:db8:0:7:a:b:c:d', '2001:db8:0:7::/64'],
+  ['2001:0DB8::7:0:0:0:1', '2001:db8:0:7::/64'],
+  ['2001:db8::', '2001:db8:0:0::/64'],
+  ['::1', '0:0:0:0::/64'],
+  ['::ffff:192.0.2.1', '::ffff:192.0.2.1'],
+  ['192.0.2.1', '192.0.2.1'],
+])('limits count %s as %s', (address, network) => {
+  expect(networkOf(address)).toBe(network);
+});
+
+test('guesses from all over one IPv6 network share a throttle', async () => {
+  const { stranger } = await usePortal({ env: { TRUST_PROXY: 'loopback' } });
+  const signIn = (password: string, address: string) =>
+    stranger.post('/auth/staff', { ...OWNER, password }, { 'x-forwarded-for': address });
+  for (let host = 0; host < 10; host++) await signIn('wrong-guess', `2001:db8::${host}`);
+  expect((await signIn(OWNER.password, '2001:db8::ff')).status).toBe(429);
+  expect((await signIn(OWNER.password, '2001:db8:0:1::ff')).status).toBe(200);
 });
 
 test('a photo folder that cannot be written refuses the transfer and leaves no record', async () => {

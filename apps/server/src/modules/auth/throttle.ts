@@ -1,6 +1,7 @@
 import type { Instant } from '@portal/contract';
 import { sql } from 'kysely';
 import { minutesAfter, secondsUntil } from '../../adapters/clock';
+import { networkOf } from '../../adapters/network';
 import { sha256 } from '../../adapters/secrets';
 import type { Db, Trx } from '../../db/types';
 import { type Refusal, tooMany } from '../../refusal';
@@ -19,14 +20,14 @@ function throttle(allowed: number, ...parts: string[]): Throttle {
 
 /** Generous, because many subscribers share one public address. */
 export function customerThrottles(address: string): Throttle[] {
-  return [throttle(100, 'customer', address)];
+  return [throttle(100, 'customer', networkOf(address))];
 }
 
 /** The tight limit is per address, so that a stranger cannot cheaply lock an owner out. */
 export function staffThrottles(address: string, username: string): Throttle[] {
   return [
-    throttle(10, 'staff', address, username),
-    throttle(50, 'staff', address),
+    throttle(10, 'staff', networkOf(address), username),
+    throttle(50, 'staff', networkOf(address)),
     throttle(100, 'username', username),
   ];
 }
