@@ -29,7 +29,7 @@ export async function useSettings() {
   return useSqliteSettings(url === ':memory:' ? {} : { DATABASE_URL: url });
 }
 
-export async function useServer(settings: Settings) {
+export async function useServer(settings: Settings, account = OWNER) {
   const portal = await startPortal(settings);
   let stopping: Promise<void> | undefined;
   const stop = () => (stopping ??= portal.stop());
@@ -41,8 +41,8 @@ export async function useServer(settings: Settings) {
     displayName: 'Sample Owner',
   };
   const signIn = portal.setupToken
-    ? owner.post('/setup', { token: portal.setupToken, ...details, ...OWNER })
-    : owner.post('/auth/staff', OWNER);
+    ? owner.post('/setup', { token: portal.setupToken, ...details, ...account })
+    : owner.post('/auth/staff', account);
   owner.token = ok(await signIn).token;
   return { ...portal, ...seeding(portal.url, owner), owner, stop };
 }
