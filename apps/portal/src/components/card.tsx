@@ -65,7 +65,7 @@ const useStyles = makeStyles(colours => ({
   usual: {},
   tight: { paddingVertical: space.m },
   rows: { paddingVertical: space.s },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   item: {
     paddingHorizontal: space.l - 2,
     paddingVertical: space.s - 2,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/palette';
-import { radius, size, space } from '../theme/theme';
+import { radius, size, space, useIsCramped } from '../theme/theme';
 import { Icon, IconDisc, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const CRAMPED_BELOW = 380;
+const FULL_ROW_FROM = 440;
 
 export interface ListRowProps {
   title: string;
@@ -23,7 +23,7 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, tone, trailing, action, onPress } = props;
   // On a phone, a pill and a button together leave the words too little room for an icon as well.
-  const cramped = useWindowDimensions().width < CRAMPED_BELOW && Boolean(trailing && action);
+  const cramped = useIsCramped(trailing && action ? FULL_ROW_FROM : undefined);
   const content = (
     <>
       {icon && !cramped && <IconDisc name={icon} tone={tone} />}
@@ -57,11 +57,12 @@ const styles = StyleSheet.create({
   main: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.m,
+    columnGap: space.m,
     minHeight: size.control,
     paddingVertical: 6,
     borderRadius: radius.control,
   },
-  words: { flex: 1, minWidth: 0, gap: 2 },
+  words: { flex: 1, minWidth: 64 * PixelRatio.getFontScale(), gap: 2 },
 });

@@ -40,9 +40,10 @@ export function PageTabs<Value extends string>({
 }
 
 const useStyles = makeStyles(colours => ({
-  list: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.line },
+  list: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1, borderColor: colours.line },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: size.control,
     marginBottom: -1,

@@ -1,7 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, PixelRatio, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInView, useKeyboardOpen } from '../platform/keyboard';
 import { PullToRefresh } from '../platform/pull-to-refresh';
@@ -86,9 +86,9 @@ export function Page(props: PageProps): ReactNode {
       {hideTitle ? (
         besideRail && back
       ) : (
-        <Row gap={space.s} style={styles.titleRow}>
+        <Row wrap gap={space.s} style={styles.titleRow}>
           {besideRail && back}
-          <Column grow gap={2}>
+          <Column grow gap={2} style={styles.title}>
             <Text variant="title" level={1}>
               {title}
             </Text>
@@ -150,6 +150,8 @@ const useStyles = makeStyles(colours => ({
     paddingHorizontal: space.gutter,
   },
   scrolled: { flexGrow: 1, paddingBottom: space.gutter },
+  // With large text, the buttons move under a title that would be left less than this.
+  title: { minWidth: 120 * PixelRatio.getFontScale() },
   titleRow: { minHeight: size.touch },
   footer: { gap: space.s, paddingBottom: space.l },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { makeStyles, radius, size, space } from '../theme/theme';
+import { PixelRatio, View } from 'react-native';
+import { makeStyles, radius, size, space, useIsCramped } from '../theme/theme';
 import { FieldFrame } from './field-frame';
 import { Icon, IconDisc, type IconName } from './icon';
 import { Text } from './text';
@@ -62,6 +62,7 @@ export function Checkbox({
 
 export function Switch({ icon, ...props }: ToggleProps & { icon?: IconName }): ReactNode {
   const styles = useStyles();
+  const cramped = useIsCramped();
   const track = (
     <View style={[styles.track, props.value && styles.trackOn]}>
       <View style={styles.thumb} />
@@ -71,7 +72,7 @@ export function Switch({ icon, ...props }: ToggleProps & { icon?: IconName }): R
     <ToggleRow
       {...props}
       role="switch"
-      leading={icon && <IconDisc name={icon} />}
+      leading={icon && !cramped && <IconDisc name={icon} />}
       trailing={track}
     />
   );
@@ -80,13 +81,14 @@ export function Switch({ icon, ...props }: ToggleProps & { icon?: IconName }): R
 const useStyles = makeStyles(colours => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.m,
     minHeight: size.touch,
     paddingVertical: 6,
     borderRadius: radius.control,
   },
-  words: { flex: 1, minWidth: 0, gap: 2 },
+  words: { flex: 1, minWidth: 80 * PixelRatio.getFontScale(), gap: 2 },
   track: { width: 46, padding: 3, borderRadius: 14, backgroundColor: colours.quiet },
   trackOn: { alignItems: 'flex-end', backgroundColor: colours.fill },
   thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colours.onFill },

@@ -3,7 +3,14 @@ import { storageKey } from '../config/storage-keys';
 import type { AppStore, RootState } from './store';
 
 /** Replies to writes, which carry one-time PINs, live in the `api` slice and are never saved. */
-const SAVED_SLICES = ['session', 'preferences', 'portal', 'savedReads', 'transferDraft'] as const;
+const SAVED_SLICES = [
+  'session',
+  'preferences',
+  'portal',
+  'savedReads',
+  'transferDraft',
+  'staffChoices',
+] as const;
 
 export async function loadSavedState(): Promise<Partial<RootState>> {
   const slices = await Promise.all(

@@ -12,6 +12,7 @@ import { portalSlice } from './portal';
 import { preferencesSlice } from './preferences';
 import { savedReadsSlice } from './saved-reads';
 import { lastSignOutSlice, sessionSlice } from './session';
+import { staffChoicesSlice } from './staff-choices';
 import { transferDraftSlice } from './transfer-draft';
 
 const reducer = combineSlices(
@@ -22,6 +23,7 @@ const reducer = combineSlices(
   portalSlice,
   savedReadsSlice,
   transferDraftSlice,
+  staffChoicesSlice,
 );
 
 export type RootState = ReturnType<typeof reducer>;

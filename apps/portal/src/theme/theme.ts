@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { brand } from '../config/brand';
-import { WIDE_FROM } from '../config/breakpoints';
+import { CRAMPED_BELOW, WIDE_FROM } from '../config/breakpoints';
 import { fonts } from '../platform/fonts';
 import { type Palette, paletteFor, type Scheme } from './palette';
 
@@ -39,6 +39,12 @@ export function useTheme(): Theme {
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
+}
+
+/** Whether a line holds less text than one `below` points wide does at the usual text size. */
+export function useIsCramped(below: number = CRAMPED_BELOW): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < below;
 }
 
 /** Makes a hook that gives a style sheet in the current colours, built once for each scheme. */

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 6,
     minWidth: size.touch,
-    minHeight: size.touch,
+    paddingVertical: 14,
     marginVertical: -11,
     borderRadius: radius.control,
   },

@@ -16,7 +16,7 @@ import { useUnreadCount } from '../../../hooks/use-unread-count';
 import { useFormat } from '../../../i18n/format';
 import { accountApi } from '../../../store/account-api';
 import type { Tone } from '../../../theme/palette';
-import { makeStyles } from '../../../theme/theme';
+import { makeStyles, useIsCramped } from '../../../theme/theme';
 
 const LOOKS: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   payment_approved: { name: 'check-circle', tone: 'good' },
@@ -30,11 +30,12 @@ function NoticeCard({ notice, onPress }: { notice: Notice; onPress: () => void }
   const { t } = useTranslation('account');
   const format = useFormat();
   const styles = useStyles();
+  const cramped = useIsCramped();
   const unread = !notice.readAt;
   return (
     <ListCard onPress={onPress}>
       <Row style={styles.row}>
-        <IconDisc {...LOOKS[notice.kind]} />
+        {!cramped && <IconDisc {...LOOKS[notice.kind]} />}
         <Column grow gap={2}>
           <Text variant={unread ? 'strong' : 'body'}>{notice.title}</Text>
           <Text variant="detail" tone={unread ? 'text' : 'quiet'}>
