@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   spread: { justifyContent: 'space-between' },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', alignContent: 'center' },
 });
 
 const useLine = makeStyles(colours => ({ line: { height: 1, backgroundColor: colours.line } }));

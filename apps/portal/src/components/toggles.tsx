@@ -82,6 +82,7 @@ const useStyles = makeStyles(colours => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.m,
     minHeight: size.touch,
