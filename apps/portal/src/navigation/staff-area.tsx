@@ -1,21 +1,29 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { POLL_MS, useRead } from '../hooks/use-read';
+import { useAppDispatch, useAppSelector } from '../hooks/use-store';
 import { BranchChoice } from '../screens/staff/branch-choice';
-import { KeysSetting } from '../screens/staff/review/use-keys-setting';
 import type { StaffScreens, StaffTab } from '../screens/staff/routes';
 import { billingApi } from '../store/staff-billing-api';
+import { staffChose } from '../store/staff-choices';
 import { staffScreens } from './staff-screens';
 import { TabbedArea, type TabTable } from './tabbed-area';
 
 export default function StaffArea(): ReactNode {
   // The text of dialogs and of the photo viewer loads now, so that opening one never blanks a page.
   const { t } = useTranslation(['staff', 'problems', 'device']);
-  const [branchId, choose] = useState<string>();
-  const [on, set] = useState(true);
-  const branchChoice = useMemo(() => ({ branchId, choose }), [branchId]);
-  const keysSetting = useMemo(() => ({ on, set }), [on]);
+  const dispatch = useAppDispatch();
+  const branchId = useAppSelector(state => state.staffChoices?.branchId);
+  const branchChoice = useMemo(
+    () => ({ branchId, choose: (id?: string) => void dispatch(staffChose({ branchId: id })) }),
+    [branchId, dispatch],
+  );
   const dashboard = useRead(billingApi.endpoints.dashboard, { branchId }, { pollMs: POLL_MS });
+  // An owner may have taken the chosen branch away from this account.
+  const outOfScope = dashboard.error?.status === 404;
+  useEffect(() => {
+    if (outOfScope) branchChoice.choose(undefined);
+  }, [outOfScope, branchChoice]);
   const badge = dashboard.data?.pendingPayments;
   const tabs: TabTable<StaffScreens, StaffTab> = {
     DashboardTab: { first: 'Dashboard', icon: 'grid', label: t('dashboard.title') },
@@ -25,9 +33,7 @@ export default function StaffArea(): ReactNode {
   };
   return (
     <BranchChoice value={branchChoice}>
-      <KeysSetting value={keysSetting}>
-        <TabbedArea screens={staffScreens} tabs={tabs} />
-      </KeysSetting>
+      <TabbedArea screens={staffScreens} tabs={tabs} />
     </BranchChoice>
   );
 }

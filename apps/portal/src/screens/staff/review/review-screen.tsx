@@ -1,4 +1,4 @@
-import { type ReactNode, useContext } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/button';
@@ -12,7 +12,7 @@ import { BranchPicker } from '../branch-choice';
 import type { StaffScreenProps } from '../routes';
 import { OpenTransfer, useEmptyQueue } from './open-transfer';
 import { QueueList } from './queue-list';
-import { KeysSetting } from './use-keys-setting';
+import { useKeysSetting } from './use-keys-setting';
 import { useReviewQueue } from './use-review-queue';
 
 /** The rail, the queue, a readable photo and the figures need this much side by side. */
@@ -22,7 +22,7 @@ export default function ReviewScreen({ navigation }: StaffScreenProps<'Review'>)
   const { t } = useTranslation('staff');
   const queue = useReviewQueue();
   const empty = useEmptyQueue();
-  const setting = useContext(KeysSetting);
+  const setting = useKeysSetting();
   const { read } = queue;
   const title = t('review.title');
   const statements = (

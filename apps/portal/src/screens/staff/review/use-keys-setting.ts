@@ -1,15 +1,18 @@
-import { createContext, useContext } from 'react';
+import { useAppDispatch, useAppSelector } from '../../../hooks/use-store';
 import { hasShortcuts } from '../../../platform/shortcuts';
+import { staffChose } from '../../../store/staff-choices';
 import { useIsWide } from '../../../theme/theme';
 
-/** Single-key shortcuts can be turned off, since speech input sets them off by accident. */
-export const KeysSetting = createContext<{ on: boolean; set: (on: boolean) => void }>({
-  on: true,
-  set: () => undefined,
-});
+export function useKeysSetting(): { on: boolean; set: (on: boolean) => void } {
+  const dispatch = useAppDispatch();
+  return {
+    on: useAppSelector(state => !state.staffChoices?.keysOff),
+    set: on => void dispatch(staffChose({ keysOff: !on })),
+  };
+}
 
 export function useKeysOn(): boolean {
-  const { on } = useContext(KeysSetting);
+  const { on } = useKeysSetting();
   return useIsWide() && hasShortcuts && on;
 }
 
