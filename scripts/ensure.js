@@ -65,7 +65,13 @@ function ensure(name) {
     return;
   // Progress goes to stderr, since `npm pack` prints its result on stdout.
   console.error(step.message);
-  const env = { ...process.env, NODE_ENV: 'production', PORTAL_ENSURING: '1' };
+  const env = {
+    ...process.env,
+    NODE_ENV: 'production',
+    PORTAL_ENSURING: '1',
+    // The app cannot be an ES module package, since Metro and Jest load CommonJS from it.
+    VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
+  };
   try {
     execSync(step.command, { stdio: ['ignore', 2, 2], env });
   } catch {

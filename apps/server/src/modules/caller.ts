@@ -28,6 +28,10 @@ export function inScope(scope: Scope, branchColumn: string): Expression<SqlBool>
   return scope.length ? sql`${sql.ref(branchColumn)} in (${sql.join(scope)})` : sql`1 = 0`;
 }
 
+export function covers(scope: Scope, branchId: string): boolean {
+  return scope === 'all' || scope.includes(branchId);
+}
+
 /** A customer sees their own records, and staff those of their branches. */
 export function visibleTo(caller: Caller, table: 'invoices' | 'payments'): Expression<SqlBool> {
   if (caller.role === 'customer') return sql`${sql.ref(`${table}.customerId`)} = ${caller.id}`;
@@ -37,6 +41,6 @@ export function visibleTo(caller: Caller, table: 'invoices' | 'payments'): Expre
 /** The scope narrowed to one branch, if one is given. A branch outside it is not found. */
 export function narrow(scope: Scope, branchId: string | undefined): Scope {
   if (branchId === undefined) return scope;
-  if (scope !== 'all' && !scope.includes(branchId)) throw notFound();
+  if (!covers(scope, branchId)) throw notFound();
   return [branchId];
 }

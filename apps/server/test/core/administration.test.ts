@@ -199,3 +199,18 @@ test('every currency and time zone that is offered is accepted', async () => {
   expect(timezones.map(({ id }) => checkedTimezone(id))).toContain(branch.timezone);
   expect(currencies.map(({ code }) => checkedCurrency(code))).toHaveLength(currencies.length);
 });
+
+test('the branch that a customer left keeps its records, and learns nothing of the new one', async () => {
+  const { portal, owner, branch, customer, invoice } = await useDebtor();
+  const payment = await portal.addApprovedTransfer(customer);
+  const [left, south] = [
+    await portal.addAdmin([branch]),
+    await portal.addBranch({ name: 'South' }),
+  ];
+  await owner.patch(`/customers/${customer.id}`, { branchId: south.id, planId: south.plan.id });
+  await portal.addInvoice(customer);
+  const voiding = api => api.post(`/invoices/${invoice.id}/void`, { reason: 'Mistake' });
+  expect([(await voiding(left.api)).status, (await voiding(owner)).status]).toEqual([404, 200]);
+  const seen = await left.api.read(`/payments/${payment.id}`);
+  expect([seen.review, seen.invoices.map(row => row.id)]).toEqual([undefined, [invoice.id]]);
+});

@@ -178,3 +178,16 @@ test('collections in different currencies are never added', async () => {
     { currency: 'CLP', amount: 15_000 },
   ]);
 });
+
+test('an approval takes empty optional fields, and a long reason is called long', async () => {
+  const { portal, owner, customer } = await useDebtor();
+  const { id } = await portal.addTransfer(customer);
+  const approve = body => owner.post(`/payments/${id}/approve`, body);
+  expect((await approve({ reason: 'x'.repeat(301) })).body.message).toBe(
+    'Use at most 300 characters.',
+  );
+  expect((await approve({ receivedAmount: null, reason: '' })).body).toMatchObject({
+    status: 'approved',
+    amount: 2500,
+  });
+});

@@ -18,12 +18,16 @@ export const id = z.guid().toLowerCase();
 export const name = line(LIMITS.name).min(1);
 export const optionalLine = line(LIMITS.name).nullish();
 
-export const reason = z
-  .string(named('reasonRequired'))
+/** Free text, put on one line. It may be empty. */
+export const note = z
+  .string({
+    error: issue => (issue.code === 'invalid_type' ? named('reasonRequired').error : undefined),
+  })
   .overwrite(text => text.replace(/\s+/g, ' ').trim())
-  .min(1, named('reasonRequired'))
   .max(LIMITS.reason)
   .refine(text => !hasHiddenCharacters(text), named('hiddenCharacters'));
+
+export const reason = note.min(1, named('reasonRequired'));
 
 export const phone = line(30)
   .regex(/^(\+?[\d ().\-/]*\d[\d ().\-/]*)?$/, named('phoneFormat'))

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { named } from '../problems';
 import { serviceStatus } from './customers';
-import { amount, currencyFields, day, id, instant, pageQuery, reason } from './fields';
+import { amount, currencyFields, day, id, instant, note, pageQuery } from './fields';
 import { invoiceSummarySchema } from './invoices';
 import { cardFailure, paymentEventKind, paymentMethod, paymentStatus } from './payment-states';
 import { receiptSchema } from './receipts';
@@ -117,9 +117,9 @@ export const cardPaymentRequest = z.object({
 export type CardPaymentRequest = z.input<typeof cardPaymentRequest>;
 
 export const approveRequest = z.object({
-  receivedAmount: amount.optional(),
+  receivedAmount: amount.nullish(),
   /** Required when `receivedAmount` differs from the claim. */
-  reason: reason.optional(),
+  reason: note.nullish(),
   /** Also set a suspended or cut-off service to active. */
   activateService: z.boolean().optional(),
 });

@@ -19,7 +19,9 @@ export function voidInvoice(
 ): Promise<Invoice> {
   return transact(ctx.db, async trx => {
     const now = ctx.clock.now();
-    const customer = await lockCustomer(trx, (await findInvoice(trx, staff, id)).customerId);
+    const { customerId } = await findInvoice(trx, staff, id);
+    // Voiding moves the customer's money, so one who has left for another branch is out of reach.
+    const customer = await lockCustomer(trx, customerId, staff.scope);
     const { status, remaining, kind, number } = await findInvoice(trx, staff, id);
     if (status === 'void') {
       throw alreadyDecided({

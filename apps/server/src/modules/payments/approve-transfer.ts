@@ -17,7 +17,8 @@ export async function approveTransfer(
   request: ApproveRequest,
 ): Promise<void> {
   const { payment, customer } = await lockPendingTransfer(trx, staff, id);
-  const { receivedAmount: amount = payment.amount, reason } = request;
+  const amount = request.receivedAmount ?? payment.amount;
+  const reason = request.reason || undefined;
   const adjusted = amount !== payment.amount;
   if (adjusted && !reason) throw invalid('reason', 'reasonRequired');
 

@@ -16,14 +16,14 @@ export async function chosenInvoiceIds(db: Db, paymentId: string): Promise<strin
 export async function invoicesOfPayment(
   db: Db,
   paymentId: string,
-): Promise<PaymentDetail['invoices']> {
+): Promise<(PaymentDetail['invoices'][number] & { branchId: string })[]> {
   const chosen = await chosenInvoiceIds(db, paymentId);
   const applied = await appliedBy(db, 'paymentId', paymentId);
   const ids = [...chosen, ...applied.keys()].filter(id => id !== null);
   if (ids.length === 0) return [];
   const invoices = await db
     .selectFrom('invoices')
-    .select(INVOICE_SUMMARY)
+    .select([...INVOICE_SUMMARY, 'branchId'])
     .where('id', 'in', ids)
     .orderBy('dueDate')
     .orderBy('id')

@@ -2,7 +2,7 @@ import type { Instant, PaymentDetail, Review } from '@portal/contract';
 import type { Context } from '../../context';
 import type { CustomerRow, PaymentRow } from '../../db/tables/core';
 import type { Db } from '../../db/types';
-import type { Caller, Scope } from '../caller';
+import { type Caller, covers, type Scope } from '../caller';
 import { previewReconnection } from '../customers/change-status';
 import { presentReceipt } from '../receipts/queries';
 import { reviewerName } from './decision';
@@ -78,6 +78,11 @@ export async function paymentDetail(
     .selectAll()
     .where('id', '=', payment.customerId)
     .executeTakeFirstOrThrow();
+  // How a customer stands after moving to another branch is that branch's business.
+  if (!covers(caller.scope, customer.branchId)) {
+    const own = invoices.filter(invoice => covers(caller.scope, invoice.branchId));
+    return { ...detail, invoices: own, customerName: customer.name, possibleDuplicate: false };
+  }
   const review = await reviewOf(db, clock.now(), caller.scope, { payment, customer, invoices });
   const possibleDuplicate = review.flags.some(({ kind }) => kind === 'duplicate');
   return { ...detail, customerName: customer.name, possibleDuplicate, review };
