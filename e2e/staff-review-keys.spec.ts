@@ -1,6 +1,8 @@
+import { OWNER } from '../apps/server/test/support/portal';
 import { expect, test } from './support/fixtures';
 import { approveButton, expectOpen, queueUp, watchDecisions } from './support/review';
-import { DESK, dialog, field, openStaff, press, shown } from './support/staff';
+import { enterStaffPassword } from './support/sign-in';
+import { DESK, dialog, field, openStaff, pick, press, shown } from './support/staff';
 
 test.use(DESK);
 
@@ -118,4 +120,55 @@ test('the next transfer and its photo show without the network', async ({ page, 
   await expect(page.getByRole('img', { name: 'Receipt photo' }).locator('img')).toBeAttached();
   await expect(shown(page, second.bankReference)).toBeVisible();
   await expect(approveButton(page)).toBeDisabled();
+});
+
+test('the queue scrolls to the transfer that a key opens', async ({ page, portal }) => {
+  const names = Array.from({ length: 8 }, (_, at) => `Shop ${at + 1}`);
+  await queueUp(portal, names);
+  await page.setViewportSize({ width: 1280, height: 560 });
+  await openStaff(page, portal.owner, '/review');
+  const row = (name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
+  await expectOpen(page, 'Shop 1');
+  await expect(row('Shop 8')).not.toBeInViewport();
+  for (const [key, order] of [
+    ['j', names.slice(1)],
+    ['k', names.slice(0, -1).reverse()],
+  ] as const) {
+    for (const name of order) {
+      await page.keyboard.press(key);
+      await expect(row(name)).toHaveAttribute('aria-current', 'page');
+      await expect(row(name)).toBeInViewport({ ratio: 0.95 });
+    }
+  }
+});
+
+test('the branch and the switch survive a reload, but not a sign-out', async ({ page, portal }) => {
+  await queueUp(portal, ['Corner Bakery']);
+  await portal.addBranch({ name: 'South' });
+  await openStaff(page, portal.owner, '/review');
+  const keys = page.getByRole('switch', { name: 'Keyboard shortcuts' });
+  await keys.click();
+  await pick(page, 'Branch', 'South');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Branch: South' })).toBeVisible();
+  await expect(keys).not.toBeChecked();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await press(page, 'Sign out');
+  await press(dialog(page), 'Sign out');
+  await press(page, 'Staff sign-in');
+  await enterStaffPassword(page, OWNER.username, OWNER.password);
+  await page.getByRole('tab', { name: 'Review (1)' }).click();
+  await expectOpen(page, 'Corner Bakery');
+  await expect(keys).toBeChecked();
+});
+
+test('a chosen branch that the account has lost is dropped', async ({ page, portal }) => {
+  const [{ branch }] = await queueUp(portal, ['Corner Bakery']);
+  const admin = await portal.addAdmin([branch, await portal.addBranch({ name: 'South' })]);
+  await openStaff(page, admin.api, '/review');
+  await pick(page, 'Branch', 'South');
+  await portal.owner.patch(`/staff/${admin.id}`, { branchIds: [branch.id] });
+  await page.reload();
+  await expectOpen(page, 'Corner Bakery');
 });

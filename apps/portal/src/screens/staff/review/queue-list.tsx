@@ -1,8 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PagedList } from '../../../components/paged-list';
 import type { EmptyProps } from '../../../components/states';
 import { useNow } from '../../../hooks/use-now';
+import { reveal } from '../../../platform/reveal';
 import { EntryCard } from '../parts/entry-card';
 import { useListMoney } from '../parts/use-list-money';
 import type { ReviewQueue } from './use-review-queue';
@@ -30,15 +32,24 @@ const QueueRow = memo(function QueueRow(props: QueueRowProps) {
   const { t } = useTranslation('staff');
   const { unit, count } = waitOf(minutes);
   const wait = count < 1 ? t('review.justIn') : t(`review.waiting.${unit}`, { time: count });
+  const row = useRef<View>(null);
+  // Only on a change: a long list mounts its rows again as it scrolls.
+  const wasSelected = useRef(selected);
+  useEffect(() => {
+    if (selected && !wasSelected.current) reveal(row.current);
+    wasSelected.current = selected;
+  }, [selected]);
   return (
-    <EntryCard
-      title={name}
-      figure={amount}
-      note={duplicate ? `${wait} · ${t('review.possibleDuplicate')}` : wait}
-      noteTone={duplicate ? 'warning' : 'quiet'}
-      selected={selected}
-      onPress={() => onOpen(id)}
-    />
+    <View ref={row}>
+      <EntryCard
+        title={name}
+        figure={amount}
+        note={duplicate ? `${wait} · ${t('review.possibleDuplicate')}` : wait}
+        noteTone={duplicate ? 'warning' : 'quiet'}
+        selected={selected}
+        onPress={() => onOpen(id)}
+      />
+    </View>
   );
 });
 
