@@ -8,6 +8,9 @@ import { expect, test } from './support/fixtures';
 import { button } from './support/home';
 import { downloadPdf, heading, openAs, shown } from './support/paying';
 
+// The preview is drawn for the screen's density, and a phone's leaves the QR code many pixels.
+test.use({ deviceScaleFactor: 3 });
+
 /** Reads the QR code off the first page of the PDF that the viewer has drawn. */
 async function scanPreview(page: Page) {
   const canvas = page

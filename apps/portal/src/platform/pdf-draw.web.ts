@@ -1,22 +1,32 @@
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 /** Wide enough for the QR code to scan from a zoomed screen. */
-const PAGE_PIXELS = 1600;
+const MOST_PIXELS = 1600;
+const WIDEST_PAGE = 720;
+
+/** Twice the screen's pixels, since a browser shrinks a canvas any further with jagged edges. */
+export function pixelsFor(holder: HTMLElement | null): number {
+  const shown = Math.min(holder?.clientWidth || WIDEST_PAGE, WIDEST_PAGE);
+  return Math.min(2 * shown * devicePixelRatio, MOST_PIXELS);
+}
 
 /** Draws each page on a canvas that takes its container's width. pdf.js consumes `data`. */
-export async function drawPages(data: Uint8Array): Promise<HTMLCanvasElement[]> {
+export async function drawPages(
+  data: Uint8Array,
+  pixels: number = MOST_PIXELS,
+): Promise<HTMLCanvasElement[]> {
   const task = getDocument({ data, isEvalSupported: false });
   try {
     const pdf = await task.promise;
     const canvases = [];
     for (let number = 1; number <= pdf.numPages; number++) {
       const page = await pdf.getPage(number);
-      const scale = PAGE_PIXELS / page.getViewport({ scale: 1 }).width;
+      const scale = pixels / page.getViewport({ scale: 1 }).width;
       const viewport = page.getViewport({ scale });
       const canvas = document.createElement('canvas');
       canvas.width = viewport.width;
       canvas.height = viewport.height;
-      canvas.style.cssText = 'display:block;width:100%;max-width:720px;margin:0 auto 12px';
+      canvas.style.cssText = `display:block;width:100%;max-width:${WIDEST_PAGE}px;margin:0 auto 12px`;
       await page.render({ canvasContext: canvas.getContext('2d')!, viewport }).promise;
       canvases.push(canvas);
     }

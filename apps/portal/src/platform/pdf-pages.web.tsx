@@ -7,7 +7,9 @@ export function PdfPages({ bytes, label, onState }: PdfPagesProps): ReactElement
     let wanted = true;
     import('./pdf-worker.web')
       // A copy, since the same bytes are saved and shared afterwards.
-      .then(({ drawPages }) => drawPages(new Uint8Array(bytes.slice(0))))
+      .then(({ drawPages, pixelsFor }) =>
+        drawPages(new Uint8Array(bytes.slice(0)), pixelsFor(holder.current)),
+      )
       .then(pages => {
         if (!wanted) return;
         holder.current?.replaceChildren(...pages);

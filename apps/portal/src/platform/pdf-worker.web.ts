@@ -3,4 +3,4 @@ import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 
 GlobalWorkerOptions.workerSrc = workerUrl;
 
-export { drawPages } from './pdf-draw.web';
+export { drawPages, pixelsFor } from './pdf-draw.web';
