@@ -145,3 +145,38 @@ test('a transfer under review brings a warning before the card is charged', asyn
   await expect(shown(page, /If you pay twice, the extra is kept as credit/)).toBeVisible();
   await expect(button(page, 'Pay $25.00 anyway')).toBeVisible();
 });
+
+test('while the processor is down, the sheet says so and a later press makes one payment', async ({
+  page,
+  portal: { ctx },
+  debtor: { customer },
+}) => {
+  const standIn = ctx.cards!;
+  ctx.cards = { ...standIn, startCheckout: () => Promise.reject(new Error('down')) };
+  await openHome(page, customer);
+  await button(page, 'Pay now').click();
+  await button(page, 'Pay $25.00').click();
+  await expect(shown(page, 'Your $25.00 card payment is processing.')).toBeVisible();
+  await expect(shown(page, /^The card processor is not answering/)).toBeVisible();
+  ctx.cards = standIn;
+  await button(page, 'Pay $25.00').click();
+  await expect(button(page, /^Approve/)).toBeVisible();
+  expect(await paymentsOf(customer)).toHaveLength(1);
+});
+
+test('a cancellation reads Cancelling until the processor confirms it', async ({
+  page,
+  portal: { ctx },
+  debtor: { customer },
+}) => {
+  const standIn = ctx.cards!;
+  ctx.cards = { ...standIn, cancel: async () => {} };
+  await openHome(page, customer);
+  await openCheckout(page);
+  await page.goBack();
+  await button(page, 'Cancel payment').click();
+  await expect(heading(page, 'Cancelling')).toBeVisible();
+  await expect(button(page, 'Continue')).toBeHidden();
+  ctx.cards = standIn;
+  await expect(heading(page, 'Payment cancelled')).toBeVisible();
+});

@@ -107,7 +107,8 @@ export default {
     card_expired: 'The card has expired. Nothing was charged.',
     cancelled: 'You cancelled this payment. Nothing was charged.',
     abandoned: 'The card page was not completed in time. Nothing was charged.',
-    processor_error: 'The card processor could not take the payment. Nothing was charged.',
+    processor_error:
+      'The card processor could not complete the payment. If your card shows a charge, contact your branch.',
   },
   note: {
     reason: 'Reason: {{reason}}',

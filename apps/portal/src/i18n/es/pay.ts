@@ -110,7 +110,8 @@ export default {
     card_expired: 'La tarjeta está vencida. No se cobró nada.',
     cancelled: 'Cancelaste este pago. No se cobró nada.',
     abandoned: 'La página de la tarjeta no se completó a tiempo. No se cobró nada.',
-    processor_error: 'El procesador no pudo realizar el pago. No se cobró nada.',
+    processor_error:
+      'El procesador de tarjetas no pudo completar el pago. Si ves un cargo en tu tarjeta, contacta a tu sucursal.',
   },
   note: {
     reason: 'Motivo: {{reason}}',

@@ -46,12 +46,14 @@ export default function PaySheet({ home, invoiceIds = [], onClose }: PaySheetPro
     payment.checkoutUrl ? setStarted(payment) : showOutcome(payment.id),
   );
   const busy = card.starting || started !== undefined;
+  // The payment that Home lists as processing is then this sheet's own.
+  const own = busy || card.stalled;
   const unfinished = home.unsettledPayments.find(payment => payment.status === 'processing');
 
   // The sheet and the checkout are both modal, and iOS shows the second only from inside the first.
   return (
     <Sheet open title={t('card.title')} onClose={onClose}>
-      {unfinished && !busy ? (
+      {unfinished && !own ? (
         <>
           <Banner
             icon="clock"
@@ -69,13 +71,13 @@ export default function PaySheet({ home, invoiceIds = [], onClose }: PaySheetPro
               {amount}
             </Text>
           </Row>
-          <Banner tone="warning" message={busy || !total ? undefined : payingTwice} />
+          <Banner tone="warning" message={own || !total ? undefined : payingTwice} />
           <Banner tone="bad" message={card.error} />
           <Button
             icon={total ? 'lock' : undefined}
             label={
               total
-                ? t(payingTwice && !busy ? 'card.payAnyway' : 'card.pay', { amount })
+                ? t(payingTwice && !own ? 'card.payAnyway' : 'card.pay', { amount })
                 : t('card.tickOne')
             }
             disabled={!total}

@@ -7,6 +7,8 @@ interface CardPayment {
   start: () => void;
   starting: boolean;
   error: string | undefined;
+  /** The server holds the payment but got no sheet for it. Starting again asks for that sheet. */
+  stalled: boolean;
 }
 
 /** Starts a card payment of these invoices. A double tap, or a retry after no reply, starts one. */
@@ -25,5 +27,10 @@ export function useCardPayment(
     if (reply.data) onStarted(reply.data);
   }
 
-  return { start: () => void start(), starting: isLoading, error: error?.message };
+  return {
+    start: () => void start(),
+    starting: isLoading,
+    error: error?.message,
+    stalled: error?.code === 'processor_unavailable',
+  };
 }
