@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { Linking, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
@@ -16,6 +16,8 @@ import { makeStyles, radius, space } from '../../../theme/theme';
 import type { ReceiptPhoto } from './use-receipt-photo';
 
 const THUMB = 100;
+/** With less room than this, as with large text, the words and buttons go under the photo. */
+const WORDS = 130;
 
 interface PhotoCardProps {
   field: FieldBinding<Photo | null>;
@@ -26,6 +28,7 @@ interface PhotoCardProps {
 export function PhotoCard({ field, source, disabled }: PhotoCardProps): ReactNode {
   const { t } = useTranslation(['pay', 'device']);
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { uri, missing } = usePhotoUri(field.value);
   const photo = missing ? null : field.value;
   const { take, pick, preparing, dragging, failure } = source;
@@ -40,11 +43,16 @@ export function PhotoCard({ field, source, disabled }: PhotoCardProps): ReactNod
 
   useAnnounce(failure ? t(`device:photo.${failure}`) : (error ?? (photo && status())));
 
-  const button = { compact: true, variant: 'secondary', disabled: disabled || preparing } as const;
+  const button = {
+    compact: true,
+    variant: 'secondary',
+    disabled: disabled || preparing,
+    style: styles.button,
+  } as const;
   return (
     <View ref={field.focusRef} tabIndex={-1} style={styles.anchor}>
       <Card gap={space.m} style={dragging && styles.dragging}>
-        <Row>
+        <Row wrap>
           {photo || preparing ? (
             <PhotoThumb uri={preparing ? undefined : uri} size={THUMB} />
           ) : (
@@ -52,7 +60,7 @@ export function PhotoCard({ field, source, disabled }: PhotoCardProps): ReactNod
               <Icon name="image" size={28} tone={error ? 'bad' : 'quiet'} />
             </View>
           )}
-          <Column grow gap={2}>
+          <Column gap={2} style={[styles.words, { flexBasis: WORDS * fontScale }]}>
             <Text variant="label">{t('photo.title')}</Text>
             <Text role="status" aria-live="polite" variant="caption" tone="quiet">
               {status()}
@@ -108,5 +116,7 @@ const useStyles = makeStyles(colours => ({
     backgroundColor: colours.quietTint,
   },
   slotInvalid: { borderColor: colours.bad, backgroundColor: colours.badTint },
+  words: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   buttons: { marginTop: 6 },
+  button: { maxWidth: '100%' },
 }));
