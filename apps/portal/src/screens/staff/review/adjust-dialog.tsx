@@ -1,4 +1,4 @@
-import { type ApproveRequest, approveRequest, type Payment } from '@portal/contract';
+import { type ApproveRequest, approveRequest, type Payment, reasonRequest } from '@portal/contract';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../../components/detail-row';
@@ -7,6 +7,11 @@ import { useForm } from '../../../hooks/use-form';
 import { useFormat } from '../../../i18n/format';
 import { type FooterQuestion, FormDialog } from '../parts/form-dialog';
 import { typedAmount } from '../parts/typed-values';
+
+/** The call takes both as optional, and this form needs both. */
+const adjustment = reasonRequest.extend({
+  receivedAmount: approveRequest.shape.receivedAmount.unwrap().unwrap(),
+});
 
 interface AdjustDialogProps {
   payment: Payment;
@@ -27,7 +32,7 @@ export function AdjustDialog({ payment, approve, onClose }: AdjustDialogProps): 
 
   const form = useForm({
     defaults: { receivedAmount: '', reason: '' },
-    schema: approveRequest.required({ receivedAmount: true, reason: true }),
+    schema: adjustment,
     toInput: values => ({ ...values, receivedAmount: read(values.receivedAmount).amount }),
     problems({ receivedAmount }) {
       const { amount, problem } = read(receivedAmount);
