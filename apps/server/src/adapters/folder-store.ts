@@ -1,16 +1,7 @@
-import { mkdir, open, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
+import { syncPath } from '../sync-path';
 import { type FileStore, MissingFile, type StoredFile, StoreError } from './file-store';
-
-/** Waits until a file, or a folder's list of names, is on the disk. */
-export async function syncPath(path: string): Promise<void> {
-  const handle = await open(path, 'r');
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-}
 
 function failed(error: Error): never {
   throw new StoreError(`The photo folder failed: ${error.message}`);

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
-import { syncPath } from '../adapters/folder-store';
+import { syncPath } from '../sync-path';
 import { StartError } from '../start-error';
 import type { Db, Tables } from './types';
 

@@ -3,7 +3,7 @@ import { createReadStream } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { syncPath } from '../adapters/folder-store';
+import { syncPath } from '../sync-path';
 import type { Engine } from '../db/types';
 import { StartError } from '../start-error';
 

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { chmod, copyFile, rename } from 'node:fs/promises';
 import { join } from 'node:path';
-import { folderStore, syncPath } from '../adapters/folder-store';
+import { folderStore } from '../adapters/folder-store';
 import { openFileStore } from '../adapters/open-file-store';
 import { claimDataFolder } from '../data-folder';
 import { refuseIfNewer } from '../db/migrate';
@@ -9,6 +9,7 @@ import { closing, connectPostgres, fileStamp, postgresUrl, withDatabase } from '
 import { databaseFile, lockFile } from '../db/sqlite-file';
 import type { Settings } from '../settings';
 import { StartError } from '../start-error';
+import { syncPath } from '../sync-path';
 import { checkBooks } from './check-books';
 import { databaseCopy, readManifest } from './manifest';
 import { copyPhotos, type PhotoReport } from './photos';
