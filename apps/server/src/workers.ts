@@ -12,6 +12,9 @@ export type WorkerReport = { url: string } | { failure: string };
 const DEFAULT_MOST = 3;
 const RESTART_MS = 1000;
 
+/** A request's garbage is small and short-lived. V8's default for it costs each worker about 40 MB. */
+const WORKER_FLAGS = ['--max-semi-space-size=2'];
+
 /** A database in memory cannot be shared. */
 export function workerCount({ WORKERS, DATABASE_URL }: Settings): number {
   if (DATABASE_URL === ':memory:') return 1;
@@ -20,6 +23,7 @@ export function workerCount({ WORKERS, DATABASE_URL }: Settings): number {
 
 /** Answers requests in worker processes that share the port, and replaces any that dies. */
 export async function listenInWorkers(ctx: Context, count: number): Promise<Listener> {
+  cluster.setupPrimary({ execArgv: [...WORKER_FLAGS, ...process.execArgv] });
   const workers = new Set<Worker>();
   let state: 'starting' | 'serving' | 'closing' = 'starting';
 

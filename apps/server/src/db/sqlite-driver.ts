@@ -10,18 +10,39 @@ const BEGIN = CompiledQuery.raw('begin immediate');
 const COMMIT = CompiledQuery.raw('commit');
 const ROLLBACK = CompiledQuery.raw('rollback');
 
+type Runner = (parameters: readonly unknown[]) => QueryResult<unknown>;
+
+/** Rows are read as arrays, since the addon builds objects more slowly than JavaScript does. */
+function runnerOf(statement: Statement): Runner {
+  if (!statement.reader) {
+    return parameters => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+  }
+  const names = statement.columns().map(column => column.name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map(name => [name, null]));
+  const toRow = (values: unknown[]): object => {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+  statement.raw();
+  return parameters => ({ rows: (statement.all(parameters) as unknown[][]).map(toRow) });
+}
+
 /**
  * One connection to a file that other processes write too. Kysely's own driver prepares every
  * statement anew, and lets SQLite sleep while it waits for a lock, which stalls every request.
  */
 export class SharedFileDriver implements Driver, DatabaseConnection {
-  private readonly statements: LRUCache<string, Statement>;
+  private readonly statements: LRUCache<string, Runner>;
   private readonly waiting: (() => void)[] = [];
   private taken = false;
 
   constructor(private readonly database: Database) {
     database.pragma('busy_timeout = 0');
-    this.statements = new LRUCache({ max: 300, memoMethod: text => database.prepare(text) });
+    this.statements = new LRUCache({
+      max: 300,
+      memoMethod: text => runnerOf(database.prepare(text)),
+    });
   }
 
   async init(): Promise<void> {}
@@ -76,8 +97,8 @@ export class SharedFileDriver implements Driver, DatabaseConnection {
   }
 
   private run<Row>({ sql, parameters }: CompiledQuery): QueryResult<Row> {
-    const statement = this.statements.memo(sql);
-    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    // A prepared `select *` remembers its columns, which a migration may change.
+    if (/^(alter|drop) /i.test(sql)) this.statements.clear();
+    return this.statements.memo(sql)(parameters) as QueryResult<Row>;
   }
 }

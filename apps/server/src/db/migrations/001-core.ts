@@ -220,7 +220,7 @@ export const core: string[] = [
     UNIQUE (sequence, branchId)
   )`,
   `CREATE UNIQUE INDEX receipts_valid ON receipts (paymentId) WHERE voided = 0`,
-  `CREATE INDEX receipts_payment ON receipts (paymentId, sequence)`,
+  `CREATE INDEX receipts_payment ON receipts (paymentId, sequence, voidedAt, id)`,
 
   `CREATE TABLE devices (
     id TEXT PRIMARY KEY,

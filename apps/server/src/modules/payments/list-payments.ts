@@ -29,7 +29,7 @@ function matching(
         .selectFrom('receipts')
         .select('receipts.id')
         .whereRef('paymentId', '=', 'payments.id')
-        .where('voided', '=', literal(0))
+        .where('voidedAt', 'is', null)
         .as('receiptId'),
     );
   if (customerId) payments = payments.where('customerId', '=', customerId);
