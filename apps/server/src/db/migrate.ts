@@ -16,11 +16,20 @@ export const MIGRATIONS: Record<string, string[]> = {
 /**
  * Migrations are written once, with TEXT and INTEGER columns and camelCase names.
  * On PostgreSQL, text sorts by its bytes as it does on SQLite, and integers have 64 bits.
+ * WITHOUT ROWID makes SQLite keep a table's rows in key order, and means nothing on PostgreSQL.
  */
 function forEngine(statement: string, engine: Engine): string {
   const quoted = statement.replace(/\b[a-z]+[A-Z]\w*/g, '"$&"');
-  if (engine === 'sqlite') return quoted.startsWith('CREATE TABLE') ? `${quoted} STRICT` : quoted;
-  return quoted.replace(/\bTEXT\b/g, 'TEXT COLLATE "C"').replace(/\bINTEGER\b/g, 'BIGINT');
+  if (engine === 'sqlite') {
+    return quoted.replace(
+      /^(CREATE TABLE[^]*\))( WITHOUT ROWID)?$/,
+      (_all, table, clustered) => `${table} STRICT${clustered ? `,${clustered}` : ''}`,
+    );
+  }
+  return quoted
+    .replace(/ WITHOUT ROWID$/, '')
+    .replace(/\bTEXT\b/g, 'TEXT COLLATE "C"')
+    .replace(/\bINTEGER\b/g, 'BIGINT');
 }
 
 /** Refuses data that a later version has written, which this one could misread or damage. */

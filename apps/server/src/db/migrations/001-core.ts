@@ -79,7 +79,7 @@ export const core: string[] = [
     balance INTEGER NOT NULL,
     oldestDueDate TEXT,
     createdAt TEXT NOT NULL
-  )`,
+  ) WITHOUT ROWID`,
   `CREATE INDEX customers_search ON customers (searchText, id, branchId)`,
   `CREATE INDEX customers_billing ON customers (nextBillDate, branchId, id)`,
   `CREATE INDEX customers_owing ON customers (branchId, oldestDueDate) WHERE oldestDueDate IS NOT NULL`,
