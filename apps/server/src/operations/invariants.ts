@@ -104,9 +104,11 @@ const daysBilledOnce = `
   select ${INVOICE} || 'another invoice also bills ' || "periodStart" as problem
   from periods i where "periodStart" <= reached`;
 
+/** For a transfer that staff recorded from a deposit, the statement's line stands in for the photo. */
 const transferPhotos = `
   select ${PAYMENT} || 'it is a transfer with no photo' as problem
-  from payments p where method = 'transfer' and "receiptPhotoKey" is null`;
+  from payments p where method = 'transfer' and "receiptPhotoKey" is null
+  and not exists (select 1 from deposits where "paymentId" = p.id)`;
 
 const cards = `
   select ${PAYMENT} || 'it is an approved card payment with no capture' as problem

@@ -1,6 +1,7 @@
-import { addDays } from '@portal/contract';
+import { addDays, amountToText } from '@portal/contract';
 import { ok } from '../support/client';
 import { finishCheckout } from '../support/stand-in';
+import { statement, tableCalls } from '../tables/support';
 
 /** A 4xx is a rule at work. Anything else that is not a success is a fault. */
 function attempt(reply) {
@@ -9,6 +10,14 @@ function attempt(reply) {
 
 async function listed(world, path) {
   return (await world.owner.read(`${path}&customerId=${world.customer.id}&limit=8`)).items;
+}
+
+/** Uploads a statement of one deposit to the customer's branch, and gives that branch's calls. */
+async function deposit({ owner, customer, today }, text, amount) {
+  const { branchId } = await owner.read(`/customers/${customer.id}`);
+  const calls = tableCalls(owner, { id: branchId });
+  await calls.upload(statement(`${today},${text},${amountToText(amount, 2)}`));
+  return calls;
 }
 
 /** What can happen in one step, each with its weight. An action gives null when it was refused. */
@@ -91,6 +100,33 @@ export const ACTIONS = {
       return (
         payment &&
         attempt(await world.owner.post(`/payments/${payment.id}/reject`, { reason: 'Blurred' }))
+      );
+    },
+  ],
+
+  approveFromStatement: [
+    2,
+    async world => {
+      const payment = world.pick(await listed(world, '/payments?status=pending'));
+      if (!payment) return null;
+      const calls = await deposit(
+        { ...world, today: payment.transferDate },
+        payment.bankReference,
+        payment.amount,
+      );
+      const matches = await calls.matches();
+      return matches.length > 0 && calls.approve(matches);
+    },
+  ],
+
+  recordDeposit: [
+    1,
+    async world => {
+      const calls = await deposit(world, 'Cash at the counter', world.between(1, 4000));
+      const unclaimed = world.pick(await calls.unclaimed());
+      const claim = { customerId: world.customer.id, separate: true };
+      return (
+        unclaimed && attempt(await world.owner.post(`/deposits/${unclaimed.id}/record`, claim))
       );
     },
   ],

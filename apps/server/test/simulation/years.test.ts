@@ -2,13 +2,27 @@ import { addDays, daysBetween } from '@portal/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { checkBooks } from '../../src/operations/check-books';
+import { ok } from '../support/client';
+import { PIN } from '../support/seeding';
 import { usePortal } from '../support/use-portal';
+import { tableCalls } from '../tables/support';
 import { ACTIONS } from './actions';
 
 const STEPS = 600;
 const FIRST_DUE_DATE = '2027-01-10';
 
 const WEIGHTED = Object.entries(ACTIONS).flatMap(([name, [weight]]) => Array(weight).fill(name));
+
+/** A customer who moved in from another system with 40.00 of credit. */
+async function importCustomer({ owner, signIn }, branch) {
+  const row = { name: 'Imported', planId: branch.plan.id, dueDay: 10, openingBalance: -4000 };
+  ok(await tableCalls(owner, branch).importRows([row]));
+  const [customer] = (await owner.read('/customers?q=imported')).items;
+  const { oneTimePin } = ok(await owner.post(`/customers/${customer.id}/reset-pin`));
+  const api = await signIn(customer.code, oneTimePin);
+  ok(await api.post('/auth/pin', { currentPin: oneTimePin, newPin: PIN }));
+  return { ...customer, api, openingCredit: 4000, cutOffs: [] };
+}
 
 async function createWorld(seed) {
   const draws = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: STEPS * 50 });
@@ -18,8 +32,8 @@ async function createWorld(seed) {
     await portal.addBranch(),
     await portal.addBranch({ name: 'South', timezone: 'America/New_York' }),
   ];
-  const customers = [];
-  for (const branch of [...branches, branches[0]]) {
+  const customers = [await importCustomer(portal, branches[0])];
+  for (const branch of branches) {
     customers.push({ ...(await portal.addCustomer(branch, { dueDay: 10 })), cutOffs: [] });
   }
   await portal.runJobs();
@@ -55,7 +69,7 @@ async function expectPlainBalance(world, customer, home) {
   const paid = (await rowsOf(world, 'payments', customer)).filter(
     row => row.status === 'approved' && !row.reversedAt,
   );
-  expect(home.balance).toBe(total(billed) - total(paid));
+  expect(home.balance).toBe(total(billed) - total(paid) - (customer.openingCredit ?? 0));
 }
 
 /** Keeps each spell of being cut off, with the invoices that existed when it began. */

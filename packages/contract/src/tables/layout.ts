@@ -32,7 +32,6 @@ export const tableUploadParts = z.object({
 const placeFields = { row: z.int(), column: z.string(), value: z.string() };
 
 export const cellProblemSchema = z.object({ ...placeFields, message: z.string() });
-export type CellProblem = z.output<typeof cellProblemSchema>;
 
 /** A cell that reads two ways, in a file that does not show which is meant. */
 export const tableQuestionSchema = z.object({
