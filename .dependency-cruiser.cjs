@@ -9,6 +9,16 @@ const layered = (root, layers) =>
     to: { path: `^${root}/(${layers.slice(0, index + 1).join('|')})/` },
   }));
 
+/** Each module may use only those after it, so no circle of folders can form. */
+const modules = [
+  ...['home', 'dashboard', 'reports', 'exports', 'history', 'documents'],
+  ...['imports', 'statements', 'counter', 'transfers', 'cards'],
+  ...['payment-detail', 'proofs', 'deposits'],
+  ...['enrolment', 'credits', 'service', 'payments', 'invoices', 'ledger'],
+  ...['staff', 'auth', 'customers', 'plans', 'branches'],
+  ...['pages', 'notifications', 'installation', 'audit'],
+];
+
 const deviceLibraries = [
   '@notifee',
   '@react-native-clipboard',
@@ -29,6 +39,17 @@ const rules = [
   { name: 'server-not-app', from: { path: `^${server}` }, to: { path: '^apps/portal' } },
   { name: 'contract-stands-alone', from: { path: '^packages/contract' }, to: { path: '^apps' } },
   ...layered(server, ['commands', 'http', 'jobs', 'modules', 'adapters', 'db']),
+  ...layered(`${server}/modules`, modules),
+  {
+    name: 'every-module-has-a-layer',
+    from: { path: `^${server}/modules/(?!(${modules.join('|')})/)[^/]+/` },
+    to: {},
+  },
+  {
+    name: 'shared-parts-use-no-module',
+    from: { path: `^${server}/(modules/[^/]+$|spreadsheets/|i18n/|runtime/)` },
+    to: { path: `^${server}/modules/[^/]+/` },
+  },
   {
     name: 'billing-is-pure',
     from: { path: `^${server}/billing/` },

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { withDatabase } from '../apps/server/src/db/open';
-import { readSettings } from '../apps/server/src/settings';
+import { readSettings } from '../apps/server/src/runtime/settings';
 import { type BadRequest, oddRequest, type Operation, wrongRequest } from './support/fuzz/requests';
 import { prepareTarget, type Target } from './support/fuzz/target';
 import { startPostgres } from './support/postgres';

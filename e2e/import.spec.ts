@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
+import { tableCalls } from '../apps/server/test/spreadsheets/support';
 import { readPdf } from '../apps/server/test/support/read-pdf';
-import { tableCalls } from '../apps/server/test/tables/support';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
+import { chooseFile, savedBy } from './support/spreadsheets';
 import { dialog, openStaff, press, shown } from './support/staff';
-import { chooseFile, savedBy } from './support/tables';
 
 function listOf(count: number) {
   const rows = Array.from({ length: count }, (_, at) => `Customer ${at},Fibre 100,5,N${at},10.00`);

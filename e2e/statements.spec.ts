@@ -1,9 +1,9 @@
+import { statement, tableCalls } from '../apps/server/test/spreadsheets/support';
 import type { TestPortal } from '../apps/server/test/support/portal';
-import { statement, tableCalls } from '../apps/server/test/tables/support';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
+import { chooseFile } from './support/spreadsheets';
 import { DESK, dialog, field, openStaff, pick, press, shown } from './support/staff';
-import { chooseFile } from './support/tables';
 
 const BANK_FILE = `Sample Bank;;;
 Fecha;Concepto;Cargo;Abono

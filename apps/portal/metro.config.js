@@ -6,7 +6,7 @@ const { mkdirSync, writeFileSync } = require('node:fs');
 /** Android's WebView can't show a PDF, so the app carries pdf.js as one script for it to run. */
 function buildPdfScript() {
   const { outputFiles } = buildSync({
-    entryPoints: [path.join(__dirname, 'src/platform/pdf-webview.web.ts')],
+    entryPoints: [path.join(__dirname, 'src/platform/pdf/webview.web.ts')],
     bundle: true,
     minify: true,
     write: false,
@@ -23,7 +23,7 @@ const config = getDefaultConfig(__dirname);
 const pdfScript = buildPdfScript();
 
 config.resolver.resolveRequest = (context, name, platform) =>
-  name === './pdf-script'
+  name === './script' && context.originModulePath.includes(path.join('platform', 'pdf'))
     ? { type: 'sourceFile', filePath: pdfScript }
     : context.resolveRequest(context, name, platform);
 

@@ -1,8 +1,8 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/app';
 import { storageKey } from '../src/config/storage-keys';
+import { headStart, storedSession } from '../src/platform/early-reply/head-start.web';
 import { onForegroundChange } from '../src/platform/foreground';
-import { headStart, storedSession } from '../src/platform/head-start.web';
 import { start } from '../src/start';
 import { homeApi } from '../src/store/home-api';
 import type { AppStore } from '../src/store/store';

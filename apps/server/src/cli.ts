@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { resolve } from 'node:path';
 import { program } from 'commander';
-import { readSettings } from './settings';
-import { StartError } from './start-error';
+import { readSettings } from './runtime/settings';
+import { StartError } from './runtime/start-error';
 
 // Each command is loaded when it is called, so that a server holds only what serving needs.
 program

@@ -1,11 +1,11 @@
-import type { Context } from './context';
 import type { Listener } from './http/listen';
 import { scheduleJobs } from './jobs/schedule';
+import { issueSetupToken } from './modules/auth/set-up';
 import { listenToCardProcessor } from './modules/cards/callbacks';
-import { issueSetupToken } from './modules/installation/set-up';
 import { openContext } from './open-context';
-import type { Settings } from './settings';
-import { listenInWorkers } from './workers';
+import type { Context } from './runtime/context';
+import type { Settings } from './runtime/settings';
+import { listenInWorkers } from './runtime/workers';
 
 export interface Server {
   ctx: Context;

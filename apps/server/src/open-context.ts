@@ -1,12 +1,12 @@
 import { Clock } from './adapters/clock';
 import { loadCardProcessor } from './adapters/load-card-processor';
 import { openFileStore } from './adapters/open-file-store';
-import type { Context } from './context';
-import { claimDataFolder } from './data-folder';
 import { openDatabase } from './db/open';
-import { createLog } from './log';
 import { claimMode } from './modules/installation/claim-mode';
-import type { Settings } from './settings';
+import type { Context } from './runtime/context';
+import { claimDataFolder } from './runtime/data-folder';
+import { createLog } from './runtime/log';
+import type { Settings } from './runtime/settings';
 
 /** Opens an installation. Close it with `ctx.db.destroy()`. */
 export async function openContext(settings: Settings): Promise<Context> {

@@ -1,5 +1,6 @@
 import type { FieldProblems, Problem, ProblemKey, RefusalBody } from '@portal/contract';
-import type { Text } from './wording';
+import { CATALOGUES, type Message } from './i18n/catalogue';
+import type { Text } from './i18n/reader';
 
 export type RefusalKind =
   | 'unauthenticated'
@@ -22,10 +23,13 @@ export class Refusal extends Error {
     readonly kind: RefusalKind,
     readonly code: string,
     /** Null when the first field's problem says it all. */
-    readonly text: Text | null,
+    readonly text: Message | Text | null,
     readonly details: Details = {},
   ) {
-    super(text?.en ?? JSON.stringify(details.fields));
+    super(
+      (typeof text === 'function' ? text(CATALOGUES.en) : text?.en) ??
+        JSON.stringify(details.fields),
+    );
   }
 }
 
@@ -47,7 +51,7 @@ export function found<Row>(row: Row | null | undefined): Row {
   return row;
 }
 
-export function alreadyDecided(text: Text): Refusal {
+export function alreadyDecided(text: Message | Text): Refusal {
   return new Refusal('conflict', 'already_decided', text);
 }
 

@@ -23,4 +23,4 @@ export * from './schemas/sandbox';
 export * from './schemas/staff';
 export { doneSchema, idParams, pageOf, pageQuery, refusalSchema } from './schemas/fields';
 export type { Page, PageQuery, RefusalBody } from './schemas/fields';
-export * from './tables';
+export * from './spreadsheets';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { onForegroundChange } from '../platform/foreground';
-import { tray } from '../platform/push-tray';
-import type { NoticePermission } from '../platform/push-types';
+import { tray } from '../platform/push/tray';
+import type { NoticePermission } from '../platform/push/types';
 import { useScreenFocused } from './use-screen-focused';
 
 /** Read again on each return, since the user changes it in the system's settings. */

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { createPollingChannel, deviceToken, onNoticeOpened } from '../platform/push';
-import { syncReminders } from '../platform/reminders';
+import { syncReminders } from '../platform/push/reminders';
 import { accountApi } from '../store/account-api';
 import { api } from '../store/api';
 import { homeApi } from '../store/home-api';

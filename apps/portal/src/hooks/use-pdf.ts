@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Read } from '../components/read';
 import { showToast } from '../components/toast';
 import { saveFile } from '../platform/files';
-import { shareFile } from '../platform/share';
+import { shareFile } from '../platform/files/share';
 import type { ApiError } from '../services/http';
 import { useLoadBytes } from './use-load-bytes';
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { listenForKeys } from '../platform/shortcuts';
-import type { Shortcuts } from '../platform/shortcuts-types';
+import type { Shortcuts } from '../platform/shortcuts/types';
 import { useScreenFocused } from './use-screen-focused';
 
 /** Single keys for the screen in view. A held key acts once, and typing in a field never acts. */

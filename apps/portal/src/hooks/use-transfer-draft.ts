@@ -1,4 +1,4 @@
-import { photoStore } from '../platform/photo-store';
+import { photoStore } from '../platform/photo/store';
 import { randomId } from '../platform/random-id';
 import {
   draftChanged,

@@ -9,7 +9,7 @@ export const catalogues = {
   pay: { en: () => import('./en/pay'), es: () => import('./es/pay') },
   device: { en: () => import('./en/device'), es: () => import('./es/device') },
   staff: { en: () => import('./en/staff'), es: () => import('./es/staff') },
-  tables: { en: () => import('./en/tables'), es: () => import('./es/tables') },
+  spreadsheets: { en: () => import('./en/spreadsheets'), es: () => import('./es/spreadsheets') },
   problems: {
     en: async () => ({ default: (await import('@portal/contract/messages/en')).problemsEn }),
     es: async () => ({ default: (await import('@portal/contract/messages/es')).problemsEs }),

@@ -5,8 +5,8 @@ import { signedIn, signedOut } from './session';
 
 async function forgetFiles(draftKept: boolean): Promise<void> {
   const [{ forgetDeviceData }, { photoStore }] = await Promise.all([
-    import('../platform/files-forget'),
-    import('../platform/photo-store'),
+    import('../platform/files/forget'),
+    import('../platform/photo/store'),
   ]);
   await Promise.all([forgetDeviceData(), draftKept || photoStore.clear()]);
 }

@@ -1,6 +1,6 @@
 import type { Day } from '@portal/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Photo } from '../platform/photo-types';
+import type { Photo } from '../platform/photo/types';
 import { signedIn, signedOut } from './session';
 
 export interface TransferEntries {

@@ -1,11 +1,11 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { addDays } from '@portal/contract';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { Platform } from 'react-native';
 import { startI18n } from '../../src/i18n/i18n';
 import { DateInput } from '../../src/platform/date-input';
-import { localDay, localTime } from '../../src/platform/date-input-days';
+import { localDay, localTime } from '../../src/platform/date-input/days';
 import { androidCalendar } from '../phone/sheets';
 
 beforeAll(() => startI18n('en'));

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { copyText } from '../../src/platform/clipboard';
 import { pickTable, saveFile } from '../../src/platform/files';
-import { forgetDeviceData } from '../../src/platform/files-forget';
-import { shareFile } from '../../src/platform/share';
+import { forgetDeviceData } from '../../src/platform/files/forget';
+import { shareFile } from '../../src/platform/files/share';
 import { disk } from '../phone/disk';
 import { clipboard, shareSheet } from '../phone/sheets';
 

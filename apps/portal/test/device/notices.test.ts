@@ -2,10 +2,10 @@ import { addDays, dayAt, type Day, type Home, type Notice } from '@portal/contra
 import fc from 'fast-check';
 import { Linking, Platform } from 'react-native';
 import { startI18n } from '../../src/i18n/i18n';
-import { forgetDeviceData } from '../../src/platform/files-forget';
+import { forgetDeviceData } from '../../src/platform/files/forget';
 import { createPollingChannel } from '../../src/platform/push';
-import { syncReminders } from '../../src/platform/reminders';
-import { planReminders } from '../../src/platform/reminders-plan';
+import { syncReminders } from '../../src/platform/push/reminders';
+import { planReminders } from '../../src/platform/push/reminders-plan';
 import { systemTray } from '../phone/notifee';
 
 beforeAll(() => startI18n('en'));

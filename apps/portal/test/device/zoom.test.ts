@@ -1,4 +1,4 @@
-import { adjust, fitInside, FITTED, gesture } from '../../src/platform/zoom-view';
+import { adjust, fitInside, FITTED, gesture } from '../../src/platform/zoom/view';
 
 const frame = { width: 400, height: 400 };
 

@@ -22,7 +22,7 @@ jest.mock('expo-image-manipulator', () => require('./image-manipulator'));
 jest.mock('react-native-vision-camera', () => require('./camera'));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./modal'));
-jest.mock('../../src/platform/pdf-script', () => '/* pdf.js */', { virtual: true });
+jest.mock('../../src/platform/pdf/script', () => '/* pdf.js */', { virtual: true });
 
 // React Navigation's stack still imports InteractionManager, which React Native warns of.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default() {} }));

@@ -4,7 +4,7 @@ import {
   headStart,
   storedScheme,
   storedSession,
-} from '../../src/platform/head-start.web';
+} from '../../src/platform/early-reply/head-start.web';
 import { paintSavedView } from './paint-saved-view';
 
 // Inlined in index.html: what can be done before the app's code has arrived.

@@ -4,7 +4,7 @@ import {
   type SavedView,
   VIEW_KEY,
   viewConditions,
-} from '../../src/platform/head-start.web';
+} from '../../src/platform/early-reply/head-start.web';
 
 const CONTROLS = '[role=button], [role=tab]';
 

@@ -1,6 +1,6 @@
 import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
-import { syncPath } from '../sync-path';
+import { syncPath } from '../runtime/sync-path';
 import { type FileStore, MissingFile, type StoredFile, StoreError } from './file-store';
 
 function failed(error: Error): never {

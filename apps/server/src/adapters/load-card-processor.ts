@@ -1,7 +1,7 @@
 import { pathToFileURL } from 'node:url';
 import type { Db } from '../db/types';
-import type { Settings } from '../settings';
-import { StartError } from '../start-error';
+import type { Settings } from '../runtime/settings';
+import { StartError } from '../runtime/start-error';
 import type { CardProcessor, CardProcessorModule } from './card-processor';
 
 const METHODS = ['startCheckout', 'lookUp', 'cancel', 'readCallback'] as const;

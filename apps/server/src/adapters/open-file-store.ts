@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import type { Settings } from '../settings';
+import type { Settings } from '../runtime/settings';
 import type { FileStore } from './file-store';
 import { folderStore } from './folder-store';
 

@@ -1,7 +1,7 @@
 import { runCardContract } from '../adapters/card-contract';
 import { importCardProcessor } from '../adapters/load-card-processor';
-import type { Settings } from '../settings';
-import { StartError } from '../start-error';
+import type { Settings } from '../runtime/settings';
+import { StartError } from '../runtime/start-error';
 
 /** Runs the contract test on the operator's adapter. It opens no database. */
 export async function checkCardProcessor({ CARD_PROCESSOR: path }: Settings): Promise<void> {

@@ -7,7 +7,7 @@ import { moveToPostgres } from '../operations/move-to-postgres';
 import { checkPhotos, copyPhotos } from '../operations/photos';
 import { restore } from '../operations/restore';
 import { findStrayPhotos } from '../operations/stray-photos';
-import type { Settings } from '../settings';
+import type { Settings } from '../runtime/settings';
 
 /** Says what was done. Any problem is named and makes the command fail. */
 function report(done: string, problems: string[]): void {

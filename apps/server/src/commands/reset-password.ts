@@ -1,9 +1,9 @@
 import { groupCode } from '@portal/contract';
 import { randomCode } from '../adapters/secrets';
-import { resetPassword } from '../modules/staff/reset-password';
+import { resetPassword } from '../modules/auth/reset-password';
 import { openContext } from '../open-context';
-import type { Settings } from '../settings';
-import { StartError } from '../start-error';
+import type { Settings } from '../runtime/settings';
+import { StartError } from '../runtime/start-error';
 
 /** Makes the password itself, so that none is typed into a shell's history. */
 export async function resetOwnerPassword(settings: Settings, username: string): Promise<void> {

@@ -1,7 +1,7 @@
 import cluster from 'node:cluster';
 import { type RunningPortal, startPortal, startServer } from '../main';
-import type { Settings } from '../settings';
-import { workerCount, type WorkerReport } from '../workers';
+import type { Settings } from '../runtime/settings';
+import { workerCount, type WorkerReport } from '../runtime/workers';
 
 function stopOnSignal(stop: () => Promise<void>): void {
   let stopping: Promise<void> | undefined;

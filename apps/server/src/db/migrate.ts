@@ -1,36 +1,34 @@
 import { DEFAULT_MIGRATION_TABLE, type Migration, Migrator, sql } from 'kysely';
-import { StartError } from '../start-error';
+import { StartError } from '../runtime/start-error';
 import { core } from './migrations/001-core';
 import { cards } from './migrations/002-cards';
 import { statements } from './migrations/003-statements';
+import { ledger } from './migrations/004-ledger';
+import { counter } from './migrations/005-counter';
+import { bankAccounts } from './migrations/006-bank-accounts';
+import { service } from './migrations/007-service';
+import { records } from './migrations/008-records';
+import { operations } from './migrations/009-operations';
+import { proofs } from './migrations/010-proofs';
+import { cardKinds } from './migrations/011-card-kinds';
 import { engineOf } from './snapshot';
-import type { Db, Engine } from './types';
+import { forEngine, type Step } from './steps';
+import type { Db, Trx } from './types';
 
 /** Forward only. A released migration never changes. */
-export const MIGRATIONS: Record<string, string[]> = {
+export const MIGRATIONS: Record<string, Step[]> = {
   '001-core': core,
   '002-cards': cards,
   '003-statements': statements,
+  '004-ledger': ledger,
+  '005-counter': counter,
+  '006-bank-accounts': bankAccounts,
+  '007-service': service,
+  '008-records': records,
+  '009-operations': operations,
+  '010-proofs': proofs,
+  '011-card-kinds': cardKinds,
 };
-
-/**
- * Migrations are written once, with TEXT and INTEGER columns and camelCase names.
- * On PostgreSQL, text sorts by its bytes as it does on SQLite, and integers have 64 bits.
- * WITHOUT ROWID makes SQLite keep a table's rows in key order, and means nothing on PostgreSQL.
- */
-function forEngine(statement: string, engine: Engine): string {
-  const quoted = statement.replace(/\b[a-z]+[A-Z]\w*/g, '"$&"');
-  if (engine === 'sqlite') {
-    return quoted.replace(
-      /^(CREATE TABLE[^]*\))( WITHOUT ROWID)?$/,
-      (_all, table, clustered) => `${table} STRICT${clustered ? `,${clustered}` : ''}`,
-    );
-  }
-  return quoted
-    .replace(/ WITHOUT ROWID$/, '')
-    .replace(/\bTEXT\b/g, 'TEXT COLLATE "C"')
-    .replace(/\bINTEGER\b/g, 'BIGINT');
-}
 
 /** Refuses data that a later version has written, which this one could misread or damage. */
 export function refuseIfNewer(applied: string[]): void {
@@ -54,6 +52,19 @@ export async function schemaVersion(db: Db): Promise<{ applied: string[]; pendin
   return { applied, pending: Object.keys(MIGRATIONS).filter(name => !applied.includes(name)) };
 }
 
+async function runStep(trx: Trx, step: Step): Promise<void> {
+  if (typeof step === 'function') return step(trx);
+  const engine = engineOf(trx);
+  for (const statement of typeof step === 'string' ? [step] : (step[engine] ?? []))
+    await sql.raw(forEngine(statement, engine)).execute(trx);
+}
+
+async function refuseBrokenReferences(trx: Trx): Promise<void> {
+  const broken = sql<{ table: string }>`select "table" from pragma_foreign_key_check limit 1`;
+  const [row] = (await broken.execute(trx)).rows;
+  if (row) throw new Error(`a row of ${row.table} refers to a record that does not exist`);
+}
+
 /**
  * Applies every pending migration in one transaction. Servers that start together take turns.
  * `beforeUpgrade` runs first when there is data of an earlier version to protect.
@@ -63,16 +74,21 @@ export async function migrate(db: Db, beforeUpgrade?: () => Promise<void>): Prom
   if (pending.length === 0) return;
   if (applied.length > 0) await beforeUpgrade?.();
 
-  const engine = engineOf(db);
+  // SQLite changes a constraint by rebuilding its table, which it cannot do while it enforces
+  // foreign keys. That setting is fixed inside a transaction, so they are checked before the commit.
+  const sqlite = engineOf(db) === 'sqlite';
   const migrations: Record<string, Migration> = {};
   for (const [name, steps] of Object.entries(MIGRATIONS)) {
     migrations[name] = {
-      async up(trx) {
-        for (const step of steps) await sql.raw(forEngine(step, engine)).execute(trx);
+      async up(trx: Trx) {
+        for (const step of steps) await runStep(trx, step);
+        if (sqlite && name === pending.at(-1)) await refuseBrokenReferences(trx);
       },
     };
   }
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  if (sqlite) await sql`pragma foreign_keys = off`.execute(db);
   const { error } = await migrator.migrateToLatest();
+  if (sqlite) await sql`pragma foreign_keys = on`.execute(db);
   if (error) throw error;
 }

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Kysely } from 'kysely';
-import type { Settings } from '../settings';
-import { StartError } from '../start-error';
+import type { Settings } from '../runtime/settings';
+import { StartError } from '../runtime/start-error';
 import { migrate, schemaVersion } from './migrate';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
-import { syncPath } from '../sync-path';
-import { StartError } from '../start-error';
+import { StartError } from '../runtime/start-error';
+import { syncPath } from '../runtime/sync-path';
 import type { Db, Tables } from './types';
 
 const EVERY_PAGE = 2 ** 31 - 1;

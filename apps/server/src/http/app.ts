@@ -1,8 +1,8 @@
 import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
-import type { Context } from '../context';
-import type { Settings } from '../settings';
+import type { Context } from '../runtime/context';
+import type { Settings } from '../runtime/settings';
 import { drainOnClose } from './drain';
 import { sendError } from './errors';
 import { mount } from './mount';

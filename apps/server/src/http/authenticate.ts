@@ -1,8 +1,8 @@
-import type { Context } from '../context';
 import { findCaller } from '../modules/auth/sessions';
 import type { Caller } from '../modules/caller';
 import type { Access } from '../modules/route';
 import { Refusal } from '../refusal';
+import type { Context } from '../runtime/context';
 
 const ROLES: Record<Exclude<Access, 'public'>, Caller['role'][]> = {
   anyToken: ['customer', 'branch_admin', 'owner'],

@@ -2,8 +2,8 @@ import type { RefusalBody } from '@portal/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { MissingFile, StoreError } from '../adapters/file-store';
 import { outageOf } from '../db/outage';
+import { Reader, type Text } from '../i18n/reader';
 import { Refusal, type RefusalKind, unreadable } from '../refusal';
-import { Reader, type Text } from '../wording';
 
 const STATUS: Record<RefusalKind, number> = {
   unauthenticated: 401,
@@ -68,7 +68,12 @@ function word(
   const worded = Object.entries(fields ?? {}).flatMap(([field, problem]) =>
     problem ? [[field, reader.problem(problem)] as const] : [],
   );
-  const message = text ? reader.say(text) : (worded[0]?.[1] ?? code);
+  const message =
+    typeof text === 'function'
+      ? text(reader.words)
+      : text
+        ? reader.say(text)
+        : (worded[0]?.[1] ?? code);
   return { code, message, ...details, ...(fields && { fields: Object.fromEntries(worded) }) };
 }
 

@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
-import type { Context } from '../context';
-import type { Settings } from '../settings';
-import { StartError } from '../start-error';
+import type { Context } from '../runtime/context';
+import type { Settings } from '../runtime/settings';
+import { StartError } from '../runtime/start-error';
 import { buildApp } from './app';
 
 export interface Listener {

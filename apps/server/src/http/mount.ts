@@ -1,12 +1,12 @@
 import { check } from '@portal/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import type { Context } from '../context';
+import { Reader } from '../i18n/reader';
 import type { Caller } from '../modules/caller';
+import { syncClock } from '../modules/installation/sandbox-clock';
 import type { Route } from '../modules/route';
-import { syncClock } from '../modules/sandbox/clock';
 import { invalidFields, notFound } from '../refusal';
-import { Reader } from '../wording';
+import type { Context } from '../runtime/context';
 import { authenticate } from './authenticate';
 import { jsonSchema } from './openapi';
 

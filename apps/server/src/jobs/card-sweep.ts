@@ -1,10 +1,10 @@
 import type { Instant } from '@portal/contract';
 import pLimit from 'p-limit';
 import { minutesAfter, secondsUntil } from '../adapters/clock';
-import type { Context } from '../context';
 import { type CardPayment, findCheckout } from '../modules/cards/checkouts';
 import { reconcile } from '../modules/cards/reconcile';
 import { found } from '../refusal';
+import type { Context } from '../runtime/context';
 
 const DAY_MINUTES = 24 * 60;
 /** For how long a failed checkout is watched for money that the processor takes even so. */

@@ -1,7 +1,7 @@
 import { billingHorizon, monthlyCharges } from '../billing/cycle';
-import type { Context } from '../context';
 import { branchesToday } from '../modules/branches/queries';
 import { billCycles, loadCycles } from '../modules/invoices/cycles';
+import type { Context } from '../runtime/context';
 import { inTurn } from './in-turn';
 
 /** Issues every monthly invoice whose day has come, however long the server was down. */

@@ -1,11 +1,11 @@
 import { addDays, type Day, SCHEDULE } from '@portal/contract';
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { branchTime } from '../billing/branch-time';
-import type { Context } from '../context';
 import { literal } from '../db/literal';
 import type { Db, Tables } from '../db/types';
 import { branchesToday } from '../modules/branches/queries';
 import { type NoticeDraft, notify } from '../modules/notifications/notify';
+import type { Context } from '../runtime/context';
 import { inTurn } from './in-turn';
 
 const UNDER_REVIEW = sql<SqlBool>`exists (select 1 from payments where payments."customerId" = customers.id and payments.status = 'pending')`;

@@ -1,6 +1,6 @@
 import { doneSchema, sandboxClockRequest, toInstant } from '@portal/contract';
+import { holdClock } from '../modules/installation/sandbox-clock';
 import { DONE, type Route, route } from '../modules/route';
-import { holdClock } from '../modules/sandbox/clock';
 import { runJobs } from './run-jobs';
 
 export const sandboxRoutes: Route[] = [

@@ -1,4 +1,4 @@
-import type { Context } from '../context';
+import type { Context } from '../runtime/context';
 import { sweepCardPayments } from './card-sweep';
 import { issueMonthlyInvoices } from './monthly-invoices';
 import { sendReminders } from './reminders';

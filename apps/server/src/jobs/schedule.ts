@@ -1,6 +1,6 @@
 import { Cron } from 'croner';
-import type { Context } from '../context';
-import { syncClock } from '../modules/sandbox/clock';
+import { syncClock } from '../modules/installation/sandbox-clock';
+import type { Context } from '../runtime/context';
 import { runJobs } from './run-jobs';
 
 /** Runs the jobs now and every minute. Gives a function that stops them between two transactions. */

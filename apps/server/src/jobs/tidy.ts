@@ -1,4 +1,4 @@
-import type { Context } from '../context';
+import type { Context } from '../runtime/context';
 
 /** Forgets sign-ins and throttle counts that have expired. Neither is a record of the business. */
 export async function forgetExpired({ db, clock }: Context): Promise<void> {

@@ -1,7 +1,7 @@
 import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import type { z } from 'zod';
-import type { Context } from '../context';
-import type { Reader } from '../wording';
+import type { Reader } from '../i18n/reader';
+import type { Context } from '../runtime/context';
 import type { Caller, CustomerCaller, StaffCaller } from './caller';
 
 /** Who may make a call, and the caller that its handler then gets. */

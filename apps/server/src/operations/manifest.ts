@@ -3,9 +3,9 @@ import { createReadStream } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { syncPath } from '../sync-path';
 import type { Engine } from '../db/types';
-import { StartError } from '../start-error';
+import { StartError } from '../runtime/start-error';
+import { syncPath } from '../runtime/sync-path';
 
 const NAME = 'backup.json';
 

@@ -12,8 +12,8 @@ import {
 } from '../db/open';
 import { databaseFile, openFileAlone } from '../db/sqlite-file';
 import type { Db } from '../db/types';
-import type { Settings } from '../settings';
-import { StartError } from '../start-error';
+import type { Settings } from '../runtime/settings';
+import { StartError } from '../runtime/start-error';
 import { checkBooks } from './check-books';
 import { fingerprint, insertRows, rowPages, tablesInOrder } from './table-rows';
 

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { StartError } from '../start-error';
+import { StartError } from '../runtime/start-error';
 
 /** Runs one of PostgreSQL's own programs. The password stays out of its arguments, which `ps` shows. */
 export async function runPostgresTool(

@@ -59,7 +59,7 @@ function leaks({ body, headers }: Reply, secrets: string[]): string[] {
 
 test('every route states its rule, and keeps outsiders from other people’s records', async () => {
   const world = await useWorld();
-  const samples = samplesFor(world);
+  const samples = await samplesFor(world);
   const operations = await operationsOf(world);
   const entries = Object.entries(samples);
   expect(

@@ -1,7 +1,15 @@
 import { OWNER, START } from '../support/portal';
 import { PIN } from '../support/seeding';
+import { billingSamples } from './areas/billing';
+import { cardsSamples } from './areas/cards';
+import { counterSamples } from './areas/counter';
+import { operationsSamples } from './areas/operations';
+import { recordsSamples } from './areas/records';
+import { serviceSamples } from './areas/service';
+import { statementsSamples } from './areas/statements';
+import { transfersSamples } from './areas/transfers';
 import { on, OPEN, type Sample, type Samples, sends } from './sample';
-import { tableSamples } from './table-samples';
+import { spreadsheetSamples } from './spreadsheet-samples';
 import { RETRY_KEY, type World } from './world';
 
 const reason = { reason: 'A sample reason' };
@@ -131,7 +139,20 @@ function signIns({ target }: World): Samples {
   };
 }
 
-/** Calls for every route, in the order in which they are made. */
-export function samplesFor(world: World): Samples {
-  return { ...reads(world), ...tableSamples(world), ...writes(world), ...signIns(world) };
+const AREAS = [
+  billingSamples,
+  counterSamples,
+  statementsSamples,
+  serviceSamples,
+  recordsSamples,
+  operationsSamples,
+  transfersSamples,
+  cardsSamples,
+];
+
+/** Calls for every route, in the order in which they are made. An area may add records first. */
+export async function samplesFor(world: World): Promise<Samples> {
+  const samples = { ...reads(world), ...spreadsheetSamples(world), ...writes(world) };
+  for (const area of AREAS) Object.assign(samples, await area(world));
+  return { ...samples, ...signIns(world) };
 }

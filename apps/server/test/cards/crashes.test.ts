@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../src/db/open';
-import { readSettings } from '../../src/settings';
+import { readSettings } from '../../src/runtime/settings';
 import { client, ok } from '../support/client';
 import { testDatabase } from '../support/database';
 import { OWNER } from '../support/portal';

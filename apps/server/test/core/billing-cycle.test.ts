@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { transact } from '../../src/db/transact';
-import { insertCustomer } from '../../src/modules/customers/insert-customer';
+import { insertCustomer } from '../../src/modules/enrolment/insert-customer';
 import { START } from '../support/portal';
 import { usePortal } from '../support/use-portal';
 

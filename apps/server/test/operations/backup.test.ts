@@ -10,7 +10,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { backUp } from '../../src/operations/back-up';
 import { restore } from '../../src/operations/restore';
-import type { Settings } from '../../src/settings';
+import type { Settings } from '../../src/runtime/settings';
 import {
   useFolder,
   usePaidServer,

@@ -9,8 +9,8 @@ import {
 } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { expect, test } from 'vitest';
-import { claimDataFolder } from '../../src/data-folder';
-import { readSettings } from '../../src/settings';
+import { claimDataFolder } from '../../src/runtime/data-folder';
+import { readSettings } from '../../src/runtime/settings';
 import { runCli, useFolder, usePaidServer, useSettings } from './installation';
 
 test('check passes on sound data, and fails naming each bad record', async () => {

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 import { startPortal } from '../../src/main';
-import { readSettings, type Settings } from '../../src/settings';
+import { readSettings, type Settings } from '../../src/runtime/settings';
 import { testDatabase } from '../support/database';
 import { client, ok, OWNER } from '../support/portal';
 import { seeding } from '../support/seeding';

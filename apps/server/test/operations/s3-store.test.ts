@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { MissingFile } from '../../src/adapters/file-store';
 import { openFileStore } from '../../src/adapters/open-file-store';
-import { readSettings } from '../../src/settings';
+import { readSettings } from '../../src/runtime/settings';
 import { useDebtor } from '../support/use-portal';
 
 /** A stand-in that checks no signature. `drills/run.ts --seaweedfs` runs against a real store. */

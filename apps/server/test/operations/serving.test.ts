@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { networkOf } from '../../src/adapters/network';
 import { outageOf } from '../../src/db/outage';
-import { describeError } from '../../src/log';
+import { describeError } from '../../src/runtime/log';
 import { OWNER } from '../support/portal';
 import { useDebtor, usePortal } from '../support/use-portal';
 import { usePaidServer, useServer, useSettings } from './installation';

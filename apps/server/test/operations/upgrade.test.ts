@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { migrate, MIGRATIONS, schemaVersion } from '../../src/db/migrate';
 import { closing, openDatabase } from '../../src/db/open';
 import { openFile } from '../../src/db/sqlite-file';
-import type { Settings } from '../../src/settings';
+import type { Settings } from '../../src/runtime/settings';
 import { usePaidServer, useServer, useSettings, useSqliteSettings } from './installation';
 
 const open = (settings: Settings) => openDatabase(settings, () => {});

@@ -1,7 +1,7 @@
 import { addDays, amountToText } from '@portal/contract';
+import { statement, tableCalls } from '../spreadsheets/support';
 import { ok } from '../support/client';
 import { finishCheckout } from '../support/stand-in';
-import { statement, tableCalls } from '../tables/support';
 
 /** A 4xx is a rule at work. Anything else that is not a success is a fault. */
 function attempt(reply) {

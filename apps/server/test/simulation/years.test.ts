@@ -2,10 +2,10 @@ import { addDays, daysBetween } from '@portal/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { checkBooks } from '../../src/operations/check-books';
+import { tableCalls } from '../spreadsheets/support';
 import { ok } from '../support/client';
 import { PIN } from '../support/seeding';
 import { usePortal } from '../support/use-portal';
-import { tableCalls } from '../tables/support';
 import { ACTIONS } from './actions';
 
 const STEPS = 600;

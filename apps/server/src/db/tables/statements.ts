@@ -44,7 +44,7 @@ export interface ImportedCustomerRow {
 
 export interface StatementTables {
   statements: StatementRow;
-  /** `layout` is a `TableLayout` as JSON. */
+  /** `layout` is a `SpreadsheetLayout` as JSON. */
   statement_layouts: { branchId: string; headingsHash: string; layout: string };
   deposits: DepositRow;
   imported_customers: ImportedCustomerRow;

@@ -1,11 +1,11 @@
 import type { ChangePasswordRequest } from '@portal/contract';
 import { hashSecret, secretMatches } from '../../adapters/secrets';
-import type { Context } from '../../context';
 import { invalid } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import type { StaffCaller } from '../caller';
-import { lockStaff } from '../staff/queries';
-import { storePassword } from '../staff/reset-password';
 import { commitThenRefuse } from './commit-then-refuse';
+import { storePassword } from './reset-password';
+import { lockStaff } from './staff-accounts';
 import { countAttempt, refuseIfThrottled, staffThrottles } from './throttle';
 
 export async function changePassword(

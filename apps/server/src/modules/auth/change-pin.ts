@@ -1,9 +1,9 @@
 import type { ChangePinRequest } from '@portal/contract';
 import { hashSecret, secretMatches } from '../../adapters/secrets';
-import type { Context } from '../../context';
 import { invalid } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import type { CustomerCaller } from '../caller';
-import { lockCustomer } from '../ledger/lock';
+import { lockCustomer } from '../customers/lock';
 import { commitThenRefuse } from './commit-then-refuse';
 import { countPinAttempt, lockRefusal } from './pin-attempts';
 import { endSessions } from './sessions';
@@ -27,7 +27,7 @@ export async function changePin(
     : null;
 
   await commitThenRefuse(ctx.db, async trx => {
-    const customer = await lockCustomer(trx, caller.id);
+    const customer = await lockCustomer(trx, caller.id, 'all');
     const right = pinHash !== null && customer.pinHash === known.pinHash;
     const refusal = await countPinAttempt(trx, now, customer, right);
     if (refusal || !right) return refusal ?? invalid('currentPin', 'pinWrong');

@@ -4,16 +4,30 @@ import {
   changePinRequest,
   customerSignInRequest,
   doneSchema,
+  idParams,
+  oneTimePinSchema,
+  setupRequest,
   signInSchema,
   staffSignInRequest,
 } from '@portal/contract';
 import { DONE, type Route, route } from '../route';
 import { changePassword } from './change-password';
 import { changePin } from './change-pin';
+import { resetPin } from './reset-pin';
+import { setUp } from './set-up';
 import { signInCustomer } from './sign-in-customer';
 import { signInStaff } from './sign-in-staff';
 
 export const authRoutes: Route[] = [
+  route({
+    method: 'POST',
+    url: '/setup',
+    summary: 'Create the first owner with the one-use set-up token',
+    access: 'public',
+    body: setupRequest,
+    returns: signInSchema,
+    handle: ({ ctx, body }) => setUp(ctx, body),
+  }),
   route({
     method: 'POST',
     url: '/auth/customer',
@@ -40,6 +54,15 @@ export const authRoutes: Route[] = [
     body: changePinRequest,
     returns: doneSchema,
     handle: ({ ctx, caller, body }) => changePin(ctx, caller, body).then(() => DONE),
+  }),
+  route({
+    method: 'POST',
+    url: '/customers/:id/reset-pin',
+    summary: "Issue a new one-time PIN, lift the lock and end the customer's sign-ins",
+    access: 'staff',
+    params: idParams,
+    returns: oneTimePinSchema,
+    handle: ({ ctx, caller, params }) => resetPin(ctx, caller, params.id),
   }),
   route({
     method: 'POST',

@@ -4,7 +4,7 @@ import { randomToken, sha256 } from '../../adapters/secrets';
 import { prepared } from '../../db/prepared';
 import type { Db, Trx } from '../../db/types';
 import type { Caller } from '../caller';
-import { branchIdsOf } from '../staff/queries';
+import { branchIdsOf } from './staff-accounts';
 
 const LIFETIME_MINUTES = { customer: 30 * 24 * 60, staff: 12 * 60 };
 

@@ -1,8 +1,8 @@
 import type { CustomerSignInRequest, SignIn } from '@portal/contract';
 import { secretMatches } from '../../adapters/secrets';
-import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
-import { lockCustomer } from '../ledger/lock';
+import type { Context } from '../../runtime/context';
+import { lockCustomer } from '../customers/lock';
 import { commitThenRefuse } from './commit-then-refuse';
 import { countPinAttempt, lockRefusal } from './pin-attempts';
 import { startSession } from './sessions';
@@ -33,7 +33,7 @@ export async function signInCustomer(
   const matches = await secretMatches(known?.pinHash, pin);
 
   return commitThenRefuse(ctx.db, async trx => {
-    const customer = known && (await lockCustomer(trx, known.id));
+    const customer = known && (await lockCustomer(trx, known.id, 'all'));
     // The PIN may have been changed while it was being checked.
     const right = matches && customer?.pinHash === known?.pinHash;
     const refusal =

@@ -1,10 +1,10 @@
 import type { SignIn, StaffSignInRequest } from '@portal/contract';
 import { secretMatches } from '../../adapters/secrets';
-import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
-import { lockStaff } from '../staff/queries';
+import type { Context } from '../../runtime/context';
 import { commitThenRefuse } from './commit-then-refuse';
 import { startSession } from './sessions';
+import { lockStaff } from './staff-accounts';
 import { countAttempt, refuseIfThrottled, staffThrottles } from './throttle';
 
 export async function signInStaff(

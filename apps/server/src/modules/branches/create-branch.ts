@@ -1,12 +1,12 @@
 import type { Branch, branchCreateRequest } from '@portal/contract';
 import type { z } from 'zod';
-import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { transact } from '../../db/transact';
 import { flag, type Trx } from '../../db/types';
+import { fold } from '../../fold';
+import type { Context } from '../../runtime/context';
 import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
-import { fold } from '../customers/search-text';
 import { lockInstallation } from '../installation/queries';
 import { checkedCurrency, checkedTimezone } from './locale-fields';
 import { presentBranch } from './queries';

@@ -1,18 +1,17 @@
 import type { Branch, BranchEditRequest } from '@portal/contract';
-import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { flag, type Trx } from '../../db/types';
 import { invalid } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import { audit, changesBetween } from '../audit/record';
 import type { StaffCaller } from '../caller';
-import { lockBranch, takeNumbers } from '../ledger/lock';
 import { checkedCurrency, checkedTimezone } from './locale-fields';
+import { lockBranch, lockCounter } from './lock';
 import { findBranch, presentBranch } from './queries';
 
 /** Customers who moved in bring their invoices' currency with them. */
 async function holdsMoney(trx: Trx, branchId: string): Promise<boolean> {
-  const nextInvoice = await takeNumbers(trx, branchId, 'invoice', 0);
-  if (nextInvoice > 1) return true;
+  if ((await lockCounter(trx, branchId, 'invoice')) > 0) return true;
   const customer = await trx
     .selectFrom('customers')
     .select('id')

@@ -1,7 +1,7 @@
 import type { Callback, CheckoutKey } from '../../adapters/card-processor';
 import { guard } from '../../adapters/guard-card-processor';
-import type { Context } from '../../context';
 import { notFound } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import { raiseAlert } from './alerts';
 import { findCheckout } from './checkouts';
 import { answered, reconcile } from './reconcile';

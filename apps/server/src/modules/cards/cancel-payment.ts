@@ -1,6 +1,6 @@
-import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { alreadyDecided } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import type { CustomerCaller } from '../caller';
 import { lockPayment } from '../payments/queries';
 import { findCheckout, requestCancel } from './checkouts';

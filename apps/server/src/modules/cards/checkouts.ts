@@ -3,7 +3,7 @@ import type { CheckoutRow } from '../../db/tables/cards';
 import type { CustomerRow, PaymentRow } from '../../db/tables/core';
 import type { Db, Trx } from '../../db/types';
 import { found } from '../../refusal';
-import { lockCustomer } from '../ledger/lock';
+import { lockCustomer } from '../customers/lock';
 import { addEvent } from '../payments/events';
 
 export type CardPayment = PaymentRow & CheckoutRow;
@@ -22,7 +22,7 @@ export async function lockCheckout(
   trx: Trx,
   { id, customerId }: Pick<PaymentRow, 'id' | 'customerId'>,
 ): Promise<{ customer: CustomerRow; payment: CardPayment }> {
-  const customer = await lockCustomer(trx, customerId);
+  const customer = await lockCustomer(trx, customerId, 'all');
   return { customer, payment: found(await findCheckout(trx, id)) };
 }
 

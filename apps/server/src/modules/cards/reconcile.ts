@@ -1,8 +1,8 @@
 import { minutesAfter } from '../../adapters/clock';
 import { guard, type GuardedProcessor, NoAnswer } from '../../adapters/guard-card-processor';
-import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { found } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import { raiseAlert } from './alerts';
 import { type CardPayment, findCheckout, lockCheckout, requestCancel } from './checkouts';
 import { awaitsSheet, openCheckout } from './open-checkout';

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import type { Context } from '../../context';
+import type { Context } from '../../runtime/context';
 import { findCheckout } from './checkouts';
 import { reconcile } from './reconcile';
 

@@ -11,8 +11,8 @@ import {
 } from '@portal/contract';
 import type { FastifyRequest } from 'fastify';
 import { transact } from '../../db/transact';
+import { paymentDetail } from '../payment-detail/payment-detail';
 import { attemptOf } from '../payments/idempotency';
-import { paymentDetail } from '../payments/payment-detail';
 import { DONE, type Route, route } from '../route';
 import { listAlerts } from './alerts';
 import { receiveCallback } from './callbacks';

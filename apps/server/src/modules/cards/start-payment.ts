@@ -2,14 +2,14 @@ import { type Instant, LIMITS } from '@portal/contract';
 import type { CheckoutRequest } from '../../adapters/card-processor';
 import { minutesAfter, secondsUntil } from '../../adapters/clock';
 import { guard } from '../../adapters/guard-card-processor';
-import type { Context } from '../../context';
 import { insertMany } from '../../db/insert-many';
 import { transact } from '../../db/transact';
 import type { Trx } from '../../db/types';
 import { found, invalid, tooMany } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import { branchOf } from '../branches/queries';
+import { lockCustomer } from '../customers/lock';
 import { readInstallation } from '../installation/queries';
-import { lockCustomer } from '../ledger/lock';
 import { type Attempt, earlierPayment } from '../payments/idempotency';
 import { insertPayment, payableInvoices } from '../payments/insert-payment';
 import { chosenInvoiceIds } from '../payments/invoices-of-payment';
@@ -63,7 +63,7 @@ function returnOrigin({ addressUsed }: CardOrder, publicUrl: string | null): str
 async function storePayment(ctx: Context, trx: Trx, order: CardOrder): Promise<string> {
   const { customerId, invoiceIds, attempt } = order;
   const now = ctx.clock.now();
-  const customer = await lockCustomer(trx, customerId);
+  const customer = await lockCustomer(trx, customerId, 'all');
   const earlier = await earlierPayment(trx, customerId, attempt);
   if (earlier) return earlier.id;
 

@@ -9,11 +9,11 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import type { z } from 'zod';
 import { overdueCutoff } from '../../billing/due';
 import type { Db } from '../../db/types';
+import { fold } from '../../fold';
 import { branchesToday } from '../branches/queries';
 import { inScope, narrow, type Scope } from '../caller';
 import { fetchPage } from '../paging';
 import { AWAITS_RECONNECTION, customersIn, presentCustomer } from './queries';
-import { fold } from './search-text';
 
 const WORDS = 8;
 

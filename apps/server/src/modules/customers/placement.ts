@@ -1,9 +1,9 @@
 import type { BranchRow } from '../../db/tables/core';
 import type { Trx } from '../../db/types';
 import { invalid } from '../../refusal';
+import { lockBranch } from '../branches/lock';
 import { findBranch } from '../branches/queries';
 import type { Scope } from '../caller';
-import { lockBranch } from '../ledger/lock';
 import { findPlan } from '../plans/queries';
 
 /** A branch in scope that takes customers, and cannot be deactivated before the commit. */

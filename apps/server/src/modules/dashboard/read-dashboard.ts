@@ -1,9 +1,9 @@
 import type { Dashboard, Day } from '@portal/contract';
 import { sql } from 'kysely';
 import { overdueCutoff } from '../../billing/due';
-import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { found } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import { branchesToday } from '../branches/queries';
 import type { Scope } from '../caller';
 import { countCardAlerts } from '../cards/count-alerts';

@@ -1,6 +1,6 @@
-import type { Context } from '../../context';
 import type { InvoiceRow } from '../../db/tables/core';
-import type { Reader } from '../../wording';
+import type { Reader } from '../../i18n/reader';
+import type { Context } from '../../runtime/context';
 import { branchOf } from '../branches/queries';
 import { readInstallation } from '../installation/queries';
 import { onLetterhead } from './letterhead';

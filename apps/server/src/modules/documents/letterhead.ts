@@ -1,6 +1,6 @@
 import type { Instant } from '@portal/contract';
-import type { Reader } from '../../wording';
-import type { Issuer } from '../ledger/issuer';
+import type { Reader } from '../../i18n/reader';
+import type { Issuer } from '../invoices/issuer';
 import { INK, type Pdf, renderPdf } from './pdf';
 import { PAGE, phrase, Sheet, WIDTH } from './sheet';
 import { WORDS } from './words';

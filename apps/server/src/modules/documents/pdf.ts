@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import type { Currency } from '@portal/contract';
 import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
-import type { Reader } from '../../wording';
+import type { Reader } from '../../i18n/reader';
 import { canPrint, FONTS } from './pdf-fonts';
 
 export type Pdf = PDFKit.PDFDocument;

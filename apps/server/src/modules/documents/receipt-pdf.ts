@@ -1,9 +1,9 @@
 import { groupCode } from '@portal/contract';
-import type { Context } from '../../context';
 import type { ReceiptRow } from '../../db/tables/core';
-import type { Reader } from '../../wording';
+import type { Reader } from '../../i18n/reader';
+import type { Context } from '../../runtime/context';
 import { readInstallation } from '../installation/queries';
-import type { ReceiptLine } from '../receipts/issue-receipt';
+import type { ReceiptLine } from '../payments/issue-receipt';
 import { onLetterhead } from './letterhead';
 import { drawQr, INK, printedMoney } from './pdf';
 import { PAGE, phrase, type Sheet, WIDTH } from './sheet';

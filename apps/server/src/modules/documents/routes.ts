@@ -1,7 +1,7 @@
 import { idParams } from '@portal/contract';
 import type { FastifyReply } from 'fastify';
 import { findInvoice } from '../invoices/queries';
-import { findReceipt } from '../receipts/queries';
+import { findReceipt } from '../payments/receipt-queries';
 import { type Route, route } from '../route';
 import { verifyRoutes } from './verify-routes';
 

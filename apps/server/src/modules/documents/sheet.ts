@@ -1,4 +1,4 @@
-import type { Tone } from './html-page';
+import type { Tone } from '../pages/html-page';
 import { INK, type Pdf, TINT } from './pdf';
 
 /** A5, which reads on a phone without zooming and prints on any paper. */

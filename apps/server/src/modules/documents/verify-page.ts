@@ -1,7 +1,7 @@
 import { groupCode } from '@portal/contract';
-import type { Context } from '../../context';
-import type { Reader, Text } from '../../wording';
-import { detailCard, disc, type Html, html, htmlPage } from './html-page';
+import type { Reader, Text } from '../../i18n/reader';
+import type { Context } from '../../runtime/context';
+import { detailCard, disc, type Html, html, htmlPage } from '../pages/html-page';
 import type { VerifiedReceipt } from './verify-receipt';
 import { WORDS } from './words';
 

@@ -1,6 +1,6 @@
 import { CODE_ALPHABET, normalizeCode, type Verification } from '@portal/contract';
-import type { Context } from '../../context';
-import type { Issuer } from '../ledger/issuer';
+import type { Context } from '../../runtime/context';
+import type { Issuer } from '../invoices/issuer';
 
 const WELL_FORMED = new RegExp(`^[${CODE_ALPHABET}]{12}$`);
 

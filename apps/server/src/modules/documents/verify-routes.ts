@@ -1,9 +1,9 @@
 import { verificationSchema } from '@portal/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Context } from '../../context';
+import type { Reader } from '../../i18n/reader';
 import { found, tooMany } from '../../refusal';
-import type { Reader } from '../../wording';
+import type { Context } from '../../runtime/context';
 import { type Route, route } from '../route';
 import { secondsToWait } from './verify-limit';
 import { type Outcome, verifyPage } from './verify-page';

@@ -1,5 +1,5 @@
 import type { InvoiceSummary } from '@portal/contract';
-import type { Reader, Text } from '../../wording';
+import type { Reader, Text } from '../../i18n/reader';
 
 const en = {
   receipt: 'Receipt',

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { amountToText, type ExportQuery } from '@portal/contract';
 import { stringify } from 'csv-stringify/sync';
-import type { Reader, Text } from '../../wording';
+import type { Reader, Text } from '../../i18n/reader';
 
 export interface Money {
   minorUnits: number;

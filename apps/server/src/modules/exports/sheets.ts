@@ -3,8 +3,8 @@ import type { ExportName } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
 import { literal } from '../../db/literal';
 import type { Db } from '../../db/types';
-import { scan } from '../../tables/scan';
 import { inScope, type Scope } from '../caller';
+import { scan } from '../scan';
 import type { Column, Money } from './csv';
 import { HEADINGS, WORDS } from './words';
 

@@ -5,7 +5,7 @@ import type {
   PaymentStatus,
   ServiceStatus,
 } from '@portal/contract';
-import type { Text } from '../../wording';
+import type { Text } from '../../i18n/reader';
 
 type Word =
   ServiceStatus | InvoiceStatus | InvoiceKind | PaymentStatus | PaymentMethod | 'reversed';

@@ -6,15 +6,15 @@ import {
   type Instant,
 } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
-import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import type { Trx } from '../../db/types';
 import { invalidFields } from '../../refusal';
-import { slicesOf } from '../../tables/pace';
+import type { Context } from '../../runtime/context';
+import { slicesOf } from '../../runtime/pace';
 import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
-import { insertCustomer } from '../customers/insert-customer';
 import { openBranch, requireOpenPlan } from '../customers/placement';
+import { insertCustomer } from '../enrolment/insert-customer';
 import { type InvoiceDraft, issueInvoices } from '../invoices/issue';
 import { firstDueProblem } from './read-customer';
 import { type Identity, identityOf, Roster } from './roster';

@@ -1,15 +1,15 @@
 import type { Slip, SlipAudience } from '@portal/contract';
 import pLimit from 'p-limit';
 import { hashSecret, randomPin } from '../../adapters/secrets';
-import type { Context } from '../../context';
 import type { CustomerRow } from '../../db/tables/core';
 import { transact } from '../../db/transact';
 import type { Db } from '../../db/types';
 import { notFound } from '../../refusal';
-import { scanAll } from '../../tables/scan';
+import type { Context } from '../../runtime/context';
+import { storeOneTimePin } from '../auth/reset-pin';
 import { inScope, type Scope, type StaffCaller } from '../caller';
-import { storeOneTimePin } from '../customers/reset-pin';
-import { lockCustomer } from '../ledger/lock';
+import { lockCustomer } from '../customers/lock';
+import { scanAll } from '../scan';
 import { NO_PIN } from './import-customers';
 
 /** Slips take one of the two hashing slots at most, which leaves the other for sign-ins. */

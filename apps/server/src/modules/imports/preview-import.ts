@@ -1,12 +1,12 @@
 import type { CustomerField, ImportedCustomer, ImportPreview } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
-import type { Context } from '../../context';
-import { hasTotalLabel, type TableRow } from '../../tables/cells';
-import { suggestColumns } from '../../tables/headings';
-import { eachPaced } from '../../tables/pace';
-import { Sheet } from '../../tables/sheet';
-import type { TableUpload } from '../../tables/upload';
-import type { Reader, Text } from '../../wording';
+import type { Reader, Text } from '../../i18n/reader';
+import type { Context } from '../../runtime/context';
+import { eachPaced } from '../../runtime/pace';
+import { hasTotalLabel, type SpreadsheetRow } from '../../spreadsheets/cells';
+import { suggestColumns } from '../../spreadsheets/headings';
+import { Sheet } from '../../spreadsheets/sheet';
+import type { SpreadsheetUpload } from '../branches/spreadsheet-upload';
 import { type CustomerSheet, planFinder, readAccount, readPerson } from './read-customer';
 import { type Identity, identityOf, Roster, rosterOf } from './roster';
 import { CUSTOMER_VOCABULARY } from './vocabulary';
@@ -29,7 +29,7 @@ function repeats(row: number): Text {
 }
 
 /** A total, with or without its label, or a row of units. A customer called Total Gym has a plan. */
-function isRemark(sheet: CustomerSheet, row: TableRow, hasPlan: boolean): boolean {
+function isRemark(sheet: CustomerSheet, row: SpreadsheetRow, hasPlan: boolean): boolean {
   if (hasPlan) return false;
   if (hasTotalLabel(row)) return true;
   if (sheet.text(row, 'name') || sheet.text(row, 'plan')) return false;
@@ -39,7 +39,7 @@ function isRemark(sheet: CustomerSheet, row: TableRow, hasPlan: boolean): boolea
 /** Reads a customer list and stores nothing. The rows that are ready come back, to be imported. */
 export async function previewImport(
   { db, clock }: Context,
-  { branch, table, layout }: TableUpload,
+  { branch, table, layout }: SpreadsheetUpload,
   reader: Reader,
 ): Promise<ImportPreview> {
   const columns = layout.columns ?? suggestColumns(table.headings, CUSTOMER_VOCABULARY);
@@ -63,7 +63,7 @@ export async function previewImport(
   await sheet.survey(['firstDueDate'], ['debt', 'credit']);
 
   /** Whether a person is new. A customer who is already here is counted, and nothing of theirs changes. */
-  function isNew(row: TableRow, identity: Identity): boolean {
+  function isNew(row: SpreadsheetRow, identity: Identity): boolean {
     const field = identity.numberKey === null ? 'name' : 'legacyNumber';
     const earlier = earlierRows.find(identity);
     if (earlier) return sheet.fault(row, field, repeats(earlier.row)) ?? false;

@@ -9,10 +9,10 @@ import {
   type Problem,
 } from '@portal/contract';
 import type { PlanRow } from '../../db/tables/core';
-import { type TableRow, wordKey } from '../../tables/cells';
-import type { Sheet } from '../../tables/sheet';
-import type { Text } from '../../wording';
-import { fold } from '../customers/search-text';
+import { fold } from '../../fold';
+import type { Text } from '../../i18n/reader';
+import { type SpreadsheetRow, wordKey } from '../../spreadsheets/cells';
+import type { Sheet } from '../../spreadsheets/sheet';
 import { statusNamed } from './vocabulary';
 
 export type CustomerSheet = Sheet<CustomerField>;
@@ -57,7 +57,11 @@ export function firstDueProblem(date: Day, dueDay: number, today: Day): Problem 
   return fits ? null : { key: 'firstDueDate', params: { earliest } };
 }
 
-function readPlan(sheet: CustomerSheet, row: TableRow, plansNamed: PlanFinder): string | null {
+function readPlan(
+  sheet: CustomerSheet,
+  row: SpreadsheetRow,
+  plansNamed: PlanFinder,
+): string | null {
   const name = sheet.text(row, 'plan');
   if (!name) return sheet.fault(row, 'plan', { key: 'required' });
   const [plan, namesake] = plansNamed(name);
@@ -66,7 +70,7 @@ function readPlan(sheet: CustomerSheet, row: TableRow, plansNamed: PlanFinder): 
 
 function readSchedule(
   sheet: CustomerSheet,
-  row: TableRow,
+  row: SpreadsheetRow,
   today: Day,
 ): { dueDay: number; firstDueDate?: Day } | null {
   const firstDueDate = sheet.text(row, 'firstDueDate') ? sheet.day(row, 'firstDueDate') : undefined;
@@ -86,7 +90,7 @@ function readSchedule(
 }
 
 /** The debt column is signed. Whatever stands in the credit column is credit. */
-function readBalance(sheet: CustomerSheet, row: TableRow): number | null {
+function readBalance(sheet: CustomerSheet, row: SpreadsheetRow): number | null {
   const [debt = null, credit = null] = (['debt', 'credit'] as const).map(field =>
     sheet.isBlank(row, field) ? 0 : sheet.amount(row, field),
   );
@@ -99,7 +103,7 @@ const personSchema = importedCustomerSchema.pick({ name: true, phone: true, lega
 export type Person = Pick<ImportedCustomer, (typeof PERSON_FIELDS)[number]>;
 
 /** Who a row is, by the same rules as the customer form. */
-export function readPerson(sheet: CustomerSheet, row: TableRow): Person | null {
+export function readPerson(sheet: CustomerSheet, row: SpreadsheetRow): Person | null {
   const rounded = PERSON_FIELDS.find(field => /^\d[.,]\d+E\+\d+$/i.test(sheet.text(row, field)));
   if (rounded) return sheet.fault(row, rounded, ROUNDED);
   const cells = PERSON_FIELDS.map(field => [
@@ -118,7 +122,7 @@ export function readPerson(sheet: CustomerSheet, row: TableRow): Person | null {
 /** A row's plan, status, dates and balance. Every cell is read, so that all its problems show at once. */
 export function readAccount(
   sheet: CustomerSheet,
-  row: TableRow,
+  row: SpreadsheetRow,
   plansNamed: PlanFinder,
   today: Day,
 ): Omit<ImportedCustomer, keyof Person> | null {

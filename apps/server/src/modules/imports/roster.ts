@@ -1,7 +1,7 @@
 import type { ImportedCustomerRow } from '../../db/tables/statements';
 import type { Db } from '../../db/types';
-import { scan } from '../../tables/scan';
-import { fold } from '../customers/search-text';
+import { fold } from '../../fold';
+import { scan } from '../scan';
 
 export type Identity = Pick<ImportedCustomerRow, 'numberKey' | 'nameKey' | 'phoneKey'>;
 

@@ -5,20 +5,19 @@ import {
   importPreviewSchema,
   issuePinsRequest,
   slipAudienceQuery,
-  slipsPdfRequest,
   slipsSchema,
-  TABLE_LIMITS,
-  tableUploadParts,
+  SPREADSHEET_LIMITS,
+  spreadsheetUploadParts,
 } from '@portal/contract';
-import { readTableUpload } from '../../tables/upload';
 import { findBranch } from '../branches/queries';
+import { readSpreadsheetUpload } from '../branches/spreadsheet-upload';
 import { type Route, route } from '../route';
 import { importCustomers } from './import-customers';
 import { issuePins, slipAudienceOf } from './issue-pins';
 import { previewImport } from './preview-import';
 import { CUSTOMER_VOCABULARY } from './vocabulary';
 
-const CUSTOMER_LIST = { maxRows: TABLE_LIMITS.customerRows, vocabulary: CUSTOMER_VOCABULARY };
+const CUSTOMER_LIST = { maxRows: SPREADSHEET_LIMITS.customerRows, vocabulary: CUSTOMER_VOCABULARY };
 const LONG_BODY = { bodyLimit: 1024 * 1024 };
 
 export const importRoutes: Route[] = [
@@ -27,12 +26,12 @@ export const importRoutes: Route[] = [
     url: '/imports/preview',
     summary: 'Read a customer list without storing it: its problems, and the rows that are ready',
     access: 'staff',
-    multipart: tableUploadParts,
+    multipart: spreadsheetUploadParts,
     returns: importPreviewSchema,
     handle: async ({ ctx, caller, request, reader }) =>
       previewImport(
         ctx,
-        await readTableUpload(ctx.db, caller.scope, request, CUSTOMER_LIST),
+        await readSpreadsheetUpload(ctx.db, caller.scope, request, CUSTOMER_LIST),
         reader,
       ),
   }),
@@ -68,18 +67,5 @@ export const importRoutes: Route[] = [
     handle: async ({ ctx, caller, body }) => ({
       slips: await issuePins(ctx, caller, body.customerIds),
     }),
-  }),
-  route({
-    method: 'POST',
-    url: '/slips/pdf',
-    summary: 'Lay out slips for printing. The server keeps no PIN, so the caller sends them back',
-    access: 'staff',
-    body: slipsPdfRequest,
-    options: LONG_BODY,
-    returns: 'application/pdf',
-    async handle({ ctx, caller, body, reader }) {
-      const { slipsPdf } = await import('./slips-pdf');
-      return slipsPdf(ctx, caller.scope, body.slips, reader);
-    },
   }),
 ];

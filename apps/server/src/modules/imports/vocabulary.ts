@@ -1,6 +1,6 @@
 import type { CustomerField, ServiceStatus } from '@portal/contract';
-import { wordKey } from '../../tables/cells';
-import { vocabularyOf } from '../../tables/headings';
+import { wordKey } from '../../spreadsheets/cells';
+import { vocabularyOf } from '../../spreadsheets/headings';
 
 export const CUSTOMER_VOCABULARY = vocabularyOf<CustomerField>({
   name: `name, nombre, customer name, full name, client name, nombre completo, nombre del cliente,

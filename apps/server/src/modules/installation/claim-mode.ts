@@ -1,6 +1,6 @@
 import type { InstallationRow } from '../../db/tables/core';
 import type { Db } from '../../db/types';
-import { StartError } from '../../start-error';
+import { StartError } from '../../runtime/start-error';
 import { readInstallation } from './queries';
 
 /** A database keeps the mode that it was created in, so play money never meets real records. */

@@ -1,17 +1,9 @@
-import {
-  doneSchema,
-  type Portal,
-  portalEditRequest,
-  portalSchema,
-  setupRequest,
-  signInSchema,
-} from '@portal/contract';
-import type { Context } from '../../context';
+import { doneSchema, type Portal, portalEditRequest, portalSchema } from '@portal/contract';
 import { transact } from '../../db/transact';
+import type { Context } from '../../runtime/context';
 import { audit, changesBetween } from '../audit/record';
 import { DONE, type Route, route } from '../route';
 import { lockInstallation, readInstallation } from './queries';
-import { setUp } from './set-up';
 
 async function describePortal(ctx: Context): Promise<Portal> {
   const { providerName, publicUrl } = await readInstallation(ctx.db);
@@ -62,14 +54,5 @@ export const installationRoutes: Route[] = [
       });
       return describePortal(ctx);
     },
-  }),
-  route({
-    method: 'POST',
-    url: '/setup',
-    summary: 'Create the first owner with the one-use set-up token',
-    access: 'public',
-    body: setupRequest,
-    returns: signInSchema,
-    handle: ({ ctx, body }) => setUp(ctx, body),
   }),
 ];

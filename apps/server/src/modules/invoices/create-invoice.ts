@@ -1,12 +1,12 @@
 import type { Day, Invoice, invoiceCreateRequest } from '@portal/contract';
 import type { z } from 'zod';
-import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import type { Trx } from '../../db/types';
 import { found, invalid } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
-import { lockCustomer } from '../ledger/lock';
+import { lockCustomer } from '../customers/lock';
 import { findPlan } from '../plans/queries';
 import { reschedule } from './cycles';
 import { issueInvoices } from './issue';

@@ -4,12 +4,12 @@ import { newId } from '../../db/ids';
 import { insertMany } from '../../db/insert-many';
 import type { CustomerRow } from '../../db/tables/core';
 import type { Trx } from '../../db/types';
+import { takeNumbers } from '../branches/numbers';
 import { branchOf } from '../branches/queries';
-import { documentNumber, issuerJson } from '../ledger/issuer';
-import { takeNumbers } from '../ledger/lock';
 import { refreshStanding, settle } from '../ledger/settle';
 import { moneyOf } from '../notifications/facts';
 import { type NoticeDraft, notify } from '../notifications/notify';
+import { documentNumber, issuerJson } from './issuer';
 
 export interface InvoiceDraft {
   /** Locked, and as they stand before any of the drafts is issued. */

@@ -1,10 +1,10 @@
 import type { Invoice } from '@portal/contract';
-import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { alreadyDecided } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
-import { lockCustomer } from '../ledger/lock';
+import { lockCustomer } from '../customers/lock';
 import { settle } from '../ledger/settle';
 import { undoAllocations } from '../ledger/undo-allocations';
 import { reschedule } from './cycles';

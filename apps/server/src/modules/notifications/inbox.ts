@@ -1,7 +1,7 @@
 import type { Inbox, Instant, PageQuery } from '@portal/contract';
 import { prepared } from '../../db/prepared';
 import type { Db } from '../../db/types';
-import type { Reader } from '../../wording';
+import type { Reader } from '../../i18n/reader';
 import { fetchPage } from '../paging';
 import { wordNotice } from './word-notice';
 

@@ -1,7 +1,7 @@
 import type { DeviceRequest } from '@portal/contract';
-import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { transact } from '../../db/transact';
+import type { Context } from '../../runtime/context';
 import type { Caller } from '../caller';
 
 const DEVICES_KEPT = 20;

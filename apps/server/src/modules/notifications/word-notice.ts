@@ -1,5 +1,5 @@
 import type { ServiceStatus } from '@portal/contract';
-import type { Reader, Text } from '../../wording';
+import type { Reader, Text } from '../../i18n/reader';
 import type { NoticeFacts } from './facts';
 
 type Worded = Text<[title: string, body: string]>;

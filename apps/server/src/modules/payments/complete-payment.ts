@@ -6,9 +6,9 @@ import { branchOf } from '../branches/queries';
 import { settle } from '../ledger/settle';
 import { moneyOf } from '../notifications/facts';
 import { notify } from '../notifications/notify';
-import { issueReceipt } from '../receipts/issue-receipt';
 import { addEvent } from './events';
 import { chosenInvoiceIds } from './invoices-of-payment';
+import { issueReceipt } from './issue-receipt';
 
 export type Outcome = Partial<Pick<PaymentRow, 'amount' | 'reviewedBy' | 'adjustmentReason'>>;
 

@@ -5,7 +5,7 @@ import type { BranchRow, InvoiceRow, PaymentRow } from '../../db/tables/core';
 import type { Db, Trx } from '../../db/types';
 import { invalid, notFound } from '../../refusal';
 import { addEvent } from './events';
-import { referenceKeyOf } from './flags';
+import { referenceKeyOf } from './reference-key';
 
 /** The customer's invoices with these ids, all of which must be open. */
 export async function payableInvoices(

@@ -3,7 +3,7 @@ import type { CustomerRow, PaymentRow } from '../../db/tables/core';
 import type { Db, Trx } from '../../db/types';
 import { found } from '../../refusal';
 import { type Caller, visibleTo } from '../caller';
-import { lockCustomer } from '../ledger/lock';
+import { lockCustomer } from '../customers/lock';
 
 export const PAYMENT_SUMMARY = [
   'payments.id',
@@ -39,6 +39,18 @@ export async function lockPayment(
   caller: Caller,
   id: string,
 ): Promise<{ payment: PaymentRow; customer: CustomerRow }> {
-  const customer = await lockCustomer(trx, (await findPayment(trx, caller, id)).customerId);
+  const { customerId } = await findPayment(trx, caller, id);
+  // The payment is in scope, though its customer may have moved to another branch since.
+  const customer = await lockCustomer(trx, customerId, 'all');
   return { customer, payment: await findPayment(trx, caller, id) };
+}
+
+export async function reviewerName(db: Db, { reviewedBy }: PaymentRow): Promise<string | null> {
+  if (reviewedBy === null) return null;
+  const staff = await db
+    .selectFrom('staff')
+    .select('displayName')
+    .where('id', '=', reviewedBy)
+    .executeTakeFirstOrThrow();
+  return staff.displayName;
 }

@@ -1,8 +1,8 @@
 import type { Plan, PlanCreateRequest } from '@portal/contract';
-import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { transact } from '../../db/transact';
 import { invalid } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import { audit } from '../audit/record';
 import { findBranch } from '../branches/queries';
 import type { StaffCaller } from '../caller';

@@ -1,7 +1,7 @@
 import type { Plan, PlanEditRequest } from '@portal/contract';
-import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { flag } from '../../db/types';
+import type { Context } from '../../runtime/context';
 import { audit, changesBetween } from '../audit/record';
 import type { StaffCaller } from '../caller';
 import { findPlan } from './queries';

@@ -1,10 +1,10 @@
 import type { Staff, staffCreateRequest } from '@portal/contract';
 import type { z } from 'zod';
 import { hashSecret } from '../../adapters/secrets';
-import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { transact } from '../../db/transact';
 import { invalid } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
 import { assignBranches } from './assign-branches';

@@ -1,14 +1,15 @@
 import type { Staff, StaffEditRequest } from '@portal/contract';
-import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { flag } from '../../db/types';
 import { invalid } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import { audit, changesBetween } from '../audit/record';
 import { endSessions } from '../auth/sessions';
+import { lockStaff } from '../auth/staff-accounts';
 import type { StaffCaller } from '../caller';
 import { lockInstallation } from '../installation/queries';
 import { assignBranches } from './assign-branches';
-import { lockStaff, presentStaff } from './queries';
+import { presentStaff } from './queries';
 
 export function editStaff(
   ctx: Context,

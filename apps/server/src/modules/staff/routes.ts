@@ -8,11 +8,11 @@ import {
   staffEditRequest,
   staffSchema,
 } from '@portal/contract';
+import { resetPassword } from '../auth/reset-password';
 import { DONE, type Route, route } from '../route';
 import { createStaff } from './create-staff';
 import { editStaff } from './edit-staff';
 import { listStaff } from './queries';
-import { resetPassword } from './reset-password';
 
 export const staffRoutes: Route[] = [
   route({

@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ApprovedMatches, ApproveMatchesRequest } from '@portal/contract';
-import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { Refusal } from '../../refusal';
+import type { Context } from '../../runtime/context';
 import { findBranch } from '../branches/queries';
 import type { StaffCaller } from '../caller';
 import { assignDeposit } from './assign-deposit';

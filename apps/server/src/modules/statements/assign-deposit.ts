@@ -2,9 +2,9 @@ import type { AssignDepositRequest, Instant } from '@portal/contract';
 import type { Trx } from '../../db/types';
 import { alreadyDecided, notFound, Refusal } from '../../refusal';
 import type { StaffCaller } from '../caller';
-import { approveTransfer } from '../payments/approve-transfer';
+import { type Link, linkDeposit, lockDeposits } from '../deposits/link';
 import { lockPayment } from '../payments/queries';
-import { type Link, linkDeposit, lockDeposits } from './link';
+import { approveTransfer } from '../transfers/approve-transfer';
 import { findDeposit } from './queries';
 
 export function depositTaken(): Refusal {

@@ -13,7 +13,7 @@ import {
 } from '@portal/contract';
 import { transact } from '../../db/transact';
 import { findBranch } from '../branches/queries';
-import { paymentDetail } from '../payments/payment-detail';
+import { paymentDetail } from '../payment-detail/payment-detail';
 import { DONE, type Route, route } from '../route';
 import { assignDeposit } from './assign-deposit';
 import { listUnclaimed } from './lists';

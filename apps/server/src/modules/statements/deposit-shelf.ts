@@ -1,7 +1,7 @@
 import type { Claim, Day, Deposit } from '@portal/contract';
-import { eachPaced } from '../../tables/pace';
-import { depositDays } from './closeness';
-import { runsOf, textKeyOf } from './references';
+import { eachPaced } from '../../runtime/pace';
+import { depositDays } from '../deposits/closeness';
+import { runsOf, textKeyOf } from '../deposits/references';
 
 /** Deposits filed by day under any key, so that looking one up costs the same in any statement. */
 export class DepositShelf {

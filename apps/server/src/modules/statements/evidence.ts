@@ -1,11 +1,11 @@
 import { addDays, type Claim, type Deposit, type Evidence, LIMITS } from '@portal/contract';
 import type { Db } from '../../db/types';
 import type { StaffCaller } from '../caller';
+import { depositDays } from '../deposits/closeness';
+import { appearsWhole, isTelling, textKeyOf } from '../deposits/references';
 import { findPayment } from '../payments/queries';
-import { depositDays } from './closeness';
 import { booksAround, depositsOf, statementsThrough } from './queries';
 import { reconcile } from './reconcile';
-import { appearsWhole, isTelling, textKeyOf } from './references';
 
 const LOOKALIKES = 3;
 

@@ -11,7 +11,7 @@ import type {
 import type { z } from 'zod';
 import { literal } from '../../db/literal';
 import type { Db } from '../../db/types';
-import { scanAll } from '../../tables/scan';
+import { scanAll } from '../scan';
 import { BY_DAY, depositsOf, pendingBooks, statementsThrough } from './queries';
 import { reconcile } from './reconcile';
 

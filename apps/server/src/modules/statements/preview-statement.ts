@@ -1,7 +1,7 @@
 import type { StatementPreview } from '@portal/contract';
 import type { Db } from '../../db/types';
-import { eachPaced } from '../../tables/pace';
-import { scan } from '../../tables/scan';
+import { eachPaced } from '../../runtime/pace';
+import { scan } from '../scan';
 import { BY_DAY, depositsOf } from './queries';
 import { identityOf } from './read-lines';
 import type { ReadStatement } from './read-statement';

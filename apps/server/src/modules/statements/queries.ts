@@ -4,8 +4,8 @@ import { literal } from '../../db/literal';
 import type { DepositRow } from '../../db/tables/statements';
 import type { Db, Tables } from '../../db/types';
 import { found } from '../../refusal';
-import { scanAll } from '../../tables/scan';
 import { inScope, type Scope } from '../caller';
+import { scanAll } from '../scan';
 import type { Books } from './reconcile';
 
 export type StoredDeposit = Deposit & Pick<DepositRow, 'state'>;

@@ -1,10 +1,16 @@
-import { addDays, type Day, LIMITS, type StatementField, TABLE_LIMITS } from '@portal/contract';
+import {
+  addDays,
+  type Day,
+  LIMITS,
+  type StatementField,
+  SPREADSHEET_LIMITS,
+} from '@portal/contract';
 import type { DepositRow } from '../../db/tables/statements';
-import { hasTotalLabel, type TableRow } from '../../tables/cells';
-import { eachPaced } from '../../tables/pace';
-import type { Sheet } from '../../tables/sheet';
-import type { Text } from '../../wording';
-import { textKeyOf } from './references';
+import type { Text } from '../../i18n/reader';
+import { eachPaced } from '../../runtime/pace';
+import { hasTotalLabel, type SpreadsheetRow } from '../../spreadsheets/cells';
+import type { Sheet } from '../../spreadsheets/sheet';
+import { textKeyOf } from '../deposits/references';
 import { isCarriedBalance, saysOutgoing } from './vocabulary';
 
 export interface Line extends Pick<
@@ -58,7 +64,7 @@ function cut(text: string, characters: number): string {
 }
 
 /** A total, a carried balance or a note: no movement of money. */
-function isRemark(sheet: StatementSheet, row: TableRow, money: StatementField): boolean {
+function isRemark(sheet: StatementSheet, row: SpreadsheetRow, money: StatementField): boolean {
   if (isCarriedBalance(sheet.text(row, 'description')) && !sheet.text(row, 'reference'))
     return true;
   if (sheet.looksLikeDay(row, 'date')) return false;
@@ -73,7 +79,7 @@ function isRemark(sheet: StatementSheet, row: TableRow, money: StatementField): 
 }
 
 /** Above zero when money came in. */
-function moneyIn(sheet: StatementSheet, row: TableRow, money: StatementField): number | null {
+function moneyIn(sheet: StatementSheet, row: SpreadsheetRow, money: StatementField): number | null {
   if (sheet.isBlank(row, money) && (money === 'credit' || sheet.text(row, 'debit'))) return 0;
   if (saysOutgoing(sheet.text(row, 'direction'))) return 0;
   return sheet.amount(row, money);
@@ -99,8 +105,8 @@ export async function readLines(sheet: StatementSheet, today: Day): Promise<Line
     const parts = (['reference', 'description', 'details'] as const)
       .map(field => sheet.text(row, field))
       .filter(Boolean);
-    const text = cut(parts.join(' · '), TABLE_LIMITS.lineCharacters);
-    const textKey = cut(textKeyOf(text), TABLE_LIMITS.lineCharacters);
+    const text = cut(parts.join(' · '), SPREADSHEET_LIMITS.lineCharacters);
+    const textKey = cut(textKeyOf(text), SPREADSHEET_LIMITS.lineCharacters);
     const first = identityOf({ day, amount, textKey, twin: 0 });
     const twin = twins.get(first) ?? 0;
     twins.set(first, twin + 1);

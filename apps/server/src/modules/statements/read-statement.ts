@@ -1,21 +1,21 @@
-import type { Day, StatementField, TableLayout, TablePreview } from '@portal/contract';
+import type { Day, StatementField, SpreadsheetLayout, SpreadsheetPreview } from '@portal/contract';
 import { sha256 } from '../../adapters/secrets';
 import { branchTime } from '../../billing/branch-time';
-import type { Context } from '../../context';
 import type { Db } from '../../db/types';
-import { wordKey } from '../../tables/cells';
-import { suggestColumns } from '../../tables/headings';
-import { Sheet } from '../../tables/sheet';
-import type { TableUpload } from '../../tables/upload';
-import type { Reader, Text } from '../../wording';
+import type { Reader, Text } from '../../i18n/reader';
+import type { Context } from '../../runtime/context';
+import { wordKey } from '../../spreadsheets/cells';
+import { suggestColumns } from '../../spreadsheets/headings';
+import { Sheet } from '../../spreadsheets/sheet';
+import type { SpreadsheetUpload } from '../branches/spreadsheet-upload';
 import { type Lines, missingColumns, readLines } from './read-lines';
 import { STATEMENT_VOCABULARY } from './vocabulary';
 
 export interface ReadStatement extends Lines {
-  preview: TablePreview;
+  preview: SpreadsheetPreview;
   /** Says which columns are still to be chosen. */
   missing: Text | null;
-  layout: TableLayout;
+  layout: SpreadsheetLayout;
   /** Names the bank's format, so that a branch can have several. */
   headingsHash: string;
   remembered: boolean;
@@ -23,20 +23,24 @@ export interface ReadStatement extends Lines {
   lastDay: Day | null;
 }
 
-async function savedLayout(db: Db, branchId: string, headingsHash: string): Promise<TableLayout> {
+async function savedLayout(
+  db: Db,
+  branchId: string,
+  headingsHash: string,
+): Promise<SpreadsheetLayout> {
   const saved = await db
     .selectFrom('statement_layouts')
     .select('layout')
     .where('branchId', '=', branchId)
     .where('headingsHash', '=', headingsHash)
     .executeTakeFirst();
-  return saved ? (JSON.parse(saved.layout) as TableLayout) : {};
+  return saved ? (JSON.parse(saved.layout) as SpreadsheetLayout) : {};
 }
 
 /** Reads an upload as staff asked, or else as they confirmed last time, or else as its headings suggest. */
 export async function readStatement(
   { db, clock }: Context,
-  { branch, table, layout: asked }: TableUpload,
+  { branch, table, layout: asked }: SpreadsheetUpload,
   reader: Reader,
 ): Promise<ReadStatement> {
   const headingsHash = sha256(table.headings.map(wordKey).join());

@@ -1,8 +1,8 @@
 import type { Claim, Day, Deposit, Doubt, Findings } from '@portal/contract';
-import { eachPaced } from '../../tables/pace';
-import { depositDays } from './closeness';
+import { eachPaced } from '../../runtime/pace';
+import { depositDays } from '../deposits/closeness';
+import { appearsWhole, isTelling, textKeyOf } from '../deposits/references';
 import { DepositShelf, shelveByReference } from './deposit-shelf';
-import { appearsWhole, isTelling, textKeyOf } from './references';
 
 const SUGGESTIONS = 3;
 /** A reference found in this many lines is a common word, and names none of them. */

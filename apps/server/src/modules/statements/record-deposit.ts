@@ -4,13 +4,13 @@ import type { Db, Trx } from '../../db/types';
 import { notFound, Refusal } from '../../refusal';
 import { branchOf } from '../branches/queries';
 import type { StaffCaller } from '../caller';
-import { lockCustomer } from '../ledger/lock';
+import { lockCustomer } from '../customers/lock';
+import { transferDays } from '../deposits/closeness';
+import { lockDeposits } from '../deposits/link';
+import { textKeyOf } from '../deposits/references';
 import { insertPayment } from '../payments/insert-payment';
 import { assignDeposit, depositTaken } from './assign-deposit';
-import { transferDays } from './closeness';
-import { lockDeposits } from './link';
 import { claimsOf, findDeposit } from './queries';
-import { textKeyOf } from './references';
 
 const CLAIMS_SHOWN = 10;
 /** Shorter references turn up in any line by chance. */

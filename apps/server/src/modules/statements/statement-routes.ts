@@ -12,12 +12,12 @@ import {
   statementPreviewSchema,
   statementSchema,
   statementUploadParts,
-  TABLE_LIMITS,
-  tableUploadParts,
+  SPREADSHEET_LIMITS,
+  spreadsheetUploadParts,
 } from '@portal/contract';
 import { transact } from '../../db/transact';
-import { readTableUpload } from '../../tables/upload';
 import { findBranch } from '../branches/queries';
+import { readSpreadsheetUpload } from '../branches/spreadsheet-upload';
 import { fetchPage } from '../paging';
 import { type Route, route } from '../route';
 import { approveMatches } from './approve-matches';
@@ -29,7 +29,7 @@ import { storeStatement } from './store-statement';
 import { STATEMENT_VOCABULARY } from './vocabulary';
 import { withdrawStatement } from './withdraw-statement';
 
-const STATEMENT = { maxRows: TABLE_LIMITS.statementRows, vocabulary: STATEMENT_VOCABULARY };
+const STATEMENT = { maxRows: SPREADSHEET_LIMITS.statementRows, vocabulary: STATEMENT_VOCABULARY };
 
 export const statementRoutes: Route[] = [
   route({
@@ -37,10 +37,10 @@ export const statementRoutes: Route[] = [
     url: '/statements/preview',
     summary: 'Read a bank statement without storing it: its columns, questions and problems',
     access: 'staff',
-    multipart: tableUploadParts,
+    multipart: spreadsheetUploadParts,
     returns: statementPreviewSchema,
     async handle({ ctx, caller, request, reader }) {
-      const upload = await readTableUpload(ctx.db, caller.scope, request, STATEMENT);
+      const upload = await readSpreadsheetUpload(ctx.db, caller.scope, request, STATEMENT);
       return previewStatement(ctx.db, upload.branch.id, await readStatement(ctx, upload, reader));
     },
   }),
@@ -52,7 +52,7 @@ export const statementRoutes: Route[] = [
     multipart: statementUploadParts,
     returns: statementSchema,
     async handle({ ctx, caller, request, reader }) {
-      const upload = await readTableUpload(ctx.db, caller.scope, request, STATEMENT);
+      const upload = await readSpreadsheetUpload(ctx.db, caller.scope, request, STATEMENT);
       const statement = await readStatement(ctx, upload, reader);
       const skipProblems = upload.fields.get('skipProblems') === 'true';
       return storeStatement(ctx, caller, upload.branch.id, statement, skipProblems);

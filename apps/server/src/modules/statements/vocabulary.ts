@@ -1,6 +1,6 @@
 import type { StatementField } from '@portal/contract';
-import { wordKey } from '../../tables/cells';
-import { vocabularyOf } from '../../tables/headings';
+import { wordKey } from '../../spreadsheets/cells';
+import { vocabularyOf } from '../../spreadsheets/headings';
 
 export const STATEMENT_VOCABULARY = vocabularyOf<StatementField>({
   date: `date, fecha, transaction date, fecha de operación, fecha operación, fecha de transacción,

@@ -3,7 +3,7 @@ import type { Trx } from '../../db/types';
 import { found } from '../../refusal';
 import { audit } from '../audit/record';
 import { inScope, type StaffCaller } from '../caller';
-import { lockDeposits } from './link';
+import { lockDeposits } from '../deposits/link';
 
 /** Undoes a mistaken upload. The deposits that it added go, except those that back a payment. */
 export async function withdrawStatement(

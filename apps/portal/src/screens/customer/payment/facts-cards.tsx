@@ -10,7 +10,7 @@ import { Text } from '../../../components/text';
 import { useLoadBytes } from '../../../hooks/use-load-bytes';
 import { useFormat } from '../../../i18n/format';
 import { useInvoiceTitle } from '../../../i18n/invoice-title';
-import { useRemotePhoto } from '../../../platform/photo-remote';
+import { useRemotePhoto } from '../../../platform/photo/remote';
 import { recordPath } from '../../../store/pay-api';
 import { CodeRow } from '../receipt/code-row';
 import { useCustomerNavigation } from '../routes';

@@ -11,7 +11,7 @@ import { Text } from '../../../components/text';
 import type { FieldBinding } from '../../../hooks/use-form';
 import { useAnnounce } from '../../../platform/announce';
 import { canDropPhoto, usePhotoUri } from '../../../platform/photo';
-import type { Photo } from '../../../platform/photo-types';
+import type { Photo } from '../../../platform/photo/types';
 import { makeStyles, radius, space } from '../../../theme/theme';
 import type { ReceiptPhoto } from './use-receipt-photo';
 

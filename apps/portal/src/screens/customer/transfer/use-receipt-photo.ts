@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useScreenFocused } from '../../../hooks/use-screen-focused';
 import { useCamera } from '../../../platform/camera';
 import { pickPhoto, usePhotoDrop } from '../../../platform/photo';
-import type { Photo, PhotoFailure, PhotoOutcome } from '../../../platform/photo-types';
+import type { Photo, PhotoFailure, PhotoOutcome } from '../../../platform/photo/types';
 
 export interface ReceiptPhoto {
   /** Undefined on a device with no camera to offer. */

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/button';
 import { Empty, Loading } from '../../../components/states';
 import { useLoadBytes } from '../../../hooks/use-load-bytes';
-import { type RemotePhoto, useRemotePhoto } from '../../../platform/photo-remote';
+import { type RemotePhoto, useRemotePhoto } from '../../../platform/photo/remote';
 import { PhotoZoom } from '../../../platform/zoom';
-import { InlineZoom } from '../../../platform/zoom-inline';
+import { InlineZoom } from '../../../platform/zoom/inline';
 import { recordUrl } from '../../../store/staff-requests';
 import { makeStyles, radius, space } from '../../../theme/theme';
 

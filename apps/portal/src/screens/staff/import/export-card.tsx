@@ -8,9 +8,9 @@ import { Select } from '../../../components/select';
 import { Text } from '../../../components/text';
 import { useAppDispatch } from '../../../hooks/use-store';
 import { useFormat } from '../../../i18n/format';
-import { tablesApi } from '../../../store/tables-api';
+import { importApi } from '../../../store/import-api';
 import { space } from '../../../theme/theme';
-import { useAction } from '../tables/use-action';
+import { useAction } from '../spreadsheets/use-action';
 import { useDownload } from './use-download';
 
 const SEPARATORS = ['comma', 'semicolon'] as const;
@@ -22,7 +22,7 @@ function separatorIn(locale: string): ExportQuery['separator'] {
 
 /** Without a branch, it exports every branch in the account's scope. */
 export function ExportCard({ branchId }: { branchId?: string }): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   const { locale } = useFormat();
   const dispatch = useAppDispatch();
   const download = useDownload();
@@ -30,7 +30,7 @@ export function ExportCard({ branchId }: { branchId?: string }): ReactNode {
   const [separator, setSeparator] = useState(() => separatorIn(locale));
 
   async function save(name: ExportName): Promise<void> {
-    const call = tablesApi.endpoints.exportCsv.initiate(
+    const call = importApi.endpoints.exportCsv.initiate(
       { name, branchId, separator },
       { track: false },
     );

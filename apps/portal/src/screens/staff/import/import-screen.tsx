@@ -1,16 +1,16 @@
-import { type Branch, type ImportedCustomer, TABLE_LIMITS } from '@portal/contract';
+import { type Branch, type ImportedCustomer, SPREADSHEET_LIMITS } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
 import { ButtonRow } from '../../../components/button';
 import { Page } from '../../../components/page';
-import { tablesApi } from '../../../store/tables-api';
-import { ChooseFileCard } from '../tables/choose-file-card';
-import { JobProgress } from '../tables/job-progress';
-import { ForOneBranch, WorkingBranchSelect } from '../tables/one-branch';
-import { TableReview } from '../tables/table-review';
-import { useBatches } from '../tables/use-batches';
-import { useTableFile } from '../tables/use-table-file';
+import { importApi } from '../../../store/import-api';
+import { ChooseFileCard } from '../spreadsheets/choose-file-card';
+import { JobProgress } from '../spreadsheets/job-progress';
+import { ForOneBranch, WorkingBranchSelect } from '../spreadsheets/one-branch';
+import { SpreadsheetReview } from '../spreadsheets/spreadsheet-review';
+import { useBatches } from '../spreadsheets/use-batches';
+import { useSpreadsheetFile } from '../spreadsheets/use-spreadsheet-file';
 import { ExportCard } from './export-card';
 import { ImportSummary } from './import-summary';
 import { IssuedSlips } from './issued-slips';
@@ -24,16 +24,16 @@ function BranchImport({
   branch: Branch;
   onSlips: (ids: string[]) => void;
 }): ReactNode {
-  const { t } = useTranslation(['tables', 'common']);
+  const { t } = useTranslation(['spreadsheets', 'common']);
   const batches = useBatches();
-  const [read] = tablesApi.usePreviewImportMutation();
-  const [send] = tablesApi.useImportCustomersMutation();
-  const file = useTableFile(branch.id, upload => read(upload).unwrap());
+  const [read] = importApi.usePreviewImportMutation();
+  const [send] = importApi.useImportCustomersMutation();
+  const file = useSpreadsheetFile(branch.id, upload => read(upload).unwrap());
   const [imported, setImported] = useState<number>();
 
   // A second try sends every row again. The server adds only those that it lacks.
   async function importAll(customers: ImportedCustomer[]): Promise<void> {
-    const finished = await batches.run(customers, TABLE_LIMITS.customersPerCall, batch =>
+    const finished = await batches.run(customers, SPREADSHEET_LIMITS.customersPerCall, batch =>
       send({ branchId: branch.id, customers: batch }).unwrap(),
     );
     if (!finished) return;
@@ -53,7 +53,7 @@ function BranchImport({
         <ChooseFileCard
           title={t('import.title')}
           about={t('import.about')}
-          maxRows={TABLE_LIMITS.customerRows}
+          maxRows={SPREADSHEET_LIMITS.customerRows}
           file={file}
         />
         {imported === undefined && slips}
@@ -94,20 +94,20 @@ function BranchImport({
       {batches.running ? (
         summary
       ) : (
-        <TableReview
+        <SpreadsheetReview
           file={file}
           labels={t('customerField', { returnObjects: true })}
           columnsHint={t('columns.suggested')}
         >
           {summary}
-        </TableReview>
+        </SpreadsheetReview>
       )}
     </Page>
   );
 }
 
 export default function ImportScreen(): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   // Held here, so that choosing another branch in another tab cannot drop the PINs.
   const slips = useSlips();
   if (slips.open) {

@@ -19,7 +19,7 @@ export function ImportSummary({
   preview: ImportPreview;
   unit: Currency;
 }): ReactNode {
-  const { t } = useTranslation(['tables', 'common']);
+  const { t } = useTranslation(['spreadsheets', 'common']);
   const format = useFormat();
   const balanceText = useBalanceText();
   const { customers, known, debt, credit } = preview;

@@ -1,4 +1,4 @@
-import { TABLE_LIMITS } from '@portal/contract';
+import { SPREADSHEET_LIMITS } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
@@ -8,18 +8,18 @@ import { useConfirm } from '../../../components/confirm';
 import { Text } from '../../../components/text';
 import { useDiscardGuard } from '../../../hooks/use-discard-guard';
 import { useAppDispatch } from '../../../hooks/use-store';
-import { tablesApi } from '../../../store/tables-api';
+import { importApi } from '../../../store/import-api';
 import { space } from '../../../theme/theme';
-import { JobProgress } from '../tables/job-progress';
-import { useAction } from '../tables/use-action';
+import { JobProgress } from '../spreadsheets/job-progress';
+import { useAction } from '../spreadsheets/use-action';
 import { useDownload } from './use-download';
 import type { Slips } from './use-slips';
 
-const { slipsPerPdf } = TABLE_LIMITS;
+const { slipsPerPdf } = SPREADSHEET_LIMITS;
 
 /** The progress of a run of slips, and then the one chance to save them. */
 export function IssuedSlips({ slips }: { slips: Slips }): ReactNode {
-  const { t } = useTranslation(['tables', 'common']);
+  const { t } = useTranslation(['spreadsheets', 'common']);
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const download = useDownload();
@@ -35,7 +35,7 @@ export function IssuedSlips({ slips }: { slips: Slips }): ReactNode {
   useDiscardGuard(running || unsaved);
 
   async function save({ from, to, name }: (typeof parts)[number]): Promise<void> {
-    const call = tablesApi.endpoints.slipsPdf.initiate(issued.slice(from, to), { track: false });
+    const call = importApi.endpoints.slipsPdf.initiate(issued.slice(from, to), { track: false });
     if (await download(name, 'application/pdf', await dispatch(call).unwrap()))
       setSaved(names => [...names, name]);
   }

@@ -7,7 +7,7 @@ import { Card } from '../../../components/card';
 import { useConfirm } from '../../../components/confirm';
 import { Text } from '../../../components/text';
 import { useRead } from '../../../hooks/use-read';
-import { tablesApi } from '../../../store/tables-api';
+import { importApi } from '../../../store/import-api';
 import { space } from '../../../theme/theme';
 
 interface SlipsCardProps {
@@ -16,13 +16,13 @@ interface SlipsCardProps {
 }
 
 function useAudience(branchId: string, who: SlipAudience): { ids?: string[]; error?: string } {
-  const { data, error } = useRead(tablesApi.endpoints.slipAudience, { branchId, who });
+  const { data, error } = useRead(importApi.endpoints.slipAudience, { branchId, who });
   return { ids: data?.customerIds, error: error?.message };
 }
 
 /** Offers slips for those who have no PIN yet, and new ones for everyone who has not signed in. */
 export function SlipsCard({ branchId, onStart }: SlipsCardProps): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   const confirm = useConfirm();
   const { ids: withoutPin = [] } = useAudience(branchId, 'no_pin');
   const { ids: waiting, error } = useAudience(branchId, 'not_signed_in');

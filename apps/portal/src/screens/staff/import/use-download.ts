@@ -8,7 +8,7 @@ export function useDownload(): (
   mimeType: string,
   bytes: ArrayBuffer,
 ) => Promise<boolean> {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   return async (name, mimeType, bytes) => {
     const outcome = await saveFile({ name, mimeType, bytes });
     if (outcome === 'failed') throw new Error(t('file.notSaved'));

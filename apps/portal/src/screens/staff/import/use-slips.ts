@@ -1,8 +1,8 @@
-import { type Slip, TABLE_LIMITS } from '@portal/contract';
+import { type Slip, SPREADSHEET_LIMITS } from '@portal/contract';
 import { useState } from 'react';
 import { useAppDispatch } from '../../../hooks/use-store';
-import { tablesApi } from '../../../store/tables-api';
-import { type Batches, useBatches } from '../tables/use-batches';
+import { importApi } from '../../../store/import-api';
+import { type Batches, useBatches } from '../spreadsheets/use-batches';
 
 export interface Slips extends Omit<Batches, 'run'> {
   /** From `start` until `forget`. */
@@ -23,7 +23,7 @@ export function useSlips(): Slips {
 
   async function issue(batch: string[]): Promise<void> {
     const { slips } = await dispatch(
-      tablesApi.endpoints.issuePins.initiate(batch, { track: false }),
+      importApi.endpoints.issuePins.initiate(batch, { track: false }),
     ).unwrap();
     setIssued(earlier => [...earlier, ...slips]);
   }
@@ -34,9 +34,10 @@ export function useSlips(): Slips {
     issued,
     start(customerIds) {
       setWanted(customerIds);
-      void run(customerIds, TABLE_LIMITS.pinsPerCall, issue);
+      void run(customerIds, SPREADSHEET_LIMITS.pinsPerCall, issue);
     },
-    resume: () => void run(wanted ?? [], TABLE_LIMITS.pinsPerCall, issue, batches.progress.done),
+    resume: () =>
+      void run(wanted ?? [], SPREADSHEET_LIMITS.pinsPerCall, issue, batches.progress.done),
     forget() {
       setWanted(undefined);
       setIssued([]);

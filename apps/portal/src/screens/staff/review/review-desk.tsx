@@ -5,7 +5,7 @@ import { ButtonRow } from '../../../components/button';
 import { Freshness } from '../../../components/freshness';
 import { Loaded } from '../../../components/states';
 import { useShortcuts } from '../../../hooks/use-shortcuts';
-import type { Shortcuts } from '../../../platform/shortcuts-types';
+import type { Shortcuts } from '../../../platform/shortcuts/types';
 import type { ApiError } from '../../../services/http';
 import { PaymentFlags } from '../billing/payment-flags';
 import { useStaffNavigation } from '../routes';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../../components/layout';
-import type { RemotePhoto } from '../../../platform/photo-remote';
+import type { RemotePhoto } from '../../../platform/photo/remote';
 import { space, useIsWide } from '../../../theme/theme';
 import { TransferPhoto } from '../billing/transfer-photo';
 import { Pane } from '../parts/pane';

@@ -2,9 +2,9 @@ import type { Evidence, PaymentDetail } from '@portal/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Read } from '../../../components/read';
 import { POLL_MS, useRead } from '../../../hooks/use-read';
-import type { RemotePhoto } from '../../../platform/photo-remote';
+import type { RemotePhoto } from '../../../platform/photo/remote';
 import { billingApi } from '../../../store/staff-billing-api';
-import { tablesApi } from '../../../store/tables-api';
+import { statementsApi } from '../../../store/statements-api';
 import { useTransferPhoto } from '../billing/transfer-photo';
 import { useSeen } from './use-seen';
 
@@ -18,7 +18,7 @@ export interface TransferFacts {
 /** What is loaded ahead is read again when its turn comes: the last decision may have changed it. */
 export function useTransferFacts(id: string, active: boolean): TransferFacts {
   const read = useRead(billingApi.endpoints.staffPayment, id, { pollMs: active ? POLL_MS : 0 });
-  const bank: Read<Evidence> = useRead(tablesApi.endpoints.evidence, id);
+  const bank: Read<Evidence> = useRead(statementsApi.endpoints.evidence, id);
   const photo = useTransferPhoto(id);
 
   const [activeSince, setActiveSince] = useState(Infinity);

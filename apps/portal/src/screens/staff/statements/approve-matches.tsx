@@ -1,13 +1,13 @@
-import { type Branch, type Reconciliation, TABLE_LIMITS } from '@portal/contract';
+import { type Branch, type Reconciliation, SPREADSHEET_LIMITS } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
 import { useConfirm } from '../../../components/confirm';
 import { useFormat } from '../../../i18n/format';
-import { tablesApi } from '../../../store/tables-api';
-import { JobProgress } from '../tables/job-progress';
-import { useBatches } from '../tables/use-batches';
+import { statementsApi } from '../../../store/statements-api';
+import { JobProgress } from '../spreadsheets/job-progress';
+import { useBatches } from '../spreadsheets/use-batches';
 
 interface ApproveMatchesProps {
   branch: Branch;
@@ -16,11 +16,11 @@ interface ApproveMatchesProps {
 
 /** Approves the very matches that were on screen when staff confirmed, and no later ones. */
 export function ApproveMatches({ branch, reconciliation }: ApproveMatchesProps): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   const format = useFormat();
   const confirm = useConfirm();
   const batches = useBatches();
-  const [send] = tablesApi.useApproveMatchesMutation();
+  const [send] = statementsApi.useApproveMatchesMutation();
   const [tally, setTally] = useState({ approved: 0, skipped: 0 });
   const { matches, matchedTotal } = reconciliation;
   const facts = { count: matches.length, total: format.money(matchedTotal, branch) };
@@ -33,7 +33,7 @@ export function ApproveMatches({ branch, reconciliation }: ApproveMatchesProps):
     });
     if (!agreed) return;
     setTally({ approved: 0, skipped: 0 });
-    await batches.run(matches, TABLE_LIMITS.approvalsPerCall, async batch => {
+    await batches.run(matches, SPREADSHEET_LIMITS.approvalsPerCall, async batch => {
       const { approved, skipped } = await send({ branchId: branch.id, matches: batch }).unwrap();
       setTally(sum => ({ approved: sum.approved + approved, skipped: sum.skipped + skipped }));
     });

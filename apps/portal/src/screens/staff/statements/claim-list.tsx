@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/paged-list';
 import { usePagedRead } from '../../../hooks/use-read';
 import { useFormat } from '../../../i18n/format';
-import { tablesApi } from '../../../store/tables-api';
+import { statementsApi } from '../../../store/statements-api';
 import { useStaffNavigation } from '../routes';
 import { DepositLine } from './deposit-line';
 import { MoneyCard } from './money-card';
@@ -18,10 +18,13 @@ interface ClaimListProps {
 
 /** Pending transfers with an exact match, or without one. Each opens in the review screen. */
 export function ClaimList({ branch, match, header }: ClaimListProps): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   const format = useFormat();
   const navigation = useStaffNavigation();
-  const claims = usePagedRead(tablesApi.endpoints.checkedClaims, { branchId: branch.id, match });
+  const claims = usePagedRead(statementsApi.endpoints.checkedClaims, {
+    branchId: branch.id,
+    match,
+  });
   const card = (claim: CheckedClaim) => (
     <MoneyCard
       title={claim.customerName}

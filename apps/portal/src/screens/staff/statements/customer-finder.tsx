@@ -20,7 +20,7 @@ interface CustomerFinderProps {
 
 /** Searches a branch's customers, and lets one be picked. */
 export function CustomerFinder({ branch, value, onChange }: CustomerFinderProps): ReactNode {
-  const { t } = useTranslation(['tables', 'common']);
+  const { t } = useTranslation(['spreadsheets', 'common']);
   const balanceText = useBalanceText();
   const [search, setSearch] = useState('');
   const q = useDeferredValue(search.trim());

@@ -10,9 +10,9 @@ import { showToast } from '../../../components/toast';
 import { Checkbox } from '../../../components/toggles';
 import { useRead } from '../../../hooks/use-read';
 import { useFormat } from '../../../i18n/format';
-import { tablesApi } from '../../../store/tables-api';
+import { statementsApi } from '../../../store/statements-api';
 import { space } from '../../../theme/theme';
-import { useAction } from '../tables/use-action';
+import { useAction } from '../spreadsheets/use-action';
 import { CustomerFinder } from './customer-finder';
 import { DepositLine } from './deposit-line';
 
@@ -26,17 +26,18 @@ interface DepositDialogProps {
 
 /** Settles an unclaimed deposit: as a customer's new transfer, as one already recorded, or as nobody's. */
 export function DepositDialog({ branch, deposit, aside, onClose }: DepositDialogProps): ReactNode {
-  const { t } = useTranslation(['tables', 'common']);
+  const { t } = useTranslation(['spreadsheets', 'common']);
   const format = useFormat();
   const action = useAction();
   const [customer, setCustomer] = useState<Customer>();
   const [separate, setSeparate] = useState(false);
-  const [record] = tablesApi.useRecordDepositMutation();
-  const [assign] = tablesApi.useAssignDepositMutation();
-  const [setAside] = tablesApi.useSetDepositAsideMutation();
+  const [record] = statementsApi.useRecordDepositMutation();
+  const [assign] = statementsApi.useAssignDepositMutation();
+  const [setAside] = statementsApi.useSetDepositAsideMutation();
   const { id } = deposit;
   const claims =
-    useRead(tablesApi.endpoints.depositClaims, { id, customerId: customer?.id }).data?.items ?? [];
+    useRead(statementsApi.endpoints.depositClaims, { id, customerId: customer?.id }).data?.items ??
+    [];
   const amount = format.money(deposit.amount, branch);
 
   const settle = (name: string, work: () => Promise<string>) => (): void =>

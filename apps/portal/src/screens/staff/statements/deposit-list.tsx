@@ -6,18 +6,18 @@ import { Pill } from '../../../components/pill';
 import { Checkbox } from '../../../components/toggles';
 import { usePagedRead } from '../../../hooks/use-read';
 import { useFormat } from '../../../i18n/format';
-import { tablesApi } from '../../../store/tables-api';
+import { statementsApi } from '../../../store/statements-api';
 import { DepositDialog } from './deposit-dialog';
 import { MoneyCard } from './money-card';
 
 /** Deposits that nobody claimed, or those that staff set aside. */
 export function DepositList({ branch, header }: { branch: Branch; header: ReactNode }): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   const format = useFormat();
   const [aside, setAside] = useState(false);
   const [opened, setOpened] = useState<UnclaimedDeposit>();
   const state = aside ? 'aside' : 'open';
-  const deposits = usePagedRead(tablesApi.endpoints.deposits, { branchId: branch.id, state });
+  const deposits = usePagedRead(statementsApi.endpoints.deposits, { branchId: branch.id, state });
   return (
     <>
       <PagedList

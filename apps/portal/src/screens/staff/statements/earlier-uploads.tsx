@@ -9,17 +9,17 @@ import { ListRow } from '../../../components/list-row';
 import { Pill } from '../../../components/pill';
 import { usePagedRead } from '../../../hooks/use-read';
 import { useFormat } from '../../../i18n/format';
-import { tablesApi } from '../../../store/tables-api';
-import { useAction } from '../tables/use-action';
+import { statementsApi } from '../../../store/statements-api';
+import { useAction } from '../spreadsheets/use-action';
 
 /** A branch's uploads, any of which can be withdrawn if it was a mistake. */
 export function EarlierUploads({ branchId }: { branchId: string }): ReactNode {
-  const { t } = useTranslation(['tables', 'common']);
+  const { t } = useTranslation(['spreadsheets', 'common']);
   const format = useFormat();
   const confirm = useConfirm();
   const action = useAction();
-  const uploads = usePagedRead(tablesApi.endpoints.statements, { branchId });
-  const [send] = tablesApi.useWithdrawStatementMutation();
+  const uploads = usePagedRead(statementsApi.endpoints.statements, { branchId });
+  const [send] = statementsApi.useWithdrawStatementMutation();
 
   async function withdraw({ id }: Statement): Promise<void> {
     const agreed = await confirm({

@@ -10,10 +10,10 @@ import { Text } from '../../../components/text';
 import { showToast } from '../../../components/toast';
 import { useRead } from '../../../hooks/use-read';
 import { useFormat } from '../../../i18n/format';
-import { tablesApi } from '../../../store/tables-api';
+import { statementsApi } from '../../../store/statements-api';
 import { space } from '../../../theme/theme';
 import { useStaffNavigation } from '../routes';
-import { useAction } from '../tables/use-action';
+import { useAction } from '../spreadsheets/use-action';
 import { DepositLine } from './deposit-line';
 import { VerdictPill } from './verdict-pill';
 
@@ -31,11 +31,11 @@ function Suggestions({
   onApproved,
   suggestions,
 }: EvidenceProps & Pick<Evidence, 'suggestions'>): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   const format = useFormat();
   const confirm = useConfirm();
   const action = useAction();
-  const [assign] = tablesApi.useAssignDepositMutation();
+  const [assign] = statementsApi.useAssignDepositMutation();
   const facts = { name: payment.customerName, amount: format.money(payment.amount, payment) };
 
   async function approveWith({ id, text }: Deposit): Promise<void> {
@@ -78,10 +78,10 @@ function Suggestions({
 
 function EvidenceCard(props: EvidenceProps): ReactNode {
   const { payment } = props;
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   const format = useFormat();
   const navigation = useStaffNavigation();
-  const { data: evidence, error, refresh } = useRead(tablesApi.endpoints.evidence, payment.id);
+  const { data: evidence, error, refresh } = useRead(statementsApi.endpoints.evidence, payment.id);
   const pending = payment.status === 'pending';
   if (!evidence) {
     return (

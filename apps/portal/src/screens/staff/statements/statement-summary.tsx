@@ -15,7 +15,7 @@ export function StatementSummary({
   preview: StatementPreview;
   unit: Currency;
 }): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   const format = useFormat();
   const { deposits, total, known, otherLines, lookalikes, firstDay, lastDay, sample } = preview;
   const counted = (number: number): string | null => (number ? t('number', { number }) : null);

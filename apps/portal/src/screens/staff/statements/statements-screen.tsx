@@ -9,9 +9,9 @@ import { Empty, Loaded } from '../../../components/states';
 import { Text } from '../../../components/text';
 import { useRead } from '../../../hooks/use-read';
 import { useFormat } from '../../../i18n/format';
-import { tablesApi } from '../../../store/tables-api';
+import { statementsApi } from '../../../store/statements-api';
 import { useStaffNavigation } from '../routes';
-import { ForOneBranch, WorkingBranchSelect } from '../tables/one-branch';
+import { ForOneBranch, WorkingBranchSelect } from '../spreadsheets/one-branch';
 import { ApproveMatches } from './approve-matches';
 import { ClaimList } from './claim-list';
 import { DepositList } from './deposit-list';
@@ -19,10 +19,10 @@ import { DepositList } from './deposit-list';
 const LISTS = ['exact', 'none', 'deposits'] as const;
 
 function BranchStatements({ branch }: { branch: Branch }): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   const format = useFormat();
   const navigation = useStaffNavigation();
-  const read = useRead(tablesApi.endpoints.reconciliation, { branchId: branch.id });
+  const read = useRead(statementsApi.endpoints.reconciliation, { branchId: branch.id });
   const [list, setList] = useState<(typeof LISTS)[number]>('exact');
   const upload = {
     icon: 'upload',
@@ -92,7 +92,7 @@ function BranchStatements({ branch }: { branch: Branch }): ReactNode {
 }
 
 export default function StatementsScreen(): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   return (
     <ForOneBranch title={t('statements.title')}>
       {branch => <BranchStatements key={branch.id} branch={branch} />}

@@ -1,27 +1,27 @@
-import { type Branch, TABLE_LIMITS } from '@portal/contract';
+import { type Branch, SPREADSHEET_LIMITS } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
 import { Page } from '../../../components/page';
 import { showToast } from '../../../components/toast';
-import { tablesApi } from '../../../store/tables-api';
+import { statementsApi } from '../../../store/statements-api';
 import { useStaffNavigation } from '../routes';
-import { ChooseFileCard } from '../tables/choose-file-card';
-import { ForOneBranch } from '../tables/one-branch';
-import { TableReview } from '../tables/table-review';
-import { useAction } from '../tables/use-action';
-import { useTableFile } from '../tables/use-table-file';
+import { ChooseFileCard } from '../spreadsheets/choose-file-card';
+import { ForOneBranch } from '../spreadsheets/one-branch';
+import { SpreadsheetReview } from '../spreadsheets/spreadsheet-review';
+import { useAction } from '../spreadsheets/use-action';
+import { useSpreadsheetFile } from '../spreadsheets/use-spreadsheet-file';
 import { EarlierUploads } from './earlier-uploads';
 import { StatementSummary } from './statement-summary';
 
 function BranchUpload({ branch }: { branch: Branch }): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   const navigation = useStaffNavigation();
   const action = useAction();
-  const [read] = tablesApi.usePreviewStatementMutation();
-  const [store] = tablesApi.useUploadStatementMutation();
-  const file = useTableFile(branch.id, upload => read(upload).unwrap());
+  const [read] = statementsApi.usePreviewStatementMutation();
+  const [store] = statementsApi.useUploadStatementMutation();
+  const file = useSpreadsheetFile(branch.id, upload => read(upload).unwrap());
   const page = { title: t('upload.open'), subtitle: branch.name };
 
   if (!file.current) {
@@ -30,7 +30,7 @@ function BranchUpload({ branch }: { branch: Branch }): ReactNode {
         <ChooseFileCard
           title={t('upload.title')}
           about={t('upload.about')}
-          maxRows={TABLE_LIMITS.statementRows}
+          maxRows={SPREADSHEET_LIMITS.statementRows}
           file={file}
         />
         <EarlierUploads branchId={branch.id} />
@@ -61,19 +61,19 @@ function BranchUpload({ branch }: { branch: Branch }): ReactNode {
   );
   return (
     <Page {...page} footer={footer}>
-      <TableReview
+      <SpreadsheetReview
         file={file}
         labels={t('statementField', { returnObjects: true })}
         columnsHint={t(preview.remembered ? 'columns.remembered' : 'columns.toRemember')}
       >
         <StatementSummary preview={preview} unit={branch} />
-      </TableReview>
+      </SpreadsheetReview>
     </Page>
   );
 }
 
 export default function UploadScreen(): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   return (
     <ForOneBranch title={t('upload.open')}>
       {branch => <BranchUpload key={branch.id} branch={branch} />}

@@ -18,7 +18,7 @@ function verdictOf({ exact, used, suggestions }: Findings): keyof typeof LOOKS {
 
 /** What the statements say about a pending transfer, in a word or two. */
 export function VerdictPill({ findings }: { findings: Findings }): ReactNode {
-  const { t } = useTranslation('tables');
+  const { t } = useTranslation('spreadsheets');
   const verdict = verdictOf(findings);
   return <Pill label={t(`verdict.${verdict}`)} {...LOOKS[verdict]} />;
 }

@@ -1,8 +1,8 @@
 import { FAILING_AMOUNT } from '../../../adapters/stand-in';
-import type { Context } from '../../../context';
 import type { StandInRow } from '../../../db/tables/cards';
-import { Reader } from '../../../wording';
-import { disc, html, type Html, htmlPage } from '../../documents/html-page';
+import { Reader } from '../../../i18n/reader';
+import type { Context } from '../../../runtime/context';
+import { disc, html, type Html, htmlPage } from '../../pages/html-page';
 
 const en = {
   title: 'Pay by card',

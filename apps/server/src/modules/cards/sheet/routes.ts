@@ -2,8 +2,8 @@ import { check } from '@portal/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { StandIn, TestCard } from '../../../adapters/stand-in';
-import type { Context } from '../../../context';
 import { found, invalidFields, notFound, unreadable } from '../../../refusal';
+import type { Context } from '../../../runtime/context';
 import { readMultipart } from '../../multipart';
 import { type Route, route } from '../../route';
 

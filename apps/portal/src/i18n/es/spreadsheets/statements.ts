@@ -1,0 +1,127 @@
+import type en from '../../en/spreadsheets/statements';
+
+/** Model-translated. */
+export default {
+  statements: {
+    title: 'Extractos bancarios',
+    none: 'Aún no hay extractos',
+    noneHint:
+      'Sube el extracto del banco para ver qué transferencias llegaron de verdad y aprobarlas juntas.',
+    through: 'Los extractos llegan hasta el {{day}}',
+  },
+  list: {
+    exact: 'Coinciden ({{number, number}})',
+    none: 'Sin depósito ({{number, number}})',
+    deposits: 'Sin dueño ({{number, number}})',
+  },
+  empty: {
+    exact: 'No hay coincidencias exactas',
+    exactHint:
+      'Una transferencia aparece aquí cuando su importe, fecha y referencia coinciden con un solo depósito.',
+    none: 'Ninguna transferencia sin depósito',
+    noneHint: 'Aquí aparecen las transferencias pendientes sin coincidencia exacta.',
+    open: 'Todos los depósitos tienen dueño',
+    openHint: 'Aquí aparece el dinero que llega sin una transferencia registrada.',
+    aside: 'No hay nada apartado',
+    asideHint: 'Aparta los depósitos que no son de un cliente, como los intereses.',
+  },
+  verdict: {
+    exact: 'Coincide',
+    used: 'Depósito ya usado',
+    suggested: 'Posible',
+    none: 'No aparece',
+  },
+  doubt: {
+    two_candidates:
+      'La referencia coincide, pero otro depósito u otra transferencia puede ser el mismo dinero.',
+    short_reference: 'La referencia aparece, pero es demasiado corta o común para estar seguros.',
+    partial_reference: 'La referencia está escrita de otra forma o es parte de una más larga.',
+    other_amount: 'La referencia coincide, pero el banco muestra otro importe.',
+    amount_only: 'Solo coinciden el importe y la fecha.',
+  },
+  evidence: {
+    title: 'Extracto',
+    failed: 'No se pudo consultar el extracto. Reintentar',
+    used: 'Este depósito ya respalda otro pago. Comparar',
+    approveWith: 'Aprobar con esta línea',
+    approve: 'Aprobar',
+    confirmTitle: '¿Aprobar {{amount}} de {{name}}?',
+    confirm: 'El depósito «{{text}}» respaldará este pago y nunca podrá respaldar otro.',
+  },
+  approve: {
+    button_one: 'Aprobar 1 coincidencia · {{total}}',
+    button_other: 'Aprobar {{count, number}} coincidencias · {{total}}',
+    title_one: '¿Aprobar 1 transferencia?',
+    title_other: '¿Aprobar {{count, number}} transferencias?',
+    message:
+      'Se abonarán {{total}} y cada cliente recibirá su recibo y un aviso. No cambia el estado de ningún servicio.',
+    confirm: 'Aprobar',
+    running: 'Aprobando',
+    done_one: '1 transferencia aprobada.',
+    done_other: '{{count, number}} transferencias aprobadas.',
+    skipped_one: 'Se omitió 1: ya estaba decidida o dejó de coincidir.',
+    skipped_other: 'Se omitieron {{count, number}}: ya estaban decididas o dejaron de coincidir.',
+  },
+  deposit: {
+    title: '¿De quién es este depósito?',
+    showAside: 'Ver los apartados',
+    mentioned: 'Quizá declarado',
+    customer: 'Cliente',
+    search: 'Nombre, código o número anterior',
+    results: 'Resultados',
+    standing: '{{code}} · Saldo {{balance}}',
+    record: 'Registrar transferencia de {{amount}}',
+    credited: '{{amount}} abonados a {{name}}',
+    resembles_one: 'Esta transferencia puede ser el mismo dinero.',
+    resembles_other: 'Una de estas transferencias puede ser el mismo dinero.',
+    match: { pending: 'Es esta: aprobarla', approved: 'Es esta' },
+    matched: 'El depósito ya respalda ese pago',
+    separate: 'No, es un pago distinto',
+    setAside: 'No es de un cliente: apartar',
+    wasSetAside: 'Depósito apartado',
+    putBack: 'Devolver a la lista',
+    wasPutBack: 'Depósito devuelto a la lista',
+  },
+  upload: {
+    open: 'Subir un extracto',
+    short: 'Subir',
+    title: 'El archivo del banco',
+    about:
+      'Usa el archivo tal como lo entrega el banco. Puede solaparse con los anteriores: ningún depósito se añade dos veces.',
+    deposits_one: '1 depósito',
+    deposits_other: '{{count, number}} depósitos',
+    period: 'Periodo',
+    total: 'Total de abonos',
+    known: 'Ya subidos',
+    otherLines: 'Otras líneas, no se guardan',
+    lookalikes_one:
+      '1 depósito nuevo tiene el día y el importe de uno anterior con otro texto. Revisa que las columnas sean las de la última vez.',
+    lookalikes_other:
+      '{{count, number}} depósitos nuevos tienen el día y el importe de otros anteriores con otro texto. Revisa que las columnas sean las de la última vez.',
+    add_one: 'Añadir 1 depósito',
+    add_other: 'Añadir {{count, number}} depósitos',
+    confirm: 'Añadir el extracto',
+    added_one: '1 depósito nuevo añadido',
+    added_other: '{{count, number}} depósitos nuevos añadidos',
+  },
+  uploads: {
+    title: 'Extractos anteriores',
+    added_one: '1 depósito nuevo · {{when}}',
+    added_other: '{{count, number}} depósitos nuevos · {{when}}',
+    withdraw: 'Retirar',
+    withdrawn: 'Retirado',
+    confirmTitle: '¿Retirar este extracto?',
+    confirm:
+      'Los depósitos que añadió dejan de conciliarse y de aparecer. Los que ya respaldan un pago se conservan. Puedes volver a subir el archivo.',
+  },
+  statementField: {
+    date: 'Fecha',
+    description: 'Descripción',
+    reference: 'Referencia',
+    details: 'Más detalles',
+    amount: 'Importe',
+    direction: 'Marca de cargo o abono',
+    credit: 'Abonos',
+    debit: 'Cargos',
+  },
+} satisfies typeof en;

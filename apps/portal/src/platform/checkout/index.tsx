@@ -1,0 +1,73 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { Empty, Loading } from '../../components/states';
+import { useTheme } from '../../theme/theme';
+import { FullScreen } from '../full-screen';
+import type { CheckoutProps } from './types';
+
+/** The host and the path, without any user name that could pose as the host. */
+const ADDRESS = /^https?:\/\/(?:[^/?#]*@)?([^/?#]+)([^?#]*)/;
+
+export function Checkout({ url, paymentId, onClose }: CheckoutProps): ReactNode {
+  const { t } = useTranslation(['device', 'common']);
+  const cover = [StyleSheet.absoluteFill, { backgroundColor: useTheme().colours.page }];
+  const [address, setAddress] = useState(url);
+  const [attempt, setAttempt] = useState(0);
+  const closed = useRef(false);
+  const [visible, setVisible] = useState(true);
+
+  // iOS strands a modal that is closed together with one above it, and the pay sheet lies under
+  // this one. So there `onClose` waits until this one has gone.
+  function close() {
+    if (closed.current) return;
+    closed.current = true;
+    if (Platform.OS === 'ios') setVisible(false);
+    else onClose();
+  }
+
+  // The host is not compared: it is the server's setting, and coming back approves nothing.
+  function endsCheckout(next: string): boolean {
+    const returned = ADDRESS.exec(next)?.[2] === `/payments/${paymentId}`;
+    if (returned) close();
+    return returned;
+  }
+
+  return (
+    <FullScreen
+      title={t('checkout.title')}
+      subtitle={ADDRESS.exec(address)?.[1]}
+      onClose={close}
+      visible={visible}
+      onDismiss={onClose}
+    >
+      <WebView
+        key={attempt}
+        source={{ uri: url }}
+        onShouldStartLoadWithRequest={request => !endsCheckout(request.url)}
+        // Android doesn't ask before it loads the answer to a POST.
+        onNavigationStateChange={state => endsCheckout(state.url) || setAddress(state.url)}
+        onRenderProcessGone={close}
+        onContentProcessDidTerminate={close}
+        startInLoadingState
+        renderLoading={() => (
+          <View style={cover}>
+            <Loading />
+          </View>
+        )}
+        renderError={() => (
+          <View style={cover}>
+            <Empty
+              icon="wifi-off"
+              tone="warning"
+              title={t('checkout.failedTitle')}
+              message={t('checkout.failed')}
+              action={{ label: t('common:action.retry'), onPress: () => setAttempt(attempt + 1) }}
+            />
+          </View>
+        )}
+      />
+    </FullScreen>
+  );
+}

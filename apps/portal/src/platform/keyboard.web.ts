@@ -1,5 +1,0 @@
-import type * as Phone from './keyboard';
-
-// A browser keeps the focused field in view by itself.
-export const useFieldInView: typeof Phone.useFieldInView = () => ({});
-export const useKeyboardOpen: typeof Phone.useKeyboardOpen = () => false;

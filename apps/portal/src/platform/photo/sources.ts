@@ -1,0 +1,19 @@
+import { File } from 'expo-file-system';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { removeIfPresent } from '../files/cache';
+import type { OpenGallery, OriginalOutcome, WatchDrops } from './types';
+
+/** The camera and the picker both leave a temporary copy, which may hold the photo's location. */
+export function chosenCopy(uri: string): OriginalOutcome {
+  return { status: 'chosen', original: { uri, release: () => removeIfPresent(new File(uri)) } };
+}
+
+/** The system's photo picker runs outside the app, so it needs no permission. */
+export const openGallery: OpenGallery = async () => {
+  const reply = await launchImageLibrary({ mediaType: 'photo', selectionLimit: 1 });
+  if (reply.didCancel) return { status: 'cancelled' };
+  const uri = reply.assets?.[0]?.uri;
+  return uri ? chosenCopy(uri) : { status: 'failed' };
+};
+
+export const watchDrops: WatchDrops | null = null;

@@ -1,5 +1,0 @@
-import type { ListenForKeys } from './shortcuts-types';
-
-export const hasShortcuts: boolean = false;
-
-export const listenForKeys: ListenForKeys = () => () => undefined;

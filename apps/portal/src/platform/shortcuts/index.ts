@@ -1,0 +1,5 @@
+import type { ListenForKeys } from './types';
+
+export const hasShortcuts: boolean = false;
+
+export const listenForKeys: ListenForKeys = () => () => undefined;

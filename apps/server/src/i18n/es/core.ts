@@ -1,0 +1,3 @@
+import type en from '../en/core';
+
+export default {} satisfies typeof en;

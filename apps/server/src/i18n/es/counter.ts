@@ -1,0 +1,3 @@
+import type en from '../en/counter';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/operations';
+
+export default {} satisfies typeof en;

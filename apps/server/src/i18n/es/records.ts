@@ -1,0 +1,3 @@
+import type en from '../en/records';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/service';
+
+export default {} satisfies typeof en;

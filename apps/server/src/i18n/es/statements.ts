@@ -1,0 +1,3 @@
+import type en from '../en/statements';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/transfers';
+
+export default {} satisfies typeof en;

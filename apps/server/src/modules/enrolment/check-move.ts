@@ -1,0 +1,31 @@
+import type { CustomerRow } from '../../db/tables/core';
+import type { Trx } from '../../db/types';
+import { invalid } from '../../refusal';
+import { branchOf } from '../branches/queries';
+import type { Scope } from '../caller';
+import { openBranch } from '../customers/placement';
+
+/** A customer changes branch only when settled, and never to another currency once invoiced. */
+export async function checkMove(
+  trx: Trx,
+  scope: Scope,
+  customer: CustomerRow,
+  branchId: string,
+): Promise<void> {
+  const target = await openBranch(trx, scope, branchId);
+  const waiting = await trx
+    .selectFrom('payments')
+    .select('id')
+    .where('customerId', '=', customer.id)
+    .where('status', 'in', ['pending', 'processing'])
+    .executeTakeFirst();
+  if (customer.balance !== 0 || waiting) throw invalid('branchId', 'branchNotSettled');
+  if (target.currency === (await branchOf(trx, customer)).currency) return;
+  const invoice = await trx
+    .selectFrom('invoices')
+    .select('id')
+    .where('customerId', '=', customer.id)
+    .limit(1)
+    .executeTakeFirst();
+  if (invoice) throw invalid('branchId', 'branchOtherCurrency');
+}

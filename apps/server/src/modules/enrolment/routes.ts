@@ -1,0 +1,32 @@
+import {
+  customerCreateRequest,
+  customerEditRequest,
+  customerSchema,
+  idParams,
+  newCustomerSchema,
+} from '@portal/contract';
+import { type Route, route } from '../route';
+import { createCustomer } from './create-customer';
+import { editCustomer } from './edit-customer';
+
+export const enrolmentRoutes: Route[] = [
+  route({
+    method: 'POST',
+    url: '/customers',
+    summary: 'Create a customer. Only this reply holds the one-time PIN',
+    access: 'staff',
+    body: customerCreateRequest,
+    returns: newCustomerSchema,
+    handle: ({ ctx, caller, body }) => createCustomer(ctx, caller, body),
+  }),
+  route({
+    method: 'PATCH',
+    url: '/customers/:id',
+    summary: 'Edit a customer or change their service status',
+    access: 'staff',
+    params: idParams,
+    body: customerEditRequest,
+    returns: customerSchema,
+    handle: ({ ctx, caller, params, body }) => editCustomer(ctx, caller, params.id, body),
+  }),
+];

@@ -1,0 +1,88 @@
+import type { Instant, PaymentDetail, Review } from '@portal/contract';
+import type { CustomerRow, PaymentRow } from '../../db/tables/core';
+import type { Db } from '../../db/types';
+import type { Context } from '../../runtime/context';
+import { type Caller, covers, type Scope } from '../caller';
+import { invoicesOfPayment } from '../payments/invoices-of-payment';
+import { findPayment, reviewerName } from '../payments/queries';
+import { presentReceipt } from '../payments/receipt-queries';
+import { flagsOf } from '../proofs/flags';
+import { previewReconnection } from '../service/change-status';
+
+function matchOf(amount: number, owed: number): Review['invoiceMatch'] {
+  if (owed === 0) return 'none';
+  if (amount === owed) return 'exact';
+  return amount < owed ? 'under' : 'over';
+}
+
+async function reviewOf(
+  db: Db,
+  now: Instant,
+  scope: Scope,
+  {
+    payment,
+    customer,
+    invoices,
+  }: { payment: PaymentRow; customer: CustomerRow; invoices: PaymentDetail['invoices'] },
+): Promise<Review> {
+  const selectedRemaining = invoices.reduce(
+    (sum, invoice) => sum + (invoice.selected ? invoice.remaining : 0),
+    0,
+  );
+  return {
+    customerCode: customer.code,
+    serviceStatus: customer.serviceStatus,
+    balance: customer.balance,
+    balanceAfterApproval: customer.balance - (payment.status === 'pending' ? payment.amount : 0),
+    invoiceMatch: matchOf(payment.amount, selectedRemaining),
+    selectedRemaining,
+    reconnectionCharge: (await previewReconnection(db, now, customer)).total,
+    reviewerName: await reviewerName(db, payment),
+    flags: await flagsOf(db, scope, payment),
+  };
+}
+
+export async function paymentDetail(
+  { db, clock }: Context,
+  caller: Caller,
+  id: string,
+): Promise<PaymentDetail> {
+  const payment = await findPayment(db, caller, id);
+  const invoices = await invoicesOfPayment(db, id);
+  const events = await db
+    .selectFrom('payment_events')
+    .select(['kind', 'at', 'note'])
+    .where('paymentId', '=', id)
+    .orderBy('position')
+    .execute();
+  const receipt = await db
+    .selectFrom('receipts')
+    .selectAll()
+    .where('paymentId', '=', id)
+    .orderBy('sequence', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const detail: PaymentDetail = {
+    ...payment,
+    unappliedAmount: payment.unapplied,
+    invoices,
+    events,
+    receipt: receipt ? presentReceipt(receipt) : null,
+    receiptId: receipt && !receipt.voided ? receipt.id : null,
+  };
+  if (caller.role === 'customer') return detail;
+
+  const customer = await db
+    .selectFrom('customers')
+    .selectAll()
+    .where('id', '=', payment.customerId)
+    .executeTakeFirstOrThrow();
+  // How a customer stands after moving to another branch is that branch's business.
+  if (!covers(caller.scope, customer.branchId)) {
+    const own = invoices.filter(invoice => covers(caller.scope, invoice.branchId));
+    return { ...detail, invoices: own, customerName: customer.name, possibleDuplicate: false };
+  }
+  const review = await reviewOf(db, clock.now(), caller.scope, { payment, customer, invoices });
+  const possibleDuplicate = review.flags.some(({ kind }) => kind === 'duplicate');
+  return { ...detail, customerName: customer.name, possibleDuplicate, review };
+}

@@ -1,0 +1,60 @@
+import type { Instant, InvoiceSummary } from '@portal/contract';
+import { randomCode } from '../../adapters/secrets';
+import { branchTime } from '../../billing/branch-time';
+import { newId } from '../../db/ids';
+import type { PaymentRow } from '../../db/tables/core';
+import type { Trx } from '../../db/types';
+import { takeNumbers } from '../branches/numbers';
+import { branchOf } from '../branches/queries';
+import { documentNumber, issuerJson } from '../invoices/issuer';
+import { addEvent } from './events';
+import { invoicesOfPayment } from './invoices-of-payment';
+
+const CODE_LENGTH = 12;
+
+export interface ReceiptLine extends Pick<
+  InvoiceSummary,
+  'number' | 'kind' | 'description' | 'periodStart' | 'periodEnd'
+> {
+  appliedAmount: number;
+}
+
+/** Issues the valid receipt of an approved payment whose customer is locked. */
+export async function issueReceipt(
+  trx: Trx,
+  now: Instant,
+  payment: PaymentRow,
+  customerName: string,
+): Promise<void> {
+  const branch = await branchOf(trx, payment);
+  const lines = (await invoicesOfPayment(trx, payment.id))
+    .filter(invoice => invoice.appliedAmount > 0)
+    .map(({ number, kind, description, periodStart, periodEnd, appliedAmount }): ReceiptLine => ({
+      number,
+      kind,
+      description,
+      periodStart,
+      periodEnd,
+      appliedAmount,
+    }));
+  const issuer = await issuerJson(trx, branch);
+  const sequence = await takeNumbers(trx, branch.id, 'receipt', 1);
+  await trx
+    .insertInto('receipts')
+    .values({
+      id: newId(),
+      paymentId: payment.id,
+      branchId: branch.id,
+      sequence,
+      number: documentNumber(branch, 'receipt', sequence),
+      verificationCode: randomCode(CODE_LENGTH),
+      customerName,
+      issuer,
+      lines: JSON.stringify(lines),
+      issuedAt: now,
+      issuedOn: branchTime(now, branch.timezone).today,
+      voided: 0,
+    })
+    .execute();
+  await addEvent(trx, now, payment.id, 'receipt_issued');
+}

@@ -1,0 +1,4 @@
+/** A bank reference without case or spacing. */
+export function referenceKeyOf(reference: string): string {
+  return reference.normalize('NFKC').replace(/\s/g, '').toUpperCase();
+}

@@ -1,0 +1,28 @@
+import type { CustomerRow, PaymentRow } from '../../db/tables/core';
+import type { Trx } from '../../db/types';
+import { alreadyDecided } from '../../refusal';
+import type { StaffCaller } from '../caller';
+import { lockPayment, reviewerName } from '../payments/queries';
+
+/** Locks a transfer for a decision. When two reviewers act at once, the second is told who did what. */
+export async function lockPendingTransfer(
+  trx: Trx,
+  staff: StaffCaller,
+  id: string,
+): Promise<{ payment: PaymentRow; customer: CustomerRow }> {
+  const locked = await lockPayment(trx, staff, id);
+  const { method, status } = locked.payment;
+  if (status === 'pending') return locked;
+  if (method === 'card') {
+    throw alreadyDecided({
+      en: 'Only the card processor decides a card payment.',
+      es: 'Solo el procesador de tarjetas decide un pago con tarjeta.',
+    });
+  }
+  const name = await reviewerName(trx, locked.payment);
+  const approved = status === 'approved';
+  throw alreadyDecided({
+    en: `${name} already ${approved ? 'approved' : 'rejected'} this payment.`,
+    es: `${name} ya ${approved ? 'aprobó' : 'rechazó'} este pago.`,
+  });
+}

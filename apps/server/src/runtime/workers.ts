@@ -1,0 +1,64 @@
+import cluster, { type Worker } from 'node:cluster';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import type { Listener } from '../http/listen';
+import type { Context } from './context';
+import type { Settings } from './settings';
+import { StartError } from './start-error';
+
+/** What a worker tells the main process, once. */
+export type WorkerReport = { url: string } | { failure: string };
+
+const DEFAULT_MOST = 3;
+const RESTART_MS = 1000;
+
+/** A request's garbage is small and short-lived. V8's default for it costs each worker about 40 MB. */
+const WORKER_FLAGS = ['--max-semi-space-size=2'];
+
+/** A database in memory cannot be shared. */
+export function workerCount({ WORKERS, DATABASE_URL }: Settings): number {
+  if (DATABASE_URL === ':memory:') return 1;
+  return WORKERS ?? Math.min(DEFAULT_MOST, availableParallelism());
+}
+
+/** Answers requests in worker processes that share the port, and replaces any that dies. */
+export async function listenInWorkers(ctx: Context, count: number): Promise<Listener> {
+  cluster.setupPrimary({ execArgv: [...WORKER_FLAGS, ...process.execArgv] });
+  const workers = new Set<Worker>();
+  let state: 'starting' | 'serving' | 'closing' = 'starting';
+
+  function start(): Promise<WorkerReport> {
+    const worker = cluster.fork();
+    workers.add(worker);
+    return new Promise(resolve => {
+      worker.once('message', resolve);
+      // A message to a worker that has just died fails; its exit follows.
+      worker.on('error', error => ctx.log.warn({ err: error }, 'worker unreachable'));
+      worker.once('exit', (code, signal) => {
+        workers.delete(worker);
+        resolve({ failure: `A worker process stopped (${signal ?? code}).` });
+        if (state !== 'serving') return;
+        ctx.log.error({ code, signal }, 'worker stopped');
+        setTimeout(() => state === 'serving' && start(), RESTART_MS);
+      });
+    });
+  }
+
+  async function close(): Promise<void> {
+    state = 'closing';
+    await Promise.all(
+      [...workers].map(worker => (worker.process.kill('SIGTERM'), once(worker.process, 'exit'))),
+    );
+  }
+
+  let url = '';
+  for (const report of await Promise.all(Array.from({ length: count }, start))) {
+    if ('failure' in report) {
+      await close();
+      throw new StartError(report.failure);
+    }
+    url = report.url;
+  }
+  state = 'serving';
+  return { url, close };
+}
