@@ -25,6 +25,11 @@ export default ts.config(
     ignores: tests,
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
+  {
+    // A catalogue's messages all give text.
+    files: ['apps/server/src/i18n/*/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
   { files: tests, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
   {
     // Metro, Babel and Jest load CommonJS, and Metro finds assets through require().

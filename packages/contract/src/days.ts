@@ -41,6 +41,13 @@ export function dueDateInMonth(day: Day, months: number, dueDay: number): Day {
   return dayAt(Date.UTC(year, month + months, dueDay), 0);
 }
 
+/** The same day of a later month, or that month's last day. */
+export function addMonths(day: Day, months: number): Day {
+  const same = dueDateInMonth(day, months, dayOfMonth(day));
+  const last = dueDateInMonth(day, months + 1, 0);
+  return same < last ? same : last;
+}
+
 /** The first due date that is later than `day`. */
 export function dueDateAfter(day: Day, dueDay: number): Day {
   return dueDateInMonth(day, dayOfMonth(day) < dueDay ? 0 : 1, dueDay);

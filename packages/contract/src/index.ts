@@ -10,6 +10,7 @@ export * from './schemas/audit';
 export * from './schemas/auth';
 export * from './schemas/branches';
 export * from './schemas/card-alerts';
+export * from './schemas/credits';
 export * from './schemas/customers';
 export * from './schemas/dashboard';
 export * from './schemas/home';

@@ -9,6 +9,9 @@ export const LIMITS = {
   passwordMax: 200,
   pageSize: 200,
   invoicesPerPayment: 100,
+  monthsAhead: 12,
+  /** A period is at most this long, and starts at most this far ahead. */
+  periodMonths: 13,
   /** A transfer is at most this many times the balance. */
   transferBalanceFactor: 3,
   transferAgeDays: 60,

@@ -6,8 +6,7 @@ import { ListRow, type ListRowProps } from './list-row';
 import { PaymentPill } from './status-pills';
 
 interface PaymentRowProps extends Pick<ListRowProps, 'onPress' | 'action'> {
-  payment: Currency &
-    Pick<PaymentSummary, 'amount' | 'method' | 'status' | 'createdAt' | 'reversedAt'>;
+  payment: Currency & Pick<PaymentSummary, 'amount' | 'method' | 'label' | 'createdAt'>;
   /** Leads the second line, such as the customer's name in a staff list. */
   note?: string;
 }

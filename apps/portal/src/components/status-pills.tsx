@@ -16,6 +16,7 @@ const PAYMENT_TONES = {
   rejected: 'bad',
   failed: 'bad',
   reversed: 'quiet',
+  cancelled: 'quiet',
 } as const;
 
 const INVOICE_TONES = {
@@ -25,28 +26,18 @@ const INVOICE_TONES = {
   void: 'quiet',
 } as const;
 
-type PaymentState = Pick<PaymentSummary, 'status' | 'reversedAt'>;
-
-/** A reversed payment keeps the status `approved`, and reads "Reversed". */
-export function shownPaymentStatus(payment: PaymentState): keyof typeof PAYMENT_TONES {
-  return payment.reversedAt ? 'reversed' : payment.status;
-}
-
-/** A card payment that failed only because its customer did not go through with it. */
-export function wasCancelled({ failureReason }: Partial<PaymentSummary>): boolean {
-  return failureReason === 'cancelled' || failureReason === 'abandoned';
-}
-
 export function ServicePill({ status }: { status: ServiceStatus }): ReactNode {
   const { t } = useTranslation();
   return <Pill label={t(`serviceStatus.${status}`)} {...SERVICE_LOOKS[status]} />;
 }
 
-export function PaymentPill({ payment }: { payment: PaymentState }): ReactNode {
+export function PaymentPill({
+  payment: { label },
+}: {
+  payment: Pick<PaymentSummary, 'label'>;
+}): ReactNode {
   const { t } = useTranslation();
-  if (wasCancelled(payment)) return <Pill label={t('paymentStatus.cancelled')} tone="quiet" />;
-  const status = shownPaymentStatus(payment);
-  return <Pill label={t(`paymentStatus.${status}`)} tone={PAYMENT_TONES[status]} />;
+  return <Pill label={t(`paymentStatus.${label}`)} tone={PAYMENT_TONES[label]} />;
 }
 
 interface InvoicePillProps {

@@ -6,7 +6,7 @@ import type {
   NewCustomer,
   OneTimePin,
   Page,
-  Reconnection,
+  BillingChange,
 } from '@portal/contract';
 import { api, pagedQuery } from './api';
 import {
@@ -35,7 +35,7 @@ export const customersApi = api.injectEndpoints({
       query: id => recordUrl('/customers', id),
       providesTags: ['Customer'],
     }),
-    reconnection: build.query<Reconnection, string>({
+    reconnection: build.query<BillingChange, string>({
       query: id => ({ url: recordUrl('/customers', id, 'reconnection'), save: false }),
       keepUnusedDataFor: 0,
     }),

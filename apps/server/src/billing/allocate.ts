@@ -1,8 +1,8 @@
 import type { Day } from '@portal/contract';
 
-/** Unapplied money: an approved payment, or (null) imported opening credit. */
+/** What is unspent of one credit. */
 export interface Funds {
-  paymentId: string | null;
+  creditId: string;
   available: number;
 }
 
@@ -13,7 +13,7 @@ export interface Debt {
 }
 
 export interface Allocation {
-  paymentId: string | null;
+  creditId: string;
   invoiceId: string;
   amount: number;
 }
@@ -27,11 +27,11 @@ export function allocate(funds: Funds[], debts: Debt[], chosen: ReadonlySet<stri
   const queue = debts.map(debt => ({ ...debt })).sort((a, b) => (rank(a) < rank(b) ? -1 : 1));
   const allocations: Allocation[] = [];
   let next = 0;
-  for (const { paymentId, available } of funds) {
+  for (const { creditId, available } of funds) {
     let left = available;
     for (let debt = queue[next]; debt && left > 0; debt = queue[next]) {
       const amount = Math.min(left, debt.remaining);
-      allocations.push({ paymentId, invoiceId: debt.id, amount });
+      allocations.push({ creditId, invoiceId: debt.id, amount });
       left -= amount;
       debt.remaining -= amount;
       if (debt.remaining === 0) next++;

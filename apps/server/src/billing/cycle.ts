@@ -21,7 +21,7 @@ export interface Cycle {
   billFrom: Day;
   dueDay: number;
   monthlyPrice: number;
-  /** Periods of invoices that are not void. The cycle steps over them. */
+  /** Days that stand billed or were waived. The cycle steps over them. */
   billed: Period[];
 }
 
@@ -30,10 +30,14 @@ export function firstUnbilledDay(from: Day, billed: Period[]): Day {
   return covering ? firstUnbilledDay(addDays(covering.periodEnd, 1), billed) : from;
 }
 
-/** Rounds half up, in integers. Even one day costs at least one minor unit. */
+/** Rounds half up, in integers. */
+export function share(amount: number, part: number, whole: number): number {
+  return Number((2n * BigInt(amount) * BigInt(part) + BigInt(whole)) / (2n * BigInt(whole)));
+}
+
+/** Even one day costs at least one minor unit. */
 export function prorate(monthlyPrice: number, days: number, daysInCycle: number): number {
-  const doubled = 2n * BigInt(monthlyPrice) * BigInt(days) + BigInt(daysInCycle);
-  return Math.max(1, Number(doubled / (2n * BigInt(daysInCycle))));
+  return Math.max(1, share(monthlyPrice, days, daysInCycle));
 }
 
 /**
@@ -71,14 +75,37 @@ export function cutOffCharges(cycle: Cycle, today: Day): Charge[] {
   return chargesThrough(cycle, addDays(today, -1), today);
 }
 
-/** Days spent cut off are never billed. */
-export function resumedCycle(cycle: Cycle, today: Day): Cycle {
-  return { ...cycle, billFrom: cycle.billFrom > today ? cycle.billFrom : today };
+/** The days from a reconnection to the next due date, for a cycle that resumes that day. */
+export function reconnectionCharges(cycle: Cycle, today: Day): Charge[] {
+  return chargesThrough(cycle, addDays(dueDateAfter(today, cycle.dueDay), -1));
 }
 
-/** The unbilled days from a reconnection to the next due date. */
-export function reconnectionCharges(cycle: Cycle, today: Day): Charge[] {
-  return chargesThrough(resumedCycle(cycle, today), addDays(dueDateAfter(today, cycle.dueDay), -1));
+/** The next `count` monthly invoices, whenever they are due. */
+export function nextCharges(cycle: Cycle, count: number): Charge[] {
+  if (count === 0) return [];
+  const first = chargesThrough(cycle, firstUnbilledDay(cycle.billFrom, cycle.billed));
+  return [...first, ...nextCharges({ ...cycle, ...advance(cycle, first) }, count - 1)];
+}
+
+/** What exactly these days cost. */
+export function chargesFor(
+  { dueDay, monthlyPrice }: Pick<Cycle, 'dueDay' | 'monthlyPrice'>,
+  { periodStart, periodEnd }: Period,
+): Charge[] {
+  const cycle = { dueDay, monthlyPrice, billFrom: periodStart, billed: [] };
+  return chargesThrough(cycle, periodEnd, addDays(periodEnd, 1));
+}
+
+/** The stretches of a period that none of `billed` covers. */
+export function gapsIn({ periodStart, periodEnd }: Period, billed: Period[]): Period[] {
+  const start = firstUnbilledDay(periodStart, billed);
+  if (start > periodEnd) return [];
+  const after = billed
+    .map(period => period.periodStart)
+    .filter(day => day > start)
+    .reduce((earliest, day) => (day < earliest ? day : earliest), addDays(periodEnd, 1));
+  const gap = { periodStart: start, periodEnd: addDays(after, -1) };
+  return [gap, ...gapsIn({ periodStart: after, periodEnd }, billed)];
 }
 
 /** Where the cycle stands once `charges` are issued. */

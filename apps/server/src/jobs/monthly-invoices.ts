@@ -1,6 +1,6 @@
 import { billingHorizon, monthlyCharges } from '../billing/cycle';
 import { branchesToday } from '../modules/branches/queries';
-import { billCycles, loadCycles } from '../modules/invoices/cycles';
+import { BILLABLE, billCycles, loadCycles } from '../modules/invoices/cycles';
 import type { Context } from '../runtime/context';
 import { inTurn } from './in-turn';
 
@@ -29,16 +29,7 @@ export async function issueMonthlyInvoices(
       .updateTable('customers')
       .set(eb => ({ remindersOn: eb.ref('remindersOn') }))
       .where('id', 'in', ids)
-      .returning([
-        'id',
-        'name',
-        'balance',
-        'branchId',
-        'planId',
-        'dueDay',
-        'billFrom',
-        'serviceStatus',
-      ])
+      .returning(BILLABLE)
       .execute();
     // Each cycle is read under the lock, so one that another run has just billed gives no charge.
     const served = locked.filter(customer => customer.serviceStatus !== 'cut_off');

@@ -10,9 +10,9 @@ const CUSTOMER = `'Customer ' || c.id || ': '`;
 /** The payment's money is ours. */
 const COUNTS = `(p.status = 'approved' and p."reversedAt" is null)`;
 
-function appliedBy(column: string, filter = '1 = 1'): string {
+function appliedBy(column: string): string {
   return `(select "${column}" as id, sum("appliedAmount") as total from allocations
-    where "undoneAt" is null and ${filter} group by "${column}")`;
+    where "undoneAt" is null group by "${column}")`;
 }
 
 const invoices = `
@@ -31,29 +31,55 @@ const invoices = `
 
 const payments = `
   with figures as (
-    select p.id, p.unapplied, coalesce(a.total, 0) as applied,
-      case when ${COUNTS} then p.amount else 0 end as brought
-    from payments p left join ${appliedBy('paymentId')} a on a.id = p.id)
-  select ${PAYMENT} || 'it brought ' || brought || ', but ' || applied || ' is applied and '
-    || unapplied || ' is credit' as problem
-  from figures p where brought <> applied + unapplied`;
+    select p.id, case when ${COUNTS} then p.amount else 0 end as brought,
+      case when k."cancelledAt" is null then coalesce(k.amount, 0) else 0 end as credited
+    from payments p left join credits k on k.id = p.id)
+  select ${PAYMENT} || 'it brought ' || brought || ', but ' || credited || ' was credited' as problem
+  from figures p where brought <> credited`;
 
-const openingCredit = `
-  select ${CUSTOMER} || 'the opening credit was ' || c."openingCredit" || ', but ' || coalesce(a.total, 0)
-    || ' is applied and ' || c."openingUnapplied" || ' is left' as problem
-  from customers c left join ${appliedBy('customerId', '"paymentId" is null')} a on a.id = c.id
-  where c."openingCredit" <> coalesce(a.total, 0) + c."openingUnapplied"`;
+function drawnBy(column: string): string {
+  return `(select "${column}" as id, sum(amount) as total from refund_draws
+    where "undoneAt" is null group by "${column}")`;
+}
+
+const credits = `
+  with figures as (
+    select k.id, k.unspent, coalesce(a.total, 0) as applied, coalesce(d.total, 0) as refunded,
+      case when k."cancelledAt" is null then k.amount else 0 end as worth
+    from credits k left join ${appliedBy('creditId')} a on a.id = k.id
+    left join ${drawnBy('creditId')} d on d.id = k.id)
+  select 'Credit ' || id || ': it is worth ' || worth || ', but ' || applied || ' is applied, '
+    || refunded || ' is refunded and ' || unspent || ' is left' as problem
+  from figures where worth <> applied + refunded + unspent`;
+
+const refunds = `
+  with figures as (
+    select r.id, coalesce(d.total, 0) as drawn,
+      case when r."cancelledAt" is null then r.amount else 0 end as paid
+    from refunds r left join ${drawnBy('refundId')} d on d.id = r.id)
+  select 'Refund ' || id || ': it paid back ' || paid || ', but drew ' || drawn || ' of credit' as problem
+  from figures where paid <> drawn`;
+
+const unusedDays = `
+  with figures as (
+    select i.id, i.number, sum(k.amount) as credited,
+      case when i.status = 'void' or i."creditedFrom" is null then 0 else i.amount end as most
+    from credits k join invoices i on i.id = k."invoiceId"
+    where k."paymentId" is null and k."cancelledAt" is null
+    group by i.id, i.number, i.status, i."creditedFrom", i.amount)
+  select ${INVOICE} || credited || ' is credited for its unused days, but at most ' || most || ' can be' as problem
+  from figures i where credited > most`;
 
 const standing = `
   with figures as (
     select c.id, c.balance, coalesce(c."oldestDueDate", 'none') as stored,
       coalesce(i.oldest, 'none') as oldest, coalesce(i.total, 0) as debt,
-      coalesce(p.total, 0) + c."openingUnapplied" as credit
+      coalesce(p.total, 0) as credit
     from customers c
     left join (select "customerId" as id, sum(remaining) as total, min("dueDate") as oldest
       from invoices where status = 'open' group by "customerId") i on i.id = c.id
-    left join (select "customerId" as id, sum(unapplied) as total
-      from payments where unapplied > 0 group by "customerId") p on p.id = c.id)
+    left join (select "customerId" as id, sum(unspent) as total
+      from credits where unspent > 0 group by "customerId") p on p.id = c.id)
   select ${CUSTOMER} || 'the balance is ' || balance || ', but should be ' || (debt - credit) as problem
     from figures c where balance <> debt - credit
   union all
@@ -67,14 +93,14 @@ const strayAllocations = `
   select 'Allocation ' || a.id || ': it mixes customers or currencies' as problem
   from allocations a
   join invoices i on i.id = a."invoiceId"
-  left join payments p on p.id = a."paymentId"
+  join credits p on p.id = a."creditId"
   where i."customerId" <> a."customerId" or p."customerId" <> a."customerId" or p.currency <> i.currency`;
 
 const validReceipts = `
   with figures as (
     select p.id, coalesce(r.total, 0) as held, case when ${COUNTS} then 1 else 0 end as due
     from payments p left join (select "paymentId" as id, count(*) as total
-      from receipts where voided = 0 group by "paymentId") r on r.id = p.id)
+      from receipts where "voidedAt" is null group by "paymentId") r on r.id = p.id)
   select ${PAYMENT} || 'it has ' || held || ' valid receipts, but should have ' || due as problem
   from figures p where held <> due`;
 
@@ -95,14 +121,18 @@ function gaplessNumbers(kind: 'invoice' | 'receipt'): string {
   from steps join branches b on b.id = "branchId" where sequence <> previous + 1`;
 }
 
+/** Days from `creditedFrom` on were given back, and may be billed again. */
 const daysBilledOnce = `
   with periods as (
-    select id, number, "periodStart", max("periodEnd") over (
-      partition by "customerId" order by "periodStart", id
-      rows between unbounded preceding and 1 preceding) as reached
-    from invoices where status <> 'void' and "periodStart" is not null)
+    select id, number, "periodStart",
+      max(case when "creditedFrom" is null then "periodEnd" end) over earlier as reached,
+      max("creditedFrom") over earlier as stopped
+    from invoices where status <> 'void' and "periodStart" is not null
+      and ("creditedFrom" is null or "creditedFrom" > "periodStart")
+    window earlier as (partition by "customerId" order by "periodStart", id
+      rows between unbounded preceding and 1 preceding))
   select ${INVOICE} || 'another invoice also bills ' || "periodStart" as problem
-  from periods i where "periodStart" <= reached`;
+  from periods i where "periodStart" <= reached or "periodStart" < stopped`;
 
 /** For a transfer that staff recorded from a deposit, the statement's line stands in for the photo. */
 const transferPhotos = `
@@ -121,7 +151,9 @@ const cards = `
 export const INVARIANTS: string[] = [
   invoices,
   payments,
-  openingCredit,
+  credits,
+  refunds,
+  unusedDays,
   standing,
   strayAllocations,
   validReceipts,

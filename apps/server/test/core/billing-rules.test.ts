@@ -29,7 +29,7 @@ const cycles = fc.record({
 test('allocation spends all it can, overpays nothing, and serves chosen then older invoices first', () => {
   const debtLists = fc.array(fc.record({ dueDate: days, remaining: money, chosen: fc.boolean() }));
   const property = fc.property(fc.array(money), debtLists, (amounts, rows) => {
-    const funds = amounts.map((available, index) => ({ paymentId: `p${index}`, available }));
+    const funds = amounts.map((available, index) => ({ creditId: `p${index}`, available }));
     const debts = rows.map((row, index) => ({ ...row, id: `i${index}` }));
     const allocations = allocate(
       funds,
@@ -42,8 +42,8 @@ test('allocation spends all it can, overpays nothing, and serves chosen then old
     expect(sum(allocations.map(row => row.amount))).toBe(
       Math.min(sum(amounts), sum(debts.map(debt => debt.remaining))),
     );
-    for (const { paymentId, available } of funds)
-      expect(total('paymentId', paymentId)).toBeLessThanOrEqual(available);
+    for (const { creditId, available } of funds)
+      expect(total('creditId', creditId)).toBeLessThanOrEqual(available);
     for (const debt of debts) {
       expect(total('invoiceId', debt.id)).toBeLessThanOrEqual(debt.remaining);
       const ahead = debts.filter(other =>
@@ -91,12 +91,10 @@ test('catching up after downtime gives the invoices that running all along would
 
 test('reconnecting bills only days from today to the next due date', () => {
   const property = fc.property(cycles, days, (cycle, today) => {
-    const billed = reconnectionCharges(cycle, today).flatMap(daysOf);
-    expect(
-      billed.filter(
-        day => day < today || day < cycle.billFrom || day >= dueDateAfter(today, cycle.dueDay),
-      ),
-    ).toEqual([]);
+    const billed = reconnectionCharges({ ...cycle, billFrom: today }, today).flatMap(daysOf);
+    expect(billed.filter(day => day < today || day >= dueDateAfter(today, cycle.dueDay))).toEqual(
+      [],
+    );
   });
   fc.assert(property, seeded);
 });

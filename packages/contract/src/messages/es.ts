@@ -50,6 +50,16 @@ export const problemsEs: Record<ProblemKey, string> = {
   periodIncomplete: 'Indica el primer y el último día del periodo.',
   periodBackwards: 'El periodo no puede terminar antes de empezar.',
   periodBilled: 'La factura {{number}} ya cubre días de este periodo.',
+  periodTooLong: 'Un periodo dura como máximo {{months}} meses.',
+  dayTooFar: 'La fecha no puede estar a más de {{months}} meses.',
+  firstDueBilled: 'El primer vencimiento ya se facturó, así que no puede cambiar.',
+  noMonthsAhead: 'No hay meses para pagar por adelantado.',
+  refundOverCredit: 'Un reembolso no puede superar el saldo a favor.',
+  currencyLosesPrice:
+    'El precio de {{name}} no se puede expresar en esta moneda. Cámbialo primero.',
+  ownPriceOtherCurrency:
+    'La nueva sucursal usa otra moneda. Escribe de nuevo el precio propio o bórralo.',
+  changedMeanwhile: 'Alguien cambió esto mientras tanto.',
   invoiceRequired: 'Elige al menos una factura.',
   invoiceNotOpen: 'La factura {{number}} ya no está pendiente.',
   reasonRequired: 'Indica un motivo.',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { named } from '../problems';
-import { currencyFields, line, name, optionalLine, phone } from './fields';
+import { currencyFields, line, name, optionalLine, phone, expected } from './fields';
 
 /** How customers reach and pay a branch. */
 export const branchContactFields = {
@@ -47,7 +47,7 @@ export const branchCreateRequest = z.object({
 });
 export type BranchCreateRequest = z.input<typeof branchCreateRequest>;
 
-export const branchEditRequest = z.object({ ...editable, active: z.boolean() }).partial();
+export const branchEditRequest = z.object({ ...editable, active: z.boolean(), expected }).partial();
 export type BranchEditRequest = z.input<typeof branchEditRequest>;
 
 /** `GET /branch-choices`: listed by the server, since Hermes cannot list or name either. */

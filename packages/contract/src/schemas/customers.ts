@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import {
+  amount,
   currencyFields,
+  expected,
+  optionalLine,
   day,
   dayInput,
   id,
@@ -23,11 +26,19 @@ export const customerSchema = z.object({
   phone: z.string().nullable(),
   /** The customer's number in the system that they were imported from. */
   legacyNumber: z.string().nullable(),
+  address: z.string().nullable(),
+  sector: z.string().nullable(),
+  idNumber: z.string().nullable(),
+  routerUser: z.string().nullable(),
   branchId: z.string(),
   branchName: z.string(),
   planId: z.string(),
   plan: planSummarySchema,
+  /** The customer's own price, in place of the plan's. */
+  monthlyPrice: z.int().nullable(),
   dueDay: z.int(),
+  /** Null once it has been billed, and can no longer change. */
+  firstDueDate: day.nullable(),
   serviceStatus,
   statusSince: day,
   remindersOn: z.boolean(),
@@ -47,24 +58,38 @@ export type OneTimePin = z.output<typeof oneTimePinSchema>;
 export const newCustomerSchema = customerSchema.extend(oneTimePinSchema.shape);
 export type NewCustomer = z.output<typeof newCustomerSchema>;
 
-const editable = {
+/** What staff keep about a customer. Creating, editing and the audit log all go by this list. */
+export const customerDetails = z.object({
   name,
   phone,
+  address: line(200).nullish(),
+  sector: optionalLine,
+  idNumber: line(40).nullish(),
+  routerUser: line(64).nullish(),
   branchId: id,
   planId: id,
+  monthlyPrice: amount.nullish(),
   dueDay: z.int().min(1).max(28),
-  serviceStatus,
-};
-
-export const customerCreateRequest = z.object({
-  ...editable,
-  serviceStatus: serviceStatus.default('active'),
   firstDueDate: dayInput.optional(),
+});
+export type CustomerDetails = z.output<typeof customerDetails>;
+
+export const customerCreateRequest = customerDetails.extend({
+  serviceStatus: serviceStatus.default('active'),
 });
 export type CustomerCreateRequest = z.input<typeof customerCreateRequest>;
 
-export const customerEditRequest = z
-  .object({ ...editable, remindersOn: z.boolean(), reason })
+export const customerEditRequest = customerDetails
+  .extend({
+    serviceStatus,
+    /** On cutting off: false keeps the days that are already invoiced. */
+    creditUnusedDays: z.boolean(),
+    /** With a new plan or own price: also apply it to the days already invoiced from today on. */
+    prorate: z.boolean(),
+    remindersOn: z.boolean(),
+    reason,
+    expected,
+  })
   .partial();
 export type CustomerEditRequest = z.input<typeof customerEditRequest>;
 
@@ -77,14 +102,6 @@ export const customerListQuery = pageQuery.extend({
   branchId: id.optional(),
   filter: customerFilter.optional(),
 });
-
-/** `GET /customers/{id}/reconnection`: what reconnecting a cut-off customer would bill today. */
-export const reconnectionSchema = z.object({
-  charges: z.array(z.object({ periodStart: day, periodEnd: day, amount: z.int() })),
-  total: z.int(),
-  ...currencyFields,
-});
-export type Reconnection = z.output<typeof reconnectionSchema>;
 
 /** `PATCH /me`: what customers set themselves. */
 export const preferencesRequest = z.object({ remindersOn: z.boolean() });

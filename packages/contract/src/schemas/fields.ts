@@ -84,3 +84,6 @@ export const refusalSchema = z.object({
   retryAfterSeconds: z.int().optional(),
 });
 export type RefusalBody = z.output<typeof refusalSchema>;
+
+/** In an edit: fields as the editor last saw them. If one has changed since, the edit gets 409. */
+export const expected = z.record(z.string().max(40), z.unknown()).optional();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { named } from '../problems';
+import { creditSchema } from './credits';
 import {
   amount,
   currencyFields,
@@ -11,7 +12,7 @@ import {
   pageQuery,
   reason,
 } from './fields';
-import { paymentMethod, paymentStatus } from './payment-states';
+import { paymentLabel, paymentMethod, paymentStatus } from './payment-states';
 
 export const invoiceStatus = z.enum(['open', 'paid', 'void']);
 export type InvoiceStatus = z.output<typeof invoiceStatus>;
@@ -41,6 +42,10 @@ export const invoiceSchema = invoiceSummarySchema.extend({
   planName: z.string().nullable(),
   ...currencyFields,
   issuedAt: instant,
+  /** The branch's day. */
+  issuedOn: day,
+  /** The period's days from this one on were credited. */
+  creditedFrom: day.nullable(),
   voidedAt: instant.nullable(),
   voidReason: z.string().nullable(),
 });
@@ -53,12 +58,15 @@ export const invoiceDetailSchema = invoiceSchema.extend({
       id: z.string(),
       method: paymentMethod,
       status: paymentStatus,
+      label: paymentLabel,
       amount: z.int(),
       appliedAmount: z.int(),
       createdAt: instant,
       reversedAt: instant.nullable(),
     }),
   ),
+  /** Credit other than payments that paid into it. */
+  credits: z.array(creditSchema.extend({ appliedAmount: z.int() })),
   /** What imported opening credit paid. */
   openingCreditApplied: z.int(),
 });
@@ -83,9 +91,34 @@ export const invoiceCreateRequest = z
   });
 export type InvoiceCreateRequest = z.input<typeof invoiceCreateRequest>;
 
-/** The body of voiding an invoice and of rejecting a transfer. */
+/** The body of an action that needs only a reason. */
 export const reasonRequest = z.object({ reason });
 export type ReasonRequest = z.input<typeof reasonRequest>;
+
+export const invoiceVoidRequest = reasonRequest.extend({
+  /** Gives the period's days back to the monthly cycle. Otherwise they are waived. */
+  billAgain: z.boolean().optional(),
+});
+export type InvoiceVoidRequest = z.input<typeof invoiceVoidRequest>;
+
+const pricedDays = z.object({ periodStart: day, periodEnd: day, amount: z.int() });
+
+/** What an action would bill and credit today. `total` is the charges less the credits. */
+export const billingChangeSchema = z.object({
+  charges: z.array(pricedDays),
+  credits: z.array(pricedDays),
+  total: z.int(),
+  ...currencyFields,
+});
+export type BillingChange = z.output<typeof billingChangeSchema>;
+
+export const payAheadQuery = z.object({ customerId: id.optional() });
+
+/** Without `monthlyPrice`, the plan's price applies. */
+export const repriceQuery = z.object({
+  planId: id,
+  monthlyPrice: z.coerce.number().pipe(amount).optional(),
+});
 
 export const invoiceListQuery = pageQuery.extend({
   status: invoiceStatus.optional(),

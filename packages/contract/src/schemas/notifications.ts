@@ -7,6 +7,7 @@ export const noticeKind = z.enum([
   'reminder',
   'invoice_issued',
   'status_changed',
+  'account_changed',
 ]);
 export type NoticeKind = z.output<typeof noticeKind>;
 

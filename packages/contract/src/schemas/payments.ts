@@ -4,13 +4,20 @@ import { named } from '../problems';
 import { serviceStatus } from './customers';
 import { amount, currencyFields, day, id, instant, note, pageQuery } from './fields';
 import { invoiceSummarySchema } from './invoices';
-import { cardFailure, paymentEventKind, paymentMethod, paymentStatus } from './payment-states';
+import {
+  cardFailure,
+  paymentEventKind,
+  paymentLabel,
+  paymentMethod,
+  paymentStatus,
+} from './payment-states';
 import { receiptSchema } from './receipts';
 
 export const paymentSummarySchema = z.object({
   id: z.string(),
   method: paymentMethod,
   status: paymentStatus,
+  label: paymentLabel,
   /** What counts: the received amount, where a reviewer approved another than was claimed. */
   amount: z.int(),
   ...currencyFields,
@@ -89,6 +96,7 @@ export const idempotencyKey = z.string().regex(/^[ -~]{1,200}$/);
 
 export const paymentListQuery = pageQuery.extend({
   status: paymentStatus.optional(),
+  label: paymentLabel.optional(),
   customerId: id.optional(),
   branchId: id.optional(),
   /** For staff: the payments approved or reversed on their branch's today. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amount, currencyFields, id, name, pageQuery } from './fields';
+import { amount, currencyFields, id, name, pageQuery, expected } from './fields';
 
 export const planSummarySchema = z.object({
   id: z.string(),
@@ -20,7 +20,7 @@ const editable = { name, speedMbps: z.int().min(1).max(1_000_000), monthlyPrice:
 export const planCreateRequest = z.object({ branchId: id, ...editable });
 export type PlanCreateRequest = z.input<typeof planCreateRequest>;
 
-export const planEditRequest = z.object({ ...editable, active: z.boolean() }).partial();
+export const planEditRequest = z.object({ ...editable, active: z.boolean(), expected }).partial();
 export type PlanEditRequest = z.input<typeof planEditRequest>;
 
 export const planListQuery = pageQuery.extend({ branchId: id.optional() });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { password, staffRole, username } from './auth';
-import { id, name } from './fields';
+import { id, name, expected } from './fields';
 
 export const staffSchema = z.object({
   id: z.string(),
@@ -25,7 +25,7 @@ export const staffCreateRequest = z.object({
 export type StaffCreateRequest = z.input<typeof staffCreateRequest>;
 
 export const staffEditRequest = z
-  .object({ displayName: name, role: staffRole, branchIds, active: z.boolean() })
+  .object({ displayName: name, role: staffRole, branchIds, active: z.boolean(), expected })
   .partial();
 export type StaffEditRequest = z.input<typeof staffEditRequest>;
 

@@ -73,7 +73,7 @@ export default {
     reversed: 'Reversed',
   },
   invoiceStatus: { open: 'Open', partPaid: 'Part paid', paid: 'Paid', void: 'Void' },
-  method: { card: 'Card', transfer: 'Transfer' },
+  method: { card: 'Card', transfer: 'Transfer', cash: 'Cash', terminal: 'Card terminal' },
   invoice: {
     extra: 'Extra charge',
     opening: 'Opening balance',

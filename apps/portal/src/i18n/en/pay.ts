@@ -136,7 +136,7 @@ export default {
   payment: {
     title: 'Payment',
     method: 'Method',
-    by: { card: 'Card', transfer: 'Bank transfer' },
+    by: { card: 'Card', transfer: 'Bank transfer', cash: 'Cash', terminal: 'Card terminal' },
     processorRef: 'Reference',
     applied: '{{amount}} paid',
     correct: 'Correct and send again',

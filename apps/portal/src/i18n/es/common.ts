@@ -76,7 +76,12 @@ export default {
     reversed: 'Revertido',
   },
   invoiceStatus: { open: 'Por pagar', partPaid: 'Pago parcial', paid: 'Pagada', void: 'Anulada' },
-  method: { card: 'Tarjeta', transfer: 'Transferencia' },
+  method: {
+    card: 'Tarjeta',
+    transfer: 'Transferencia',
+    cash: 'Efectivo',
+    terminal: 'Terminal de tarjetas',
+  },
   invoice: {
     extra: 'Cargo adicional',
     opening: 'Saldo inicial',

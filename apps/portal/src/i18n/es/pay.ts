@@ -139,7 +139,12 @@ export default {
   payment: {
     title: 'Pago',
     method: 'Medio',
-    by: { card: 'Tarjeta', transfer: 'Transferencia bancaria' },
+    by: {
+      card: 'Tarjeta',
+      transfer: 'Transferencia bancaria',
+      cash: 'Efectivo',
+      terminal: 'Terminal de tarjetas',
+    },
     processorRef: 'Referencia',
     applied: 'Pagó {{amount}}',
     correct: 'Corregir y enviar de nuevo',

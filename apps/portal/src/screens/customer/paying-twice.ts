@@ -9,6 +9,7 @@ export function usePayingTwice(home: Home, amount: number): string | undefined {
   const format = useFormat();
   const [newest, ...others] = home.unsettledPayments;
   if (!newest || !wouldPayTwice(home, amount)) return undefined;
-  const kind = others.length ? 'several' : newest.method;
+  const one = newest.method === 'card' ? 'card' : 'transfer';
+  const kind = others.length ? 'several' : one;
   return `${t(`twice.${kind}`, { amount: format.money(onItsWay(home), home) })} ${t('twice.result')}`;
 }

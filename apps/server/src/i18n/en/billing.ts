@@ -1,1 +1,8 @@
-export default {};
+export default {
+  invoiceAlreadyVoid: 'This invoice is already void.',
+  alreadyRefunded:
+    'Part of this money was refunded. Cancel that refund first, and issue an invoice for it if the customer keeps it.',
+  alreadyCancelled: 'This was already cancelled.',
+  notGivenCredit: 'Only credit that staff gave can be cancelled.',
+  cardRefund: 'A refund to a card cannot be cancelled here.',
+};

@@ -1,1 +1,3 @@
-export default {};
+export default {
+  outdated: 'Someone changed this record meanwhile. Check what changed, and save again.',
+};

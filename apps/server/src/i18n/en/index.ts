@@ -2,6 +2,7 @@ import billing from './billing';
 import cards from './cards';
 import core from './core';
 import counter from './counter';
+import notices from './notices';
 import operations from './operations';
 import records from './records';
 import service from './service';
@@ -10,6 +11,7 @@ import transfers from './transfers';
 
 export default {
   core,
+  notices,
   billing,
   counter,
   statements,

@@ -1,6 +1,6 @@
 import { type Instant, LIMITS } from '@portal/contract';
 import { minutesAfter, secondsUntil } from '../../adapters/clock';
-import type { CustomerRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
 import type { Trx } from '../../db/types';
 import { Refusal } from '../../refusal';
 

@@ -2,7 +2,7 @@ import type { SignIn, setupRequest } from '@portal/contract';
 import type { z } from 'zod';
 import { hashSecret, randomToken, sha256 } from '../../adapters/secrets';
 import { newId } from '../../db/ids';
-import type { InstallationRow } from '../../db/tables/core';
+import type { InstallationRow } from '../../db/tables/installation';
 import { transact } from '../../db/transact';
 import type { Db } from '../../db/types';
 import { alreadyDecided, Refusal } from '../../refusal';

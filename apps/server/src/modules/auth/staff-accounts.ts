@@ -1,4 +1,4 @@
-import type { StaffRow } from '../../db/tables/core';
+import type { StaffRow } from '../../db/tables/branches';
 import type { Db, Trx } from '../../db/types';
 import { found } from '../../refusal';
 

@@ -1,4 +1,5 @@
-import type { BranchRow, CounterRow } from '../../db/tables/core';
+import type { BranchRow } from '../../db/tables/branches';
+import type { CounterRow } from '../../db/tables/installation';
 import type { Trx } from '../../db/types';
 import { branchOf } from './queries';
 

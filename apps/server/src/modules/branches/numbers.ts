@@ -1,4 +1,4 @@
-import type { CounterRow } from '../../db/tables/core';
+import type { CounterRow } from '../../db/tables/installation';
 import type { Trx } from '../../db/types';
 
 /**

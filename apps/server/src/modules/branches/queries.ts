@@ -1,6 +1,6 @@
 import type { Branch, Day, Instant } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
-import type { BranchRow } from '../../db/tables/core';
+import type { BranchRow } from '../../db/tables/branches';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 import { inScope, type Scope } from '../caller';

@@ -7,7 +7,7 @@ import {
   spreadsheetLayoutSchema,
 } from '@portal/contract';
 import type { FastifyRequest } from 'fastify';
-import type { BranchRow } from '../../db/tables/core';
+import type { BranchRow } from '../../db/tables/branches';
 import type { Db } from '../../db/types';
 import { invalid, invalidFields } from '../../refusal';
 import type { Vocabulary } from '../../spreadsheets/headings';

@@ -1,9 +1,11 @@
 import type { CardFailure, Instant } from '@portal/contract';
 import type { CheckoutRow } from '../../db/tables/cards';
-import type { CustomerRow, PaymentRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Db, Trx } from '../../db/types';
 import { found } from '../../refusal';
 import { lockCustomer } from '../customers/lock';
+import { releaseAhead } from '../invoices/pay-ahead';
 import { addEvent } from '../payments/events';
 
 export type CardPayment = PaymentRow & CheckoutRow;
@@ -61,13 +63,15 @@ export async function failPayment(
   id: string,
   failureReason: CardFailure,
 ): Promise<void> {
-  await trx
+  const payment = await trx
     .updateTable('payments')
     .set({ status: 'failed', failureReason, checkoutUrl: null })
     .where('id', '=', id)
-    .execute();
+    .returningAll()
+    .executeTakeFirstOrThrow();
   await addEvent(trx, now, id, 'failed');
   await release(trx, now, id);
+  await releaseAhead(trx, now, payment);
 }
 
 /** Stops offering the customer a sheet that they should no longer use. */

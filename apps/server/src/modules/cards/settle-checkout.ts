@@ -1,6 +1,7 @@
 import type { Instant } from '@portal/contract';
 import type { Capture, CheckoutState } from '../../adapters/card-processor';
-import type { CustomerRow, PaymentRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Trx } from '../../db/types';
 import { branchOf } from '../branches/queries';
 import { completePayment } from '../payments/complete-payment';

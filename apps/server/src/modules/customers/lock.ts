@@ -1,4 +1,4 @@
-import type { CustomerRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
 import type { Trx } from '../../db/types';
 import { found } from '../../refusal';
 import { inScope, type Scope } from '../caller';

@@ -1,4 +1,4 @@
-import type { BranchRow } from '../../db/tables/core';
+import type { BranchRow } from '../../db/tables/branches';
 import type { Trx } from '../../db/types';
 import { invalid } from '../../refusal';
 import { lockBranch } from '../branches/lock';

@@ -2,15 +2,13 @@ import type { Customer, Instant } from '@portal/contract';
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { branchTime } from '../../billing/branch-time';
 import { isOverdue, nextDueDate } from '../../billing/due';
-import type { BranchRow, CustomerRow, PlanRow } from '../../db/tables/core';
+import type { BranchRow, PlanRow } from '../../db/tables/branches';
+import type { CustomerRow } from '../../db/tables/customers';
 import type { Db, Tables } from '../../db/types';
 import { found } from '../../refusal';
 import { inScope, type Scope } from '../caller';
 
-type Joined = Omit<
-  CustomerRow,
-  'pinHash' | 'failedAttempts' | 'imported' | 'billFrom' | 'openingCredit' | 'openingUnapplied'
-> &
+type Joined = Omit<CustomerRow, 'pinHash' | 'failedAttempts' | 'imported'> &
   Pick<BranchRow, 'currency' | 'currencyDigits' | 'timezone'> &
   Pick<PlanRow, 'speedMbps' | 'monthlyPrice'> & { branchName: string; planName: string };
 
@@ -42,6 +40,7 @@ export function customersIn(
       'oldestDueDate',
       'nextBillDate',
     ])
+    .select(['address', 'sector', 'idNumber', 'routerUser', 'ownPrice', 'firstDueDate', 'billFrom'])
     .select(['branches.name as branchName', 'currency', 'currencyDigits', 'timezone'])
     .select(['plans.name as planName', 'speedMbps', 'monthlyPrice'])
     .where(inScope(scope, 'customers.branchId'));
@@ -56,6 +55,8 @@ export function presentCustomer(row: Joined, now: Instant): Customer {
       speedMbps: row.speedMbps,
       monthlyPrice: row.monthlyPrice,
     },
+    monthlyPrice: row.ownPrice,
+    firstDueDate: row.billFrom === row.firstDueDate ? row.firstDueDate : null,
     remindersOn: row.remindersOn === 1,
     mustChangePin: row.mustChangePin === 1,
     lockedUntil: row.lockedUntil && row.lockedUntil > now ? row.lockedUntil : null,

@@ -1,4 +1,4 @@
-import type { CustomerRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
 import { fold } from '../../fold';
 
 export function searchTextOf({

@@ -1,5 +1,5 @@
 import type { Instant } from '@portal/contract';
-import type { PaymentRow } from '../../db/tables/core';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Trx } from '../../db/types';
 import { audit } from '../audit/record';
 import { lockCounter } from '../branches/lock';

@@ -1,4 +1,4 @@
-import type { InvoiceRow } from '../../db/tables/core';
+import type { InvoiceRow } from '../../db/tables/invoices';
 import type { Reader } from '../../i18n/reader';
 import type { Context } from '../../runtime/context';
 import { branchOf } from '../branches/queries';

@@ -1,5 +1,5 @@
 import { groupCode } from '@portal/contract';
-import type { ReceiptRow } from '../../db/tables/core';
+import type { ReceiptRow } from '../../db/tables/payments';
 import type { Reader } from '../../i18n/reader';
 import type { Context } from '../../runtime/context';
 import { readInstallation } from '../installation/queries';
@@ -49,7 +49,7 @@ export async function receiptPdf(
   const money = (amount: number): string => printedMoney(reader, amount, payment);
   const lines = JSON.parse(receipt.lines) as ReceiptLine[];
   const credit = lines.reduce((left, line) => left - line.appliedAmount, payment.amount);
-  const voided = receipt.voided
+  const voided = receipt.voidedAt
     ? { notice: words.receiptVoided, reason: receipt.voidReason }
     : null;
   const head = { ...receipt, title: words.receipt, sandbox: ctx.sandbox, voided };

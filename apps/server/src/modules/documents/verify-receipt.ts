@@ -22,13 +22,13 @@ export async function verifyReceipt(ctx: Context, typed: string): Promise<Verifi
   const row = await ctx.db
     .selectFrom('receipts')
     .innerJoin('payments', 'payments.id', 'receipts.paymentId')
-    .select(['number', 'voided', 'issuedOn', 'customerName', 'issuer'])
+    .select(['number', 'voidedAt', 'issuedOn', 'customerName', 'issuer'])
     .select(['amount', 'currency', 'currencyDigits'])
     .where('verificationCode', '=', code)
     .executeTakeFirst();
   if (!row) return null;
   return {
-    status: row.voided ? 'voided' : 'valid',
+    status: row.voidedAt ? 'voided' : 'valid',
     amount: row.amount,
     currency: row.currency,
     currencyDigits: row.currencyDigits,

@@ -1,4 +1,4 @@
-import type { CustomerRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
 import type { Trx } from '../../db/types';
 import { invalid } from '../../refusal';
 import { branchOf } from '../branches/queries';
@@ -10,7 +10,7 @@ export async function checkMove(
   trx: Trx,
   scope: Scope,
   customer: CustomerRow,
-  branchId: string,
+  { branchId, monthlyPrice }: { branchId: string; monthlyPrice?: number | null },
 ): Promise<void> {
   const target = await openBranch(trx, scope, branchId);
   const waiting = await trx
@@ -27,5 +27,14 @@ export async function checkMove(
     .where('customerId', '=', customer.id)
     .limit(1)
     .executeTakeFirst();
-  if (invoice) throw invalid('branchId', 'branchOtherCurrency');
+  const credit = await trx
+    .selectFrom('credits')
+    .select('id')
+    .where('customerId', '=', customer.id)
+    .where('paymentId', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  if (invoice || credit) throw invalid('branchId', 'branchOtherCurrency');
+  if (customer.ownPrice !== null && monthlyPrice === undefined)
+    throw invalid('monthlyPrice', 'ownPriceOtherCurrency');
 }

@@ -1,15 +1,9 @@
-import {
-  type Customer,
-  type CustomerEditRequest,
-  type Day,
-  dueDateAfter,
-  dueDateInMonth,
-  type Instant,
-} from '@portal/contract';
+import { type Customer, type CustomerEditRequest, type Day, type Instant } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
-import type { CustomerRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
 import { transact } from '../../db/transact';
 import { flag, type Trx } from '../../db/types';
+import { invalid } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { audit, changesBetween } from '../audit/record';
 import { branchOf } from '../branches/queries';
@@ -19,36 +13,28 @@ import { requireOpenPlan } from '../customers/placement';
 import { findCustomer } from '../customers/queries';
 import { searchTextOf } from '../customers/search-text';
 import { reschedule } from '../invoices/cycles';
+import { reprice } from '../invoices/reprice';
+import { moneyOf } from '../notifications/facts';
+import { notify } from '../notifications/notify';
+import { refuseIfOutdated } from '../outdated';
 import { changeStatus } from '../service/change-status';
 import { checkMove } from './check-move';
+import { checkedFirstDueDate, columnsOf, type Details, detailsOf } from './details';
 
-/**
- * After a due-day change the cycle goes on from where it stands, with one bridging period.
- * A new customer whose service has not been billed yet has nothing to bridge from, so their first
- * due date moves instead. An imported one was billed up to it elsewhere.
- */
-async function billFromAfterChange(
+/** The cycle starts at a new first due date. After a due-day change it goes on, with one bridging period. */
+async function billFromAfter(
   trx: Trx,
   now: Instant,
-  customer: CustomerRow,
-  dueDay: number,
+  before: CustomerRow,
+  { firstDueDate, dueDay }: Details,
 ): Promise<Day> {
-  const { today } = branchTime(now, (await branchOf(trx, customer)).timezone);
-  const billed = await trx
-    .selectFrom('invoices')
-    .select('id')
-    .where('customerId', '=', customer.id)
-    .where('periodStart', 'is not', null)
-    .limit(1)
-    .executeTakeFirst();
-  if (billed || customer.imported || customer.billFrom <= today) return customer.billFrom;
-  const monthBefore = dueDateInMonth(customer.billFrom, -1, customer.dueDay);
-  return dueDateAfter(monthBefore > today ? monthBefore : today, dueDay);
+  if (firstDueDate === before.firstDueDate) return before.billFrom;
+  if (before.billFrom !== before.firstDueDate) throw invalid('firstDueDate', 'firstDueBilled');
+  const { today } = branchTime(now, (await branchOf(trx, before)).timezone);
+  return checkedFirstDueDate(today, dueDay, firstDueDate);
 }
 
-function details({ name, phone, branchId, planId, dueDay, remindersOn }: CustomerRow): object {
-  return { name, phone, branchId, planId, dueDay, remindersOn: remindersOn === 1 };
-}
+const priceOf = ({ monthlyPrice, plan }: Customer): number => monthlyPrice ?? plan.monthlyPrice;
 
 export function editCustomer(
   ctx: Context,
@@ -56,38 +42,46 @@ export function editCustomer(
   id: string,
   edit: CustomerEditRequest,
 ): Promise<Customer> {
-  const { serviceStatus, reason, remindersOn, ...fields } = edit;
+  const { serviceStatus, creditUnusedDays, prorate, reason, remindersOn, expected, ...fields } =
+    edit;
   return transact(ctx.db, async trx => {
     const now = ctx.clock.now();
     const before = await lockCustomer(trx, id, staff.scope);
-    const { name, phone, branchId, planId, dueDay } = { ...before, ...fields };
+    const was = await findCustomer(trx, now, staff.scope, id);
+    refuseIfOutdated(was, edit);
+    const details = { ...detailsOf(before), ...fields } as Details;
+    const { branchId, planId } = details;
     const moves = branchId !== before.branchId;
-    if (moves) await checkMove(trx, staff.scope, before, branchId);
+    if (moves) await checkMove(trx, staff.scope, before, { ...fields, branchId });
     if (moves || planId !== before.planId)
       await requireOpenPlan(trx, staff.scope, branchId, planId);
-    const billFrom =
-      dueDay === before.dueDay
-        ? before.billFrom
-        : await billFromAfterChange(trx, now, before, dueDay);
+    const billFrom = await billFromAfter(trx, now, before, details);
 
     const after = await trx
       .updateTable('customers')
       .set({
-        name,
-        phone: phone || null,
-        branchId,
-        planId,
-        dueDay,
+        ...columnsOf(details),
         billFrom,
         remindersOn: flag(remindersOn),
-        searchText: searchTextOf({ ...before, name }),
+        searchText: searchTextOf({ ...before, ...details }),
       })
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();
     if (billFrom !== before.billFrom) await reschedule(trx, now, after);
 
-    const changes = changesBetween(details(before), details(after));
+    const is = await findCustomer(trx, now, staff.scope, id);
+    const repriced = priceOf(is) !== priceOf(was);
+    if (repriced) {
+      const facts = { event: 'price', ...moneyOf({ ...is, amount: priceOf(is) }) } as const;
+      await notify(trx, now, [{ ownerId: id, facts, targetRoute: '/home' }]);
+      if (prorate) await reprice(trx, now, after, staff.id);
+    }
+
+    const changes = changesBetween(
+      { ...detailsOf(before), remindersOn: was.remindersOn, prorate: false },
+      { ...detailsOf(after), remindersOn: is.remindersOn, prorate: repriced && prorate === true },
+    );
     if (Object.keys(changes.after).length > 0) {
       await audit(trx, now, {
         actorId: staff.id,
@@ -97,7 +91,8 @@ export function editCustomer(
         reason,
       });
     }
-    if (serviceStatus) await changeStatus(trx, now, staff, after, { serviceStatus, reason });
+    if (serviceStatus)
+      await changeStatus(trx, now, staff, after, { serviceStatus, reason, creditUnusedDays });
     return findCustomer(trx, now, staff.scope, id);
   });
 }

@@ -1,21 +1,18 @@
-import type { Day, Instant } from '@portal/contract';
+import type { CustomerDetails, Day, Instant } from '@portal/contract';
 import { randomCode } from '../../adapters/secrets';
 import { newId } from '../../db/ids';
-import type { CustomerRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
 import { flag, type Trx } from '../../db/types';
 import { searchTextOf } from '../customers/search-text';
+import { columnsOf } from './details';
 
 const CODE_LENGTH = 8;
 
-export interface CustomerDraft extends Pick<
-  CustomerRow,
-  'name' | 'branchId' | 'planId' | 'dueDay' | 'serviceStatus' | 'pinHash'
-> {
+export interface CustomerDraft
+  extends CustomerDetails, Pick<CustomerRow, 'serviceStatus' | 'pinHash'> {
   firstDueDate: Day;
-  phone?: string | null;
   legacyNumber?: string | null;
   imported?: boolean;
-  openingCredit?: number;
 }
 
 /** Stores a checked customer under a new random code. Nothing before `firstDueDate` is billed. */
@@ -26,33 +23,32 @@ export async function insertCustomer(
   draft: CustomerDraft,
 ): Promise<CustomerRow> {
   const {
+    name,
     firstDueDate,
-    phone,
+    serviceStatus,
+    pinHash,
     legacyNumber = null,
     imported = false,
-    openingCredit = 0,
-    ...fields
   } = draft;
   const code = randomCode(CODE_LENGTH);
   const row = await trx
     .insertInto('customers')
     .values({
       id: newId(),
-      ...fields,
+      ...columnsOf(draft),
+      serviceStatus,
+      pinHash,
       code,
-      phone: phone || null,
       legacyNumber,
       imported: flag(imported),
-      searchText: searchTextOf({ name: fields.name, code, legacyNumber }),
+      searchText: searchTextOf({ name, code, legacyNumber }),
       mustChangePin: 1,
       failedAttempts: 0,
       statusSince: today,
       remindersOn: 1,
       billFrom: firstDueDate,
-      nextBillDate: fields.serviceStatus === 'cut_off' ? null : firstDueDate,
-      openingCredit,
-      openingUnapplied: openingCredit,
-      balance: 0 - openingCredit,
+      nextBillDate: serviceStatus === 'cut_off' ? null : firstDueDate,
+      balance: 0,
       createdAt: now,
     })
     .onConflict(conflict => conflict.column('code').doNothing())

@@ -1,9 +1,9 @@
 import type { Readable } from 'node:stream';
 import type { ExportName } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
-import { literal } from '../../db/literal';
 import type { Db } from '../../db/types';
 import { inScope, type Scope } from '../caller';
+import { PAYMENT_LABEL } from '../ledger/payment-label';
 import { scan } from '../scan';
 import type { Column, Money } from './csv';
 import { HEADINGS, WORDS } from './words';
@@ -22,7 +22,7 @@ function customers(db: Db, scope: Scope, write: Write): Readable {
     .select(['customers.id', 'searchText', 'code', 'customers.name', 'customers.phone'])
     .select(['legacyNumber', 'dueDay', 'serviceStatus', 'balance', 'nextBillDate'])
     .select(['branches.name as branch', 'currency', 'currencyDigits'])
-    .select(['plans.name as plan', 'monthlyPrice'])
+    .select(['plans.name as plan', 'monthlyPrice', 'ownPrice'])
     .where(inScope(scope, 'customers.branchId'));
   return write(scan(query, { table: 'customers', by: 'searchText' }), [
     [HEADINGS.code, row => row.code],
@@ -31,7 +31,7 @@ function customers(db: Db, scope: Scope, write: Write): Readable {
     [HEADINGS.legacyNumber, row => row.legacyNumber],
     [HEADINGS.branch, row => row.branch],
     [HEADINGS.plan, row => row.plan],
-    [HEADINGS.price, row => money(row.monthlyPrice, row)],
+    [HEADINGS.price, row => money(row.ownPrice ?? row.monthlyPrice, row)],
     [HEADINGS.dueDay, row => row.dueDay],
     [HEADINGS.status, row => WORDS[row.serviceStatus]],
     [HEADINGS.balance, row => money(row.balance, row)],
@@ -73,9 +73,10 @@ function payments(db: Db, scope: Scope, write: Write): Readable {
     .innerJoin('branches', 'branches.id', 'payments.branchId')
     .innerJoin('customers', 'customers.id', 'payments.customerId')
     .leftJoin('receipts', join =>
-      join.onRef('receipts.paymentId', '=', 'payments.id').on('voided', '=', literal(0)),
+      join.onRef('receipts.paymentId', '=', 'payments.id').on('voidedAt', 'is', null),
     )
     .selectAll('payments')
+    .select(PAYMENT_LABEL.as('label'))
     .select(['branches.name as branch', 'timezone', 'code', 'customers.name', 'receipts.number'])
     .where(inScope(scope, 'payments.branchId'));
   return write(scan(query, { table: 'payments', by: 'createdAt' }), [
@@ -84,7 +85,7 @@ function payments(db: Db, scope: Scope, write: Write): Readable {
     [HEADINGS.name, row => row.name],
     [HEADINGS.branch, row => row.branch],
     [HEADINGS.method, row => WORDS[row.method]],
-    [HEADINGS.status, row => WORDS[row.reversedAt ? 'reversed' : row.status]],
+    [HEADINGS.status, row => WORDS[row.label]],
     [HEADINGS.amount, row => money(row.amount, row)],
     [HEADINGS.claimed, row => money(row.claimedAmount, row)],
     [HEADINGS.currency, row => row.currency],

@@ -2,13 +2,12 @@ import type {
   InvoiceKind,
   InvoiceStatus,
   PaymentMethod,
-  PaymentStatus,
+  PaymentLabel,
   ServiceStatus,
 } from '@portal/contract';
 import type { Text } from '../../i18n/reader';
 
-type Word =
-  ServiceStatus | InvoiceStatus | InvoiceKind | PaymentStatus | PaymentMethod | 'reversed';
+type Word = ServiceStatus | InvoiceStatus | InvoiceKind | PaymentLabel | PaymentMethod;
 
 /** How an export writes each stored value. */
 export const WORDS: Record<Word, Text> = {
@@ -28,6 +27,9 @@ export const WORDS: Record<Word, Text> = {
   rejected: { en: 'Rejected', es: 'Rechazado' },
   failed: { en: 'Failed', es: 'Fallido' },
   reversed: { en: 'Reversed', es: 'Revertido' },
+  cancelled: { en: 'Cancelled', es: 'Cancelado' },
+  cash: { en: 'Cash', es: 'Efectivo' },
+  terminal: { en: 'Card terminal', es: 'Terminal de tarjetas' },
   card: { en: 'Card', es: 'Tarjeta' },
   transfer: { en: 'Transfer', es: 'Transferencia' },
 };

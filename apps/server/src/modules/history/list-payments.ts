@@ -6,6 +6,7 @@ import { prepared } from '../../db/prepared';
 import type { Db, Tables } from '../../db/types';
 import { branchesToday } from '../branches/queries';
 import { type Caller, inScope, narrow, type Scope } from '../caller';
+import { PAYMENT_LABEL } from '../ledger/payment-label';
 import { fetchPage, pageFrom, inPageOrder } from '../paging';
 import { PAYMENT_SUMMARY } from '../payments/queries';
 import { withDuplicates } from '../proofs/flags';
@@ -17,7 +18,7 @@ const NEWEST_FIRST = { table: 'payments', by: 'createdAt', direction: 'desc' } a
 
 function matching(
   db: Db,
-  { customerId, status, idempotencyKey }: Partial<Query>,
+  { customerId, status, label, idempotencyKey }: Partial<Query>,
 ): SelectQueryBuilder<Tables, 'payments', Listed> {
   let payments = db
     .selectFrom('payments')
@@ -34,6 +35,7 @@ function matching(
     );
   if (customerId) payments = payments.where('customerId', '=', customerId);
   if (status) payments = payments.where('status', '=', literal(status));
+  if (label) payments = payments.where(PAYMENT_LABEL, '=', label);
   if (idempotencyKey) payments = payments.where('idempotencyKey', '=', idempotencyKey);
   return payments;
 }
@@ -44,8 +46,8 @@ const firstPage = prepared((db, { customerId, rows }: { customerId: string; rows
 );
 
 async function history(db: Db, customerId: string, query: Query): Promise<Page<Payment>> {
-  const { cursor, status, idempotencyKey, limit } = query;
-  if (cursor || status || idempotencyKey)
+  const { cursor, status, label, idempotencyKey, limit } = query;
+  if (cursor || status || label || idempotencyKey)
     return fetchPage(matching(db, { ...query, customerId }), NEWEST_FIRST, query, row => row);
   return pageFrom(
     await firstPage(db, { customerId, rows: limit + 1 }),

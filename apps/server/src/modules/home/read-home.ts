@@ -24,7 +24,7 @@ const standing = prepared((db, { customerId }: Of) =>
     .innerJoin('plans', 'plans.id', 'customers.planId')
     .select(['customers.name', 'code', 'remindersOn', 'serviceStatus', 'statusSince'])
     .select(['balance', 'oldestDueDate', 'nextBillDate'])
-    .select(['planId', 'plans.name as planName', 'speedMbps', 'monthlyPrice'])
+    .select(['planId', 'plans.name as planName', 'speedMbps', 'monthlyPrice', 'ownPrice'])
     .select([
       'branches.name as branchName',
       'branches.phone',
@@ -83,7 +83,7 @@ export async function readHome({ db, clock, cards }: Context, customerId: string
       id: row.planId,
       name: row.planName,
       speedMbps: row.speedMbps,
-      monthlyPrice: row.monthlyPrice,
+      monthlyPrice: row.ownPrice ?? row.monthlyPrice,
     },
     currency: row.currency,
     currencyDigits: row.currencyDigits,

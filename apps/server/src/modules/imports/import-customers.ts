@@ -16,6 +16,7 @@ import type { StaffCaller } from '../caller';
 import { openBranch, requireOpenPlan } from '../customers/placement';
 import { insertCustomer } from '../enrolment/insert-customer';
 import { type InvoiceDraft, issueInvoices } from '../invoices/issue';
+import { addCredit } from '../ledger/credits';
 import { firstDueProblem } from './read-customer';
 import { type Identity, identityOf, Roster } from './roster';
 
@@ -63,8 +64,7 @@ async function addCustomers(
     if (problem) throw invalidFields({ firstDueDate: problem });
 
     const facts = { ...row, legacyNumber: row.legacyNumber || null, branchId, firstDueDate };
-    const openingCredit = Math.max(0, -openingBalance);
-    const draft = { ...facts, openingCredit, imported: true, pinHash: NO_PIN };
+    const draft = { ...facts, imported: true, pinHash: NO_PIN };
     const customer = await insertCustomer(trx, now, today, draft);
     await trx
       .insertInto('imported_customers')
@@ -81,6 +81,14 @@ async function addCustomers(
         currencyDigits: branch.currencyDigits,
       },
     });
+    if (openingBalance < 0)
+      await addCredit(trx, now, {
+        customerId: customer.id,
+        branchId,
+        source: 'opening',
+        amount: -openingBalance,
+        createdBy: staff.id,
+      });
     if (openingBalance > 0)
       debts.push({ customer, kind: 'opening', amount: openingBalance, dueDate: today });
     added++;

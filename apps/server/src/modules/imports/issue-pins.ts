@@ -1,7 +1,7 @@
 import type { Slip, SlipAudience } from '@portal/contract';
 import pLimit from 'p-limit';
 import { hashSecret, randomPin } from '../../adapters/secrets';
-import type { CustomerRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
 import { transact } from '../../db/transact';
 import type { Db } from '../../db/types';
 import { notFound } from '../../refusal';

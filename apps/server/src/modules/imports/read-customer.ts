@@ -8,7 +8,7 @@ import {
   importedCustomerSchema,
   type Problem,
 } from '@portal/contract';
-import type { PlanRow } from '../../db/tables/core';
+import type { PlanRow } from '../../db/tables/branches';
 import { fold } from '../../fold';
 import type { Text } from '../../i18n/reader';
 import { type SpreadsheetRow, wordKey } from '../../spreadsheets/cells';

@@ -1,4 +1,4 @@
-import type { InstallationRow } from '../../db/tables/core';
+import type { InstallationRow } from '../../db/tables/installation';
 import type { Db } from '../../db/types';
 import { StartError } from '../../runtime/start-error';
 import { readInstallation } from './queries';

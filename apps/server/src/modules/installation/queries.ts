@@ -1,5 +1,5 @@
 import { prepared } from '../../db/prepared';
-import type { InstallationRow } from '../../db/tables/core';
+import type { InstallationRow } from '../../db/tables/installation';
 import type { Db, Trx } from '../../db/types';
 import { found } from '../../refusal';
 

@@ -1,27 +1,29 @@
-import type { Day, Invoice, invoiceCreateRequest } from '@portal/contract';
+import type { Invoice, invoiceCreateRequest } from '@portal/contract';
 import type { z } from 'zod';
+import { branchTime } from '../../billing/branch-time';
+import type { Period } from '../../billing/cycle';
 import { transact } from '../../db/transact';
 import type { Trx } from '../../db/types';
 import { found, invalid } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { audit } from '../audit/record';
+import { branchOf } from '../branches/queries';
 import type { StaffCaller } from '../caller';
 import { lockCustomer } from '../customers/lock';
 import { findPlan } from '../plans/queries';
+import { invoicedDaysFrom } from './credit-days';
 import { reschedule } from './cycles';
 import { issueInvoices } from './issue';
+import { checkPeriod, refuseIfTooFar } from './limits';
 import { findInvoice } from './queries';
+import { unwaive } from './voided-days';
 
-async function refuseIfBilled(trx: Trx, customerId: string, start: Day, end: Day): Promise<void> {
-  const overlapping = await trx
-    .selectFrom('invoices')
-    .select('number')
-    .where('customerId', '=', customerId)
-    .where('status', '<>', 'void')
-    .where('periodStart', '<=', end)
-    .where('periodEnd', '>=', start)
-    .executeTakeFirst();
-  if (overlapping) throw invalid('periodStart', 'periodBilled', overlapping);
+async function refuseIfBilled(trx: Trx, customerId: string, period: Period): Promise<void> {
+  const later = await invoicedDaysFrom(trx, customerId, period.periodStart);
+  const overlap = later.find(days => days.periodStart <= period.periodEnd);
+  if (!overlap) return;
+  const invoice = trx.selectFrom('invoices').select('number').where('id', '=', overlap.invoiceId);
+  throw invalid('periodStart', 'periodBilled', await invoice.executeTakeFirstOrThrow());
 }
 
 /** With a period it is service, which the monthly job then steps over. Without, it is an extra charge. */
@@ -35,8 +37,14 @@ export function createInvoice(
   return transact(ctx.db, async trx => {
     const now = ctx.clock.now();
     const customer = await lockCustomer(trx, customerId, staff.scope);
-    const service = periodStart && periodEnd;
-    if (service) await refuseIfBilled(trx, customerId, periodStart, periodEnd);
+    const { today } = branchTime(now, (await branchOf(trx, customer)).timezone);
+    const service = periodStart && periodEnd && { periodStart, periodEnd };
+    if (service) {
+      checkPeriod(service, today);
+      await refuseIfBilled(trx, customerId, service);
+      await unwaive(trx, customerId, service);
+    }
+    refuseIfTooFar('dueDate', fields.dueDate, today);
     const planName = service ? (await findPlan(trx, staff.scope, customer.planId)).name : null;
     const [id] = await issueInvoices(trx, now, customer.branchId, [
       { ...fields, customer, planName, kind: service ? 'service' : 'extra' },

@@ -1,22 +1,31 @@
 import type { Instant } from '@portal/contract';
 import { advance, type Charge, type Cycle, type Period } from '../../billing/cycle';
-import { literal } from '../../db/literal';
-import type { CustomerRow } from '../../db/tables/core';
+import { standingPeriod } from '../../billing/unused-days';
+import type { CustomerRow } from '../../db/tables/customers';
 import type { Db, Trx } from '../../db/types';
 import { found } from '../../refusal';
-import { type InvoiceDraft, issueInvoices } from './issue';
+import { type InvoiceDraft, type IssueOptions, issueInvoices } from './issue';
 
-export type Billable = Pick<
-  CustomerRow,
-  'id' | 'name' | 'balance' | 'branchId' | 'planId' | 'dueDay' | 'billFrom' | 'serviceStatus'
->;
+export const BILLABLE = [
+  'id',
+  'name',
+  'branchId',
+  'planId',
+  'ownPrice',
+  'dueDay',
+  'billFrom',
+  'firstDueDate',
+  'serviceStatus',
+] as const;
+
+export type Billable = Pick<CustomerRow, (typeof BILLABLE)[number]>;
 
 export interface CustomerCycle extends Cycle {
   customer: Billable;
   planName: string;
 }
 
-/** Each customer's billing cycle: their plan's price, and the periods that staff billed ahead of it. */
+/** Each customer's billing cycle: their price, and the days ahead of it that are billed or waived. */
 export async function loadCycles(db: Db, customers: Billable[]): Promise<CustomerCycle[]> {
   const planRows = await db
     .selectFrom('plans')
@@ -24,20 +33,28 @@ export async function loadCycles(db: Db, customers: Billable[]): Promise<Custome
     .where('id', 'in', [...new Set(customers.map(customer => customer.planId))])
     .execute();
   const plans = new Map(planRows.map(plan => [plan.id, plan]));
-  const periods = await db
+
+  const ids = customers.map(customer => customer.id);
+  const earliest = found(customers.map(customer => customer.billFrom).sort()[0]);
+  const invoiced = await db
     .selectFrom('invoices')
-    .select(['customerId', 'periodStart', 'periodEnd'])
-    .where(
-      'customerId',
-      'in',
-      customers.map(customer => customer.id),
-    )
-    .where('kind', '=', literal('service'))
-    .where('status', '<>', 'void')
+    .select(['customerId', 'periodStart', 'periodEnd', 'creditedFrom'])
+    .where('customerId', 'in', ids)
+    .where('periodEnd', '>=', earliest)
+    .where('voidedAt', 'is', null)
     .$narrowType<Period>()
     .execute();
-  const billed = new Map<string, Period[]>(customers.map(customer => [customer.id, []]));
-  for (const period of periods) billed.get(period.customerId)?.push(period);
+  const waived = await db
+    .selectFrom('waived_periods')
+    .selectAll()
+    .where('customerId', 'in', ids)
+    .where('periodEnd', '>=', earliest)
+    .execute();
+  const billed = new Map<string, Period[]>(ids.map(id => [id, []]));
+  for (const row of [...invoiced, ...waived]) {
+    const period = standingPeriod({ creditedFrom: null, ...row });
+    if (period) billed.get(row.customerId)?.push(period);
+  }
 
   return customers.map(customer => {
     const plan = found(plans.get(customer.planId));
@@ -48,7 +65,7 @@ export async function loadCycles(db: Db, customers: Billable[]): Promise<Custome
       dueDay,
       billed: billed.get(customer.id) ?? [],
       planName: plan.name,
-      monthlyPrice: plan.monthlyPrice,
+      monthlyPrice: customer.ownPrice ?? plan.monthlyPrice,
     };
   });
 }
@@ -57,13 +74,18 @@ export async function loadCycle(db: Db, customer: Billable): Promise<CustomerCyc
   return found((await loadCycles(db, [customer]))[0]);
 }
 
-/** Issues the charges that `chargesOf` finds for locked customers, and moves their cycles on. */
+export function monthlyDraft({ customer, planName }: CustomerCycle, charge: Charge): InvoiceDraft {
+  return { ...charge, customer, planName, kind: 'monthly', dueDate: charge.periodStart };
+}
+
+/** Issues the charges that `chargesOf` finds for locked customers, moves their cycles on, and gives the invoices' ids. */
 export async function billCycles(
   trx: Trx,
   now: Instant,
   cycles: CustomerCycle[],
   chargesOf: (cycle: CustomerCycle) => Charge[],
-): Promise<void> {
+  options?: IssueOptions,
+): Promise<string[]> {
   const draftsByBranch = new Map<string, InvoiceDraft[]>();
   // Most customers of one run reach the same dates, so one update serves many.
   const moves = new Map<
@@ -71,12 +93,11 @@ export async function billCycles(
     { to: Pick<CustomerRow, 'billFrom' | 'nextBillDate'>; ids: string[] }
   >();
   for (const cycle of cycles) {
-    const { customer, planName } = cycle;
+    const { customer } = cycle;
     const charges = chargesOf(cycle);
     const drafts = draftsByBranch.get(customer.branchId) ?? [];
     draftsByBranch.set(customer.branchId, drafts);
-    for (const charge of charges)
-      drafts.push({ ...charge, customer, planName, kind: 'monthly', dueDate: charge.periodStart });
+    for (const charge of charges) drafts.push(monthlyDraft(cycle, charge));
     const { billFrom, nextBillDate } = advance(cycle, charges);
     const to = {
       billFrom,
@@ -89,7 +110,10 @@ export async function billCycles(
   }
   for (const { to, ids } of moves.values())
     await trx.updateTable('customers').set(to).where('id', 'in', ids).execute();
-  for (const [branchId, drafts] of draftsByBranch) await issueInvoices(trx, now, branchId, drafts);
+  const issued: string[] = [];
+  for (const [branchId, drafts] of draftsByBranch)
+    issued.push(...(await issueInvoices(trx, now, branchId, drafts, options)));
+  return issued;
 }
 
 /** Finds a locked customer's next bill date again, after the days that are billed have changed. */

@@ -1,4 +1,4 @@
-import type { BranchRow } from '../../db/tables/core';
+import type { BranchRow } from '../../db/tables/branches';
 import type { Db } from '../../db/types';
 import { readInstallation } from '../installation/queries';
 

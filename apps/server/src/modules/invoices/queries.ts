@@ -1,11 +1,12 @@
 import type { Invoice, InvoiceDetail, invoiceListQuery, Page } from '@portal/contract';
 import type { z } from 'zod';
 import { literal } from '../../db/literal';
-import type { InvoiceRow } from '../../db/tables/core';
+import type { InvoiceRow } from '../../db/tables/invoices';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 import { type Caller, inScope, narrow, visibleTo } from '../caller';
 import { appliedBy } from '../ledger/applied';
+import { PAYMENT_LABEL } from '../ledger/payment-label';
 import { fetchPage } from '../paging';
 
 export const INVOICE_SUMMARY = [
@@ -55,23 +56,42 @@ export async function invoiceDetail(db: Db, caller: Caller, id: string): Promise
   const applied = await appliedBy(db, 'invoiceId', id);
   const linked = db
     .selectFrom('payment_invoices')
-    .select(eb => eb.ref('paymentId').$castTo<string | null>().as('paymentId'))
+    .select('paymentId as id')
     .where('invoiceId', '=', id)
-    .union(db.selectFrom('allocations').select('paymentId').where('invoiceId', '=', id));
+    .union(db.selectFrom('allocations').select('creditId as id').where('invoiceId', '=', id));
   const payments = await db
     .selectFrom('payments')
-    .select(['id', 'method', 'status', 'amount', 'createdAt', 'reversedAt'])
+    .select([
+      'id',
+      'method',
+      'status',
+      'amount',
+      'createdAt',
+      'reversedAt',
+      PAYMENT_LABEL.as('label'),
+    ])
     .where('id', 'in', linked)
     .where(visibleTo(caller, 'payments'))
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
+  const otherCredit = await db
+    .selectFrom('credits')
+    .selectAll()
+    .where('id', 'in', linked)
+    .where('paymentId', 'is', null)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  const withApplied = <Row extends { id: string }>(row: Row): Row & { appliedAmount: number } => ({
+    ...row,
+    appliedAmount: applied.get(row.id) ?? 0,
+  });
+  const credits = otherCredit.map(withApplied).filter(credit => credit.appliedAmount > 0);
   return {
     ...invoice,
-    payments: payments.map(payment => ({
-      ...payment,
-      appliedAmount: applied.get(payment.id) ?? 0,
-    })),
-    openingCreditApplied: applied.get(null) ?? 0,
+    payments: payments.map(withApplied),
+    credits,
+    openingCreditApplied: credits.find(credit => credit.source === 'opening')?.appliedAmount ?? 0,
   };
 }

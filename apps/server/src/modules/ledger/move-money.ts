@@ -1,12 +1,34 @@
+import type { Instant } from '@portal/contract';
 import { sql } from 'kysely';
-import type { Allocation } from '../../billing/allocate';
+import type { Allocation, Funds } from '../../billing/allocate';
+import { literal } from '../../db/literal';
 import type { Trx } from '../../db/types';
 
-/** Moves `amount` from a payment's credit to an invoice. A negative amount moves it back. */
+/** A customer's unspent credit, oldest first. */
+export function fundsOf(trx: Trx, customerId: string): Promise<Funds[]> {
+  return trx
+    .selectFrom('credits')
+    .select(['id as creditId', 'unspent as available'])
+    .where('customerId', '=', customerId)
+    .where('unspent', '>', literal(0))
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
+
+/** A negative amount gives it back. */
+export async function spend(trx: Trx, creditId: string, amount: number): Promise<void> {
+  await trx
+    .updateTable('credits')
+    .set(eb => ({ unspent: eb('unspent', '-', amount) }))
+    .where('id', '=', creditId)
+    .execute();
+}
+
+/** Moves `amount` from a credit to an invoice. A negative amount moves it back. */
 export async function moveMoney(
   trx: Trx,
-  customerId: string,
-  { paymentId, invoiceId, amount }: Allocation,
+  { creditId, invoiceId, amount }: Allocation,
 ): Promise<void> {
   await trx
     .updateTable('invoices')
@@ -16,17 +38,23 @@ export async function moveMoney(
     }))
     .where('id', '=', invoiceId)
     .execute();
-  if (paymentId === null) {
-    await trx
-      .updateTable('customers')
-      .set(eb => ({ openingUnapplied: eb('openingUnapplied', '-', amount) }))
-      .where('id', '=', customerId)
-      .execute();
-  } else {
-    await trx
-      .updateTable('payments')
-      .set(eb => ({ unapplied: eb('unapplied', '-', amount) }))
-      .where('id', '=', paymentId)
-      .execute();
-  }
+  await spend(trx, creditId, amount);
+}
+
+/** Gives the money of one invoice or credit back to where it came from. The rows stay, marked. */
+export async function undoAllocations(
+  trx: Trx,
+  now: Instant,
+  of: 'invoiceId' | 'creditId',
+  id: string,
+): Promise<void> {
+  const undone = await trx
+    .updateTable('allocations')
+    .set({ undoneAt: now })
+    .where(of, '=', id)
+    .where('undoneAt', 'is', null)
+    .returningAll()
+    .execute();
+  for (const { creditId, invoiceId, appliedAmount } of undone)
+    await moveMoney(trx, { creditId, invoiceId, amount: -appliedAmount });
 }

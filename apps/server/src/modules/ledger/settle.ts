@@ -1,19 +1,19 @@
 import type { Instant } from '@portal/contract';
 import { sql } from 'kysely';
-import { allocate } from '../../billing/allocate';
+import { allocate, type Allocation } from '../../billing/allocate';
 import { newId } from '../../db/ids';
 import { literal } from '../../db/literal';
 import type { Trx } from '../../db/types';
-import { moveMoney } from './move-money';
+import { fundsOf, moveMoney } from './move-money';
 
-/** Recomputes customers' balance and oldest due date from their invoices and payments. */
+/** Recomputes customers' balance and oldest due date from their invoices and credits. */
 export async function refreshStanding(trx: Trx, customerIds: string[]): Promise<void> {
   const open = sql`from invoices where "customerId" = customers.id and status = 'open'`;
-  const credit = sql`from payments where "customerId" = customers.id and unapplied > 0`;
+  const credit = sql`from credits where "customerId" = customers.id and unspent > 0`;
   await trx
     .updateTable('customers')
     .set({
-      balance: sql`(select coalesce(sum(remaining), 0) ${open}) - (select coalesce(sum(unapplied), 0) ${credit}) - "openingUnapplied"`,
+      balance: sql`(select coalesce(sum(remaining), 0) ${open}) - (select coalesce(sum(unspent), 0) ${credit})`,
       oldestDueDate: sql`(select min("dueDate") ${open})`,
     })
     .where('id', 'in', customerIds)
@@ -21,28 +21,16 @@ export async function refreshStanding(trx: Trx, customerIds: string[]): Promise<
 }
 
 /**
- * Spends a locked customer's unapplied money on their open invoices, `chosenInvoiceIds` first.
- * Approval, issue, voiding and reversal all end with this.
+ * Spends a locked customer's credit on their open invoices, `chosenInvoiceIds` first.
+ * Every movement of money ends with this.
  */
 export async function settle(
   trx: Trx,
   now: Instant,
   customerId: string,
   chosenInvoiceIds: string[] = [],
-): Promise<void> {
-  const opening = await trx
-    .selectFrom('customers')
-    .select('openingUnapplied')
-    .where('id', '=', customerId)
-    .executeTakeFirstOrThrow();
-  const payments = await trx
-    .selectFrom('payments')
-    .select(['id as paymentId', 'unapplied as available'])
-    .where('customerId', '=', customerId)
-    .where('unapplied', '>', literal(0))
-    .orderBy('reviewedAt')
-    .orderBy('id')
-    .execute();
+): Promise<Allocation[]> {
+  const funds = await fundsOf(trx, customerId);
   const debts = await trx
     .selectFrom('invoices')
     .select(['id', 'dueDate', 'remaining'])
@@ -50,21 +38,22 @@ export async function settle(
     .where('status', '=', literal('open'))
     .execute();
 
-  const funds = [{ paymentId: null, available: opening.openingUnapplied }, ...payments];
-  for (const allocation of allocate(funds, debts, new Set(chosenInvoiceIds))) {
-    const { paymentId, invoiceId, amount } = allocation;
+  const allocations = allocate(funds, debts, new Set(chosenInvoiceIds));
+  for (const allocation of allocations) {
+    const { creditId, invoiceId, amount } = allocation;
     await trx
       .insertInto('allocations')
       .values({
         id: newId(),
         customerId,
-        paymentId,
+        creditId,
         invoiceId,
         appliedAmount: amount,
         createdAt: now,
       })
       .execute();
-    await moveMoney(trx, customerId, allocation);
+    await moveMoney(trx, allocation);
   }
   await refreshStanding(trx, [customerId]);
+  return allocations;
 }

@@ -7,8 +7,18 @@ interface Money extends Currency {
 /** What a notice says. It holds no free text, so no code or PIN can end up in one. */
 export type NoticeFacts =
   | ({ event: 'approved'; claimedAmount: number } & Money)
-  | ({ event: 'rejected' | 'reversed' } & Money)
-  | ({ event: 'invoice'; number: string; dueDate: Day; paidByCredit: boolean } & Money)
+  | ({
+      event:
+        | 'rejected'
+        | 'reversed'
+        | 'credit'
+        | 'credit_cancelled'
+        | 'refund'
+        | 'refund_cancelled'
+        | 'price';
+    } & Money)
+  | ({ event: 'invoice'; number: string; dueDate: Day; remaining?: number } & Money)
+  | ({ event: 'invoice_voided'; number: string } & Money)
   | ({ event: 'reminder'; dueDate: Day; underReview: boolean } & Money)
   | { event: 'status'; serviceStatus: ServiceStatus };
 
@@ -17,6 +27,12 @@ export const NOTICE_KINDS: Record<NoticeFacts['event'], NoticeKind> = {
   rejected: 'payment_rejected',
   reversed: 'payment_rejected',
   invoice: 'invoice_issued',
+  invoice_voided: 'account_changed',
+  credit: 'account_changed',
+  credit_cancelled: 'account_changed',
+  refund: 'account_changed',
+  refund_cancelled: 'account_changed',
+  price: 'account_changed',
   reminder: 'reminder',
   status: 'status_changed',
 };

@@ -1,13 +1,15 @@
 import type { Instant, PaymentDetail, Review } from '@portal/contract';
-import type { CustomerRow, PaymentRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Db } from '../../db/types';
 import type { Context } from '../../runtime/context';
 import { type Caller, covers, type Scope } from '../caller';
+import { previewReconnection } from '../invoices/stop-and-resume';
+import { unspentOf } from '../ledger/applied';
 import { invoicesOfPayment } from '../payments/invoices-of-payment';
 import { findPayment, reviewerName } from '../payments/queries';
 import { presentReceipt } from '../payments/receipt-queries';
 import { flagsOf } from '../proofs/flags';
-import { previewReconnection } from '../service/change-status';
 
 function matchOf(amount: number, owed: number): Review['invoiceMatch'] {
   if (owed === 0) return 'none';
@@ -64,11 +66,11 @@ export async function paymentDetail(
     .executeTakeFirst();
   const detail: PaymentDetail = {
     ...payment,
-    unappliedAmount: payment.unapplied,
+    unappliedAmount: await unspentOf(db, id),
     invoices,
     events,
     receipt: receipt ? presentReceipt(receipt) : null,
-    receiptId: receipt && !receipt.voided ? receipt.id : null,
+    receiptId: receipt && !receipt.voidedAt ? receipt.id : null,
   };
   if (caller.role === 'customer') return detail;
 

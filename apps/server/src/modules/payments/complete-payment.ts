@@ -1,9 +1,10 @@
 import type { Instant } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
-import type { CustomerRow, PaymentRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Trx } from '../../db/types';
 import { branchOf } from '../branches/queries';
-import { settle } from '../ledger/settle';
+import { addCredit } from '../ledger/credits';
 import { moneyOf } from '../notifications/facts';
 import { notify } from '../notifications/notify';
 import { addEvent } from './events';
@@ -30,7 +31,6 @@ export async function completePayment(
     .set({
       ...outcome,
       status: 'approved',
-      unapplied: outcome.amount ?? undecided.amount,
       checkoutUrl: null,
       reviewedAt: now,
       approvedOn: today,
@@ -40,7 +40,16 @@ export async function completePayment(
     .returningAll()
     .executeTakeFirstOrThrow();
   await addEvent(trx, now, id, 'approved', payment.adjustmentReason);
-  await settle(trx, now, customer.id, await chosenInvoiceIds(trx, id));
+  const { customerId, branchId, amount, reviewedBy: createdBy } = payment;
+  const credit = {
+    source: 'payment',
+    paymentId: id,
+    customerId,
+    branchId,
+    amount,
+    createdBy,
+  } as const;
+  await addCredit(trx, now, credit, await chosenInvoiceIds(trx, id));
   await issueReceipt(trx, now, payment, customer.name);
   const facts = {
     event: 'approved',

@@ -1,7 +1,7 @@
 import { idempotencyKey } from '@portal/contract';
 import type { FastifyRequest } from 'fastify';
 import { sha256 } from '../../adapters/secrets';
-import type { PaymentRow } from '../../db/tables/core';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Db } from '../../db/types';
 import { invalid, Refusal } from '../../refusal';
 

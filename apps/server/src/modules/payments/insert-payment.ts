@@ -1,7 +1,9 @@
 import type { Instant } from '@portal/contract';
 import { newId } from '../../db/ids';
 import { insertMany } from '../../db/insert-many';
-import type { BranchRow, InvoiceRow, PaymentRow } from '../../db/tables/core';
+import type { BranchRow } from '../../db/tables/branches';
+import type { InvoiceRow } from '../../db/tables/invoices';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Db, Trx } from '../../db/types';
 import { invalid, notFound } from '../../refusal';
 import { addEvent } from './events';
@@ -46,7 +48,6 @@ export async function insertPayment(
       branchId: branch.id,
       status: card ? 'processing' : 'pending',
       claimedAmount: draft.amount,
-      unapplied: 0,
       currency: branch.currency,
       currencyDigits: branch.currencyDigits,
       referenceKey: draft.bankReference ? referenceKeyOf(draft.bankReference) : null,

@@ -18,8 +18,8 @@ export async function invoicesOfPayment(
   paymentId: string,
 ): Promise<(PaymentDetail['invoices'][number] & { branchId: string })[]> {
   const chosen = await chosenInvoiceIds(db, paymentId);
-  const applied = await appliedBy(db, 'paymentId', paymentId);
-  const ids = [...chosen, ...applied.keys()].filter(id => id !== null);
+  const applied = await appliedBy(db, 'creditId', paymentId);
+  const ids = [...chosen, ...applied.keys()];
   if (ids.length === 0) return [];
   const invoices = await db
     .selectFrom('invoices')

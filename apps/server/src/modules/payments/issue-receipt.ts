@@ -2,7 +2,7 @@ import type { Instant, InvoiceSummary } from '@portal/contract';
 import { randomCode } from '../../adapters/secrets';
 import { branchTime } from '../../billing/branch-time';
 import { newId } from '../../db/ids';
-import type { PaymentRow } from '../../db/tables/core';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Trx } from '../../db/types';
 import { takeNumbers } from '../branches/numbers';
 import { branchOf } from '../branches/queries';
@@ -53,7 +53,6 @@ export async function issueReceipt(
       lines: JSON.stringify(lines),
       issuedAt: now,
       issuedOn: branchTime(now, branch.timezone).today,
-      voided: 0,
     })
     .execute();
   await addEvent(trx, now, payment.id, 'receipt_issued');

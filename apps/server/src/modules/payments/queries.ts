@@ -1,9 +1,12 @@
+import type { PaymentLabel } from '@portal/contract';
 import { sql, type SqlBool } from 'kysely';
-import type { CustomerRow, PaymentRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Db, Trx } from '../../db/types';
 import { found } from '../../refusal';
 import { type Caller, visibleTo } from '../caller';
 import { lockCustomer } from '../customers/lock';
+import { PAYMENT_LABEL } from '../ledger/payment-label';
 
 export const PAYMENT_SUMMARY = [
   'payments.id',
@@ -17,16 +20,22 @@ export const PAYMENT_SUMMARY = [
   'payments.failureReason',
   'payments.checkoutUrl',
   'payments.reversedAt',
+  PAYMENT_LABEL.as('label'),
 ] as const;
 
 /** Spelled as the index `payments_unsettled` spells it, so that the index is used. */
 export const UNSETTLED = sql<SqlBool>`(status = 'pending' or status = 'processing')`;
 
-export async function findPayment(db: Db, caller: Caller, id: string): Promise<PaymentRow> {
+export async function findPayment(
+  db: Db,
+  caller: Caller,
+  id: string,
+): Promise<PaymentRow & { label: PaymentLabel }> {
   return found(
     await db
       .selectFrom('payments')
       .selectAll()
+      .select(PAYMENT_LABEL.as('label'))
       .where('id', '=', id)
       .where(visibleTo(caller, 'payments'))
       .executeTakeFirst(),

@@ -1,5 +1,5 @@
 import type { Receipt } from '@portal/contract';
-import type { ReceiptRow } from '../../db/tables/core';
+import type { ReceiptRow } from '../../db/tables/payments';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 import { type Caller, visibleTo } from '../caller';
@@ -16,5 +16,5 @@ export async function findReceipt(db: Db, caller: Caller, id: string): Promise<R
 }
 
 export function presentReceipt(row: ReceiptRow): Receipt {
-  return { ...row, voided: row.voided === 1 };
+  return { ...row, voided: row.voidedAt !== null };
 }

@@ -1,10 +1,9 @@
 import type { Instant } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
-import type { PaymentRow } from '../../db/tables/core';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Trx } from '../../db/types';
 import { branchOf } from '../branches/queries';
-import { settle } from '../ledger/settle';
-import { undoAllocations } from '../ledger/undo-allocations';
+import { cancelCredit } from '../ledger/credits';
 import { moneyOf } from '../notifications/facts';
 import { notify } from '../notifications/notify';
 import { addEvent } from './events';
@@ -18,13 +17,12 @@ export async function reversePayment(
 ): Promise<void> {
   const { id, customerId } = payment;
   const { today } = branchTime(now, (await branchOf(trx, payment)).timezone);
-  await undoAllocations(trx, now, 'paymentId', id);
+  await cancelCredit(trx, now, payment, reason);
   await trx
     .updateTable('payments')
-    .set({ unapplied: 0, reversedAt: now, reversedOn: today, reversalReason: reason })
+    .set({ reversedAt: now, reversedOn: today, reversalReason: reason })
     .where('id', '=', id)
     .execute();
-  await settle(trx, now, customerId);
   await addEvent(trx, now, id, 'reversed', reason);
   await notify(trx, now, [
     {

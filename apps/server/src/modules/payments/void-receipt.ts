@@ -24,9 +24,9 @@ export function voidReceipt(
     const { payment, customer } = await lockPayment(trx, owner, paymentId);
     const receipt = await trx
       .updateTable('receipts')
-      .set({ voided: 1, voidedAt: now, voidReason: reason })
+      .set({ voidedAt: now, voidReason: reason })
       .where('id', '=', id)
-      .where('voided', '=', 0)
+      .where('voidedAt', 'is', null)
       .returningAll()
       .executeTakeFirst();
     if (!receipt)

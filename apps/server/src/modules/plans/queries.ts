@@ -1,6 +1,6 @@
 import type { Currency, Page, PageQuery, Plan } from '@portal/contract';
 import type { SelectQueryBuilder } from 'kysely';
-import type { PlanRow } from '../../db/tables/core';
+import type { PlanRow } from '../../db/tables/branches';
 import type { Db, Tables } from '../../db/types';
 import { found } from '../../refusal';
 import { inScope, type Scope } from '../caller';

@@ -1,5 +1,5 @@
 import type { PaymentFlag } from '@portal/contract';
-import type { PaymentRow } from '../../db/tables/core';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Db } from '../../db/types';
 import { inScope, type Scope } from '../caller';
 

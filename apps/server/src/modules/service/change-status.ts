@@ -1,35 +1,13 @@
-import type { Instant, Reconnection, ServiceStatus } from '@portal/contract';
+import type { Instant, ServiceStatus } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
-import { cutOffCharges, reconnectionCharges, resumedCycle } from '../../billing/cycle';
-import type { CustomerRow } from '../../db/tables/core';
-import type { Db, Trx } from '../../db/types';
+import type { CustomerRow } from '../../db/tables/customers';
+import type { Trx } from '../../db/types';
 import { invalid } from '../../refusal';
 import { audit } from '../audit/record';
 import { lockBranch } from '../branches/lock';
-import { branchOf } from '../branches/queries';
 import type { StaffCaller } from '../caller';
-import { type Billable, billCycles, loadCycle } from '../invoices/cycles';
+import { resumeBilling, stopBilling } from '../invoices/stop-and-resume';
 import { notify } from '../notifications/notify';
-
-/** What reconnecting would bill today. Nothing, for a customer who is not cut off. */
-export async function previewReconnection(
-  db: Db,
-  now: Instant,
-  customer: Billable,
-): Promise<Reconnection> {
-  const { timezone, currency, currencyDigits } = await branchOf(db, customer);
-  const { today } = branchTime(now, timezone);
-  const charges =
-    customer.serviceStatus === 'cut_off'
-      ? reconnectionCharges(await loadCycle(db, customer), today)
-      : [];
-  return {
-    charges,
-    total: charges.reduce((sum, charge) => sum + charge.amount, 0),
-    currency,
-    currencyDigits,
-  };
-}
 
 /** Sets a locked customer's service status, with its billing, notice and audit row. */
 export async function changeStatus(
@@ -37,7 +15,11 @@ export async function changeStatus(
   now: Instant,
   staff: StaffCaller,
   customer: CustomerRow,
-  { serviceStatus, reason }: { serviceStatus: ServiceStatus; reason?: string },
+  {
+    serviceStatus,
+    reason,
+    creditUnusedDays = true,
+  }: { serviceStatus: ServiceStatus; reason?: string; creditUnusedDays?: boolean },
 ): Promise<void> {
   const { id, branchId, serviceStatus: previous } = customer;
   if (serviceStatus === previous) return;
@@ -50,13 +32,9 @@ export async function changeStatus(
     .where('id', '=', id)
     .execute();
 
-  const cycle = await loadCycle(trx, { ...customer, serviceStatus });
-  if (serviceStatus === 'cut_off') {
-    await billCycles(trx, now, [cycle], current => cutOffCharges(current, today));
-  } else if (previous === 'cut_off') {
-    const resumed = { ...cycle, ...resumedCycle(cycle, today) };
-    await billCycles(trx, now, [resumed], current => reconnectionCharges(current, today));
-  }
+  if (serviceStatus === 'cut_off')
+    await stopBilling(trx, now, customer, { staffId: staff.id, creditUnusedDays });
+  else if (previous === 'cut_off') await resumeBilling(trx, now, customer);
 
   await notify(trx, now, [
     { ownerId: id, facts: { event: 'status', serviceStatus }, targetRoute: '/home' },

@@ -8,6 +8,7 @@ import { endSessions } from '../auth/sessions';
 import { lockStaff } from '../auth/staff-accounts';
 import type { StaffCaller } from '../caller';
 import { lockInstallation } from '../installation/queries';
+import { refuseIfOutdated } from '../outdated';
 import { assignBranches } from './assign-branches';
 import { presentStaff } from './queries';
 
@@ -21,6 +22,7 @@ export function editStaff(
     // Two owners who demote each other at once must not both succeed.
     await lockInstallation(trx);
     const before = await presentStaff(trx, await lockStaff(trx, id));
+    refuseIfOutdated(before, edit);
     const { displayName, role, active, branchIds } = { ...before, ...edit };
     const row = await trx
       .updateTable('staff')

@@ -1,5 +1,5 @@
 import type { Page, PageQuery, Staff } from '@portal/contract';
-import type { StaffRow } from '../../db/tables/core';
+import type { StaffRow } from '../../db/tables/branches';
 import type { Db } from '../../db/types';
 import { branchIdsOf } from '../auth/staff-accounts';
 import { fetchPage } from '../paging';

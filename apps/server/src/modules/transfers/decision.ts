@@ -1,4 +1,5 @@
-import type { CustomerRow, PaymentRow } from '../../db/tables/core';
+import type { CustomerRow } from '../../db/tables/customers';
+import type { PaymentRow } from '../../db/tables/payments';
 import type { Trx } from '../../db/types';
 import { alreadyDecided } from '../../refusal';
 import type { StaffCaller } from '../caller';

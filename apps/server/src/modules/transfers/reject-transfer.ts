@@ -2,6 +2,7 @@ import type { Instant } from '@portal/contract';
 import type { Trx } from '../../db/types';
 import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
+import { releaseAhead } from '../invoices/pay-ahead';
 import { moneyOf } from '../notifications/facts';
 import { notify } from '../notifications/notify';
 import { addEvent } from '../payments/events';
@@ -21,6 +22,7 @@ export async function rejectTransfer(
     .where('id', '=', id)
     .execute();
   await addEvent(trx, now, id, 'rejected', reason);
+  await releaseAhead(trx, now, payment);
   await notify(trx, now, [
     {
       ownerId: payment.customerId,

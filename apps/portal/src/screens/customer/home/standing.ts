@@ -1,5 +1,4 @@
 import { daysBetween, type Home, type PaymentSummary, SCHEDULE } from '@portal/contract';
-import { wasCancelled } from '../../../components/status-pills';
 import type { Tone } from '../../../theme/palette';
 import { onItsWay } from '../amounts';
 
@@ -39,10 +38,8 @@ export interface PaymentNews {
   count: number;
 }
 
-function setbackKind(payment: PaymentSummary): PaymentNews['kind'] | null {
-  if (payment.reversedAt) return 'reversed';
-  if (payment.status === 'rejected') return 'rejected';
-  return payment.status === 'failed' && !wasCancelled(payment) ? 'failed' : null;
+function setbackKind({ label }: PaymentSummary): PaymentNews['kind'] | null {
+  return label === 'reversed' || label === 'rejected' || label === 'failed' ? label : null;
 }
 
 /** What a customer should know before paying, most pressing first. */

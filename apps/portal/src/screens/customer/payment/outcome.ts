@@ -1,6 +1,5 @@
 import type { PaymentDetail } from '@portal/contract';
 import type { IconName } from '../../../components/icon';
-import { shownPaymentStatus } from '../../../components/status-pills';
 import type { Tone } from '../../../theme/palette';
 
 export const OUTCOME_LOOKS = {
@@ -16,13 +15,7 @@ export const OUTCOME_LOOKS = {
 
 export type Outcome = keyof typeof OUTCOME_LOOKS;
 
-/** A payment's status as its customer would put it: leaving a checkout is not a failure. */
-export function outcomeOf(payment: PaymentDetail): Outcome {
-  const { failureReason, events } = payment;
-  const status = shownPaymentStatus(payment);
-  if (status === 'failed' && (failureReason === 'cancelled' || failureReason === 'abandoned'))
-    return 'cancelled';
-  if (status === 'processing' && events.some(({ kind }) => kind === 'cancel_requested'))
-    return 'cancelling';
-  return status;
+export function outcomeOf({ label, events }: PaymentDetail): Outcome {
+  const cancelling = events.some(({ kind }) => kind === 'cancel_requested');
+  return label === 'processing' && cancelling ? 'cancelling' : label;
 }

@@ -1,7 +1,7 @@
 import {
   type Customer,
   customerEditRequest,
-  type Reconnection,
+  type BillingChange,
   serviceStatus,
 } from '@portal/contract';
 import type { ReactNode } from 'react';
@@ -18,7 +18,7 @@ import { useFormat } from '../../../i18n/format';
 import { customersApi } from '../../../store/staff-customers-api';
 import { FormDialog } from '../parts/form-dialog';
 
-function Charges({ bill }: { bill: Reconnection }): ReactNode {
+function Charges({ bill }: { bill: BillingChange }): ReactNode {
   const { t } = useTranslation('staff');
   const format = useFormat();
   if (!bill.total) return <Banner message={t('status.billsNothing')} />;

@@ -1,0 +1,56 @@
+import type { Day, Instant, ServiceStatus } from '@portal/contract';
+import type { Flag } from './flag';
+
+export interface CustomerRow {
+  id: string;
+  code: string;
+  pinHash: string;
+  mustChangePin: Flag;
+  failedAttempts: number;
+  lockedUntil: Instant | null;
+  name: string;
+  phone: string | null;
+  legacyNumber: string | null;
+  /** Came from another system, which billed them up to their first due date here. */
+  imported: Flag;
+  /** The name, code and old number, folded for search. */
+  searchText: string;
+  branchId: string;
+  planId: string;
+  dueDay: number;
+  serviceStatus: ServiceStatus;
+  statusSince: Day;
+  remindersOn: Flag;
+  /** The billing cycle has dealt with every day before this one. */
+  billFrom: Day;
+  /** The first day from `billFrom` that no invoice covers. Null while cut off. */
+  nextBillDate: Day | null;
+  /** The cycle bills no day before this one. */
+  firstDueDate: Day;
+  /** In place of the plan's monthly price. */
+  ownPrice: number | null;
+  address: string | null;
+  sector: string | null;
+  idNumber: string | null;
+  routerUser: string | null;
+  /** This and `oldestDueDate` follow from invoices and credits. Only the ledger writes them. */
+  balance: number;
+  oldestDueDate: Day | null;
+  createdAt: Instant;
+}
+
+export interface AuditRow {
+  id: string;
+  actorId: string | null;
+  action: string;
+  entityId: string;
+  beforeJson: string | null;
+  afterJson: string | null;
+  reason: string | null;
+  at: Instant;
+}
+
+export interface CustomerTables {
+  customers: CustomerRow;
+  audit_log: AuditRow;
+}

@@ -1,0 +1,1 @@
+export type ServiceTables = Record<never, never>;

@@ -1,0 +1,51 @@
+// Each notice is a title and a body.
+export default {
+  status: {
+    active: ['Service active', 'Your internet service is now active.'],
+    suspended: ['Service suspended', 'Your internet service has been suspended.'],
+    cut_off: ['Service cut off', 'Your internet service has been cut off.'],
+  },
+  approved: (amount: string, claim: string) => [
+    'Payment approved',
+    `We received ${amount}.${claim && ` You had recorded ${claim}.`} Your receipt is ready.`,
+  ],
+  rejected: (amount: string) => [
+    'Payment rejected',
+    `Your ${amount} transfer was rejected. Open it to see why.`,
+  ],
+  reversed: (amount: string) => [
+    'Payment reversed',
+    `Your ${amount} payment was reversed. Open it to see why.`,
+  ],
+  invoice: (number: string, amount: string, due: string) => [
+    'New invoice',
+    `Invoice ${number} for ${amount} is due on ${due}.`,
+  ],
+  invoicePartPaid: (number: string, amount: string, left: string, due: string) => [
+    'New invoice',
+    `Invoice ${number} for ${amount} was partly paid from your credit. ${left} is due on ${due}.`,
+  ],
+  invoicePaid: (number: string, amount: string) => [
+    'New invoice',
+    `Invoice ${number} for ${amount} was paid from your credit.`,
+  ],
+  invoiceVoided: (number: string, amount: string) => [
+    'Invoice voided',
+    `Invoice ${number} for ${amount} was voided. Anything that you paid on it is your credit.`,
+  ],
+  credit: (amount: string) => ['Credit added', `We credited ${amount} to your account.`],
+  credit_cancelled: (amount: string) => [
+    'Credit cancelled',
+    `A credit of ${amount} was cancelled. Open it to see why.`,
+  ],
+  refund: (amount: string) => ['Refund', `We paid you back ${amount} from your credit.`],
+  refund_cancelled: (amount: string) => [
+    'Refund cancelled',
+    `A refund of ${amount} was cancelled, and is your credit again.`,
+  ],
+  price: (amount: string) => ['New monthly price', `Your service now costs ${amount} a month.`],
+  reminder: (amount: string, due: string, underReview: boolean) => [
+    'Payment reminder',
+    `You owe ${amount}. Your next payment is due on ${due}.${underReview ? ' Your transfer is under review.' : ''}`,
+  ],
+};
