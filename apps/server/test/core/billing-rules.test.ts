@@ -1,9 +1,17 @@
-import { addDays, dayOfMonth, daysBetween, dueDateAfter } from '@portal/contract';
+import { addDays, addMonths, dayOfMonth, daysBetween, dueDateAfter } from '@portal/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { allocate } from '../../src/billing/allocate';
 import { currencyDigits } from '../../src/billing/currencies';
-import { advance, monthlyCharges, prorate, reconnectionCharges } from '../../src/billing/cycle';
+import {
+  advance,
+  gapsIn,
+  monthlyCharges,
+  nextCharges,
+  prorate,
+  reconnectionCharges,
+} from '../../src/billing/cycle';
+import { unusedDays } from '../../src/billing/unused-days';
 
 const seeded = { seed: 3, numRuns: 500 };
 const sum = values => values.reduce((total, value) => total + value, 0);
@@ -97,6 +105,60 @@ test('reconnecting bills only days from today to the next due date', () => {
     );
   });
   fc.assert(property, seeded);
+});
+
+test('however often days are credited, the credits cover each day once and add up to the invoice', () => {
+  const property = fc.property(
+    days,
+    fc.nat(400),
+    money,
+    fc.array(days),
+    (periodStart, length, amount, cuts) => {
+      const invoice = {
+        periodStart,
+        periodEnd: addDays(periodStart, length),
+        amount,
+        creditedFrom: null,
+      };
+      const credits = [];
+      for (const from of [...cuts, periodStart]) {
+        const credit = unusedDays(invoice, from);
+        if (!credit) continue;
+        credits.unshift(credit);
+        invoice.creditedFrom = credit.periodStart;
+      }
+      expect(credits.flatMap(daysOf)).toEqual(daysOf(invoice));
+      expect(sum(credits.map(credit => credit.amount))).toBe(amount);
+      expect(Math.min(...credits.map(credit => credit.amount))).toBeGreaterThanOrEqual(0);
+    },
+  );
+  fc.assert(property, { ...seeded, numRuns: 200 });
+});
+
+test('paying ahead issues the invoices that the job would have', () => {
+  const property = fc.property(cycles, fc.integer({ min: 1, max: 12 }), (cycle, count) => {
+    expect(nextCharges(cycle, count)).toEqual(monthlyCharges(cycle, '2031-01-01').slice(0, count));
+  });
+  fc.assert(property, { ...seeded, numRuns: 200 });
+});
+
+test('the gaps of a period are exactly its uncovered days', () => {
+  const property = fc.property(cycles, fc.nat(200), ({ billFrom, billed }, length) => {
+    const period = { periodStart: billFrom, periodEnd: addDays(billFrom, length) };
+    const covered = new Set(billed.flatMap(daysOf));
+    expect(gapsIn(period, billed).flatMap(daysOf)).toEqual(
+      daysOf(period).filter(day => !covered.has(day)),
+    );
+  });
+  fc.assert(property, seeded);
+});
+
+test('months are added within the target month', () => {
+  expect([
+    addMonths('2027-01-31', 1),
+    addMonths('2027-01-31', 13),
+    addMonths('2027-12-15', 1),
+  ]).toEqual(['2027-02-28', '2028-02-29', '2028-01-15']);
 });
 
 test('proration is within half a minor unit of the exact share', () => {

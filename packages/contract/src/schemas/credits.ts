@@ -46,7 +46,17 @@ export const refundSchema = entry.extend({
 });
 export type Refund = z.output<typeof refundSchema>;
 
-export const creditListQuery = pageQuery.extend({ customerId: id.optional() });
+/** A refund, or a credit that is not a payment: what else moves a balance besides invoices and payments. */
+export const adjustmentSchema = entry.extend({
+  kind: z.enum(['opening', 'given', 'unused_days', 'refund']),
+  method: paymentMethod.nullable(),
+  periodStart: day.nullable(),
+  periodEnd: day.nullable(),
+  batchId: z.string().nullable(),
+});
+export type Adjustment = z.output<typeof adjustmentSchema>;
+
+export const adjustmentListQuery = pageQuery.extend({ customerId: id.optional() });
 
 export const creditRequest = z.object({ customerId: id, amount, reason });
 export type CreditRequest = z.input<typeof creditRequest>;
