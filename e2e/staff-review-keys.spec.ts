@@ -21,6 +21,7 @@ test('the keys move through the queue, approve and reject', async ({ page, porta
   await page.keyboard.press('r');
   await expect(dialog(page)).toBeVisible();
   await page.keyboard.press('1');
+  await page.keyboard.press('Enter');
   await expectOpen(page, 'River Clinic');
   await expect(page.getByRole('tab', { name: 'Review (1)' })).toBeVisible();
   expect((await portal.owner.read('/payments')).items).toMatchObject([
@@ -86,8 +87,7 @@ test('keys rest in a dialog, on another screen, with a modifier and when off', a
 
   await page.keyboard.press('r');
   await expect(dialog(page)).toBeVisible();
-  await page.keyboard.press('a');
-  await field(page, 'Another reason').pressSequentially('a 1 day jam');
+  await page.keyboard.type('a 1 day jam');
   await expect(field(page, 'Another reason')).toHaveValue('a 1 day jam');
   await press(page, 'Cancel');
 

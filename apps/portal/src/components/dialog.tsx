@@ -1,32 +1,55 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { focusFirstField } from '../platform/first-field';
 import { useFieldInView } from '../platform/keyboard';
-import { makeStyles, radius, space } from '../theme/theme';
+import { warnBeforeLeaving } from '../platform/leave-warning';
+import { keys } from '../platform/shortcuts';
+import { makeStyles, radius, size, space } from '../theme/theme';
 import { IconButton } from './button';
 import { Text } from './text';
+import { useOwnPress } from './use-own-press';
 
 export interface DialogProps {
   open: boolean;
   title: string;
-  /** Called by the close button, the backdrop, Escape and Android's Back. */
-  onClose: () => void;
+  /**
+   * Called by the close button, the backdrop, Escape and Android's Back. Leave it out for what is
+   * shown only once: then only the dialog's own buttons close it, and a reload asks first.
+   */
+  onClose?: () => void;
   children?: ReactNode;
   /** Stays in view under the content, which scrolls. */
   footer?: ReactNode;
 }
 
-export function Dialog({ open, title, onClose, children, footer }: DialogProps): ReactNode {
+export function Dialog({ open, ...props }: DialogProps): ReactNode {
+  return open && <OpenDialog {...props} />;
+}
+
+function OpenDialog({ title, onClose, children, footer }: Omit<DialogProps, 'open'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const fieldInView = useFieldInView();
-  if (!open) return null;
+  const frame = useRef<View>(null);
+  const pressBackdrop = useOwnPress(onClose);
+  const shownOnce = !onClose;
+  useEffect(() => (shownOnce ? warnBeforeLeaving() : undefined), [shownOnce]);
+  // What is typed just after a dialog closes was meant for the dialog.
+  useEffect(() => keys.rest, []);
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose?.()}
+      onShow={() => focusFirstField(frame.current)}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
+          ref={frame}
           style={[
             styles.dialog,
             { marginTop: insets.top + space.l, marginBottom: insets.bottom + space.l },
@@ -36,7 +59,9 @@ export function Dialog({ open, title, onClose, children, footer }: DialogProps):
             <Text variant="heading" level={2} style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="x" tone="quiet" label={t('action.close')} onPress={onClose} />
+            {onClose && (
+              <IconButton icon="x" tone="quiet" label={t('action.close')} onPress={onClose} />
+            )}
           </View>
           <ScrollView
             {...fieldInView}
@@ -48,7 +73,7 @@ export function Dialog({ open, title, onClose, children, footer }: DialogProps):
           {footer && <View style={styles.body}>{footer}</View>}
         </View>
         {/* Last, so that a browser's first focus goes to the dialog and not to this. */}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Pressable aria-hidden tabIndex={-1} onPress={pressBackdrop} style={styles.backdrop} />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -71,7 +96,13 @@ const useStyles = makeStyles(colours => ({
     borderRadius: radius.card,
     backgroundColor: colours.card,
   },
-  head: { flexDirection: 'row', alignItems: 'center', padding: space.s, paddingLeft: space.gutter },
+  head: {
+    minHeight: size.touch + 2 * space.s,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.s,
+    paddingLeft: space.gutter,
+  },
   title: { flex: 1, minWidth: 0 },
   body: {
     gap: space.m,

@@ -6,6 +6,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { useOwnPress } from './use-own-press';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
@@ -19,6 +20,7 @@ interface KeyEvent {
 
 /** Anything that can be pressed: a button unless told otherwise, with a pressed and a hovered look. */
 export function Touchable({ role = 'button', style, onPress, ...rest }: TouchableProps): ReactNode {
+  const press = useOwnPress(onPress);
   // react-native-web presses only buttons with the space bar.
   const keys = role !== 'button' && {
     onKeyDown(event: KeyEvent) {
@@ -30,7 +32,7 @@ export function Touchable({ role = 'button', style, onPress, ...rest }: Touchabl
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={press}
       style={({ pressed, hovered }) => [
         style,
         hovered && styles.hovered,

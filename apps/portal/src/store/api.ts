@@ -1,6 +1,7 @@
 import type { Page, SignIn } from '@portal/contract';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import { type ApiError, type ApiRequest, offlineError, send } from '../services/http';
+import { type ApiError, type ApiRequest, offlineError } from '../services/http';
+import { sendOnce } from '../services/idempotency';
 import { pinChangeRequired, signedOut } from './session';
 
 /** `save: false` keeps a read's reply off the device's disk. Files are never saved. */
@@ -19,7 +20,7 @@ const baseQuery: BaseQueryFn<string | QueryRequest, unknown, ApiError, object, R
   const currentToken = (): string | undefined =>
     (getState() as { session: SignIn | null }).session?.token;
   const token = currentToken();
-  const outcome = await send(request, token);
+  const outcome = await sendOnce(request, token);
 
   // A reply that outlived its sign-in must reach neither the cache nor the next account.
   if (token && token !== currentToken()) return { error: offlineError() };

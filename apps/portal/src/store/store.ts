@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { api } from './api';
+import { decisionsSlice } from './decisions';
 import { forgetAccount } from './forget-account';
 import { portalSlice } from './portal';
 import { preferencesSlice } from './preferences';
@@ -24,6 +25,7 @@ const reducer = combineSlices(
   savedReadsSlice,
   transferDraftSlice,
   staffChoicesSlice,
+  decisionsSlice,
 );
 
 export type RootState = ReturnType<typeof reducer>;

@@ -1,5 +1,8 @@
-import type { ListenForKeys } from './types';
+import type { Keys } from './types';
 
-export const hasShortcuts: boolean = false;
-
-export const listenForKeys: ListenForKeys = () => () => undefined;
+export const keys: Keys = {
+  hasShortcuts: false,
+  listen: () => () => undefined,
+  rest: () => undefined,
+  stoodAlone: async () => true,
+};

@@ -31,6 +31,9 @@ export default {
     reject: 'Reject',
     approved: 'Approved {{amount}} from {{name}}',
     rejected: 'Rejected {{amount}} from {{name}}',
+    typing: 'That looked like typing, so the transfer from {{name}} was not approved.',
+    failed: 'The approval of {{amount}} from {{name}} was not confirmed. {{why}} Open it',
+    failedBriefly: 'An approval failed: {{name}}. See Review.',
     already: {
       approved: '{{name}} already approved this payment.',
       rejected: '{{name}} already rejected this payment.',
@@ -46,6 +49,7 @@ export default {
     title: 'Reject this transfer',
     hint: 'The customer sees the reason. Choosing one rejects at once.',
     own: 'Another reason',
+    byNumber: 'Or type the number of a reason above, then press Enter.',
     common: {
       notReceived: 'The money has not reached our account.',
       unreadable: 'The receipt photo cannot be read.',
@@ -66,6 +70,7 @@ export default {
   },
   photo: {
     label: 'Receipt photo',
+    seeFirst: 'See the photo to approve',
     enlarge: 'Show the photo full screen',
     failed: 'The photo could not be loaded',
   },

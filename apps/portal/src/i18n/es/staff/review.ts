@@ -35,6 +35,9 @@ export default {
     reject: 'Rechazar',
     approved: 'Aprobado: {{amount}} de {{name}}',
     rejected: 'Rechazado: {{amount}} de {{name}}',
+    typing: 'Parecía texto escrito, así que no se aprobó la transferencia de {{name}}.',
+    failed: 'No se confirmó la aprobación de {{amount}} de {{name}}. {{why}} Abrirla',
+    failedBriefly: 'Falló una aprobación: {{name}}. Está en Revisión.',
     already: {
       approved: '{{name}} ya aprobó este pago.',
       rejected: '{{name}} ya rechazó este pago.',
@@ -50,6 +53,7 @@ export default {
     title: 'Rechazar esta transferencia',
     hint: 'El cliente verá el motivo. Al elegir uno se rechaza de inmediato.',
     own: 'Otro motivo',
+    byNumber: 'O escribe el número de un motivo de arriba y pulsa Intro.',
     common: {
       notReceived: 'El dinero no ha llegado a nuestra cuenta.',
       unreadable: 'La foto del comprobante no se puede leer.',
@@ -70,6 +74,7 @@ export default {
   },
   photo: {
     label: 'Foto del comprobante',
+    seeFirst: 'Ver la foto para aprobar',
     enlarge: 'Ver la foto en pantalla completa',
     failed: 'No se pudo cargar la foto',
   },

@@ -27,6 +27,7 @@ function ResetDialog({ member, onClose }: { member: Staff; onClose: () => void }
       <Text tone="quiet">{t('members.resetHint', { name: member.displayName })}</Text>
       <Field
         secret
+        autoFocus
         label={t('password.new')}
         hint={t('password.hint', { min: LIMITS.passwordMin })}
         autoComplete="new-password"

@@ -1,19 +1,18 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useFieldInView } from '../../../platform/keyboard';
 import { space } from '../../../theme/theme';
 
 /** A column of cards that scrolls by itself, beside other columns. */
-export function Pane({ children }: { children: ReactNode }): ReactNode {
+export function Pane(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
     <ScrollView
       {...useFieldInView()}
       keyboardShouldPersistTaps="handled"
       style={styles.pane}
       contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 

@@ -27,7 +27,7 @@ export function ReasonDialog({ message, send, ...dialog }: ReasonDialogProps): R
   return (
     <FormDialog form={form} {...dialog}>
       <Text tone="quiet">{message}</Text>
-      <Field label={t('field.reason')} {...form.field('reason')} />
+      <Field autoFocus label={t('field.reason')} {...form.field('reason')} />
     </FormDialog>
   );
 }

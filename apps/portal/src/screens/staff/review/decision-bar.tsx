@@ -10,13 +10,15 @@ interface DecisionBarProps {
   failure: string | undefined;
   disabled: boolean;
   busy: boolean;
+  /** Given while the photo has yet to be scrolled into view, which holds Approve back. */
+  onShowPhoto: (() => void) | undefined;
   onApprove: () => void;
   onReject: () => void;
   onNext: () => void;
 }
 
 export function DecisionBar(props: DecisionBarProps): ReactNode {
-  const { overtaken, failure, disabled, busy, onApprove, onReject, onNext } = props;
+  const { overtaken, failure, disabled, busy, onShowPhoto, onApprove, onReject, onNext } = props;
   const { t } = useTranslation('staff');
   const withKey = useKeyLabel();
   if (overtaken) {
@@ -30,6 +32,15 @@ export function DecisionBar(props: DecisionBarProps): ReactNode {
   return (
     <>
       <Banner tone="bad" message={failure} />
+      {onShowPhoto && (
+        <Button
+          compact
+          variant="secondary"
+          icon="arrow-down"
+          label={t('photo.seeFirst')}
+          onPress={onShowPhoto}
+        />
+      )}
       <ButtonRow
         buttons={[
           {
@@ -38,7 +49,12 @@ export function DecisionBar(props: DecisionBarProps): ReactNode {
             disabled: disabled || busy,
             onPress: onReject,
           },
-          { label: withKey(t('review.approve'), 'A'), disabled, busy, onPress: onApprove },
+          {
+            label: withKey(t('review.approve'), 'A'),
+            disabled: disabled || Boolean(onShowPhoto),
+            busy,
+            onPress: onApprove,
+          },
         ]}
       />
     </>

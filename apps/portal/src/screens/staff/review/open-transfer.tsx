@@ -51,7 +51,7 @@ export function OpenTransfer({ queue }: { queue: ReviewQueue }): ReactNode {
           style={[StyleSheet.absoluteFill, id !== openId && styles.behind]}
         >
           <InFront value={id === openId}>
-            <ReviewDesk id={id} active={id === activeId} onDone={queue.advance} />
+            <ReviewDesk id={id} active={id === activeId} onDone={queue.advance} onReturn={open} />
           </InFront>
         </View>
       ))}

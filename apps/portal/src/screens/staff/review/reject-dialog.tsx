@@ -9,7 +9,6 @@ import { Pill } from '../../../components/pill';
 import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
 import { useForm } from '../../../hooks/use-form';
-import { useShortcuts } from '../../../hooks/use-shortcuts';
 import { space } from '../../../theme/theme';
 import { FormDialog } from '../parts/form-dialog';
 import { useKeysOn } from './use-keys-setting';
@@ -25,21 +24,23 @@ export function RejectDialog({ reject, onClose }: RejectDialogProps): ReactNode 
   const { t } = useTranslation('staff');
   const keys = useKeysOn();
   const control = useControlStyles();
+  const reasons = COMMON_REASONS.map((name, at) => ({
+    text: t(`reject.common.${name}`),
+    key: String(at + 1),
+  }));
   const form = useForm({
     defaults: { reason: '' },
     schema: reasonRequest,
+    // A common reason's number, with nothing else in the field, stands for that reason.
+    toInput: ({ reason }) => ({
+      reason: reasons.find(({ key }) => keys && key === reason.trim())?.text ?? reason,
+    }),
     onSubmit: ({ reason }) => reject(reason).then(onClose),
   });
-  const reasons = COMMON_REASONS.map((name, at) => {
-    const text = t(`reject.common.${name}`);
-    const send = (): void => {
-      form.set('reason', text);
-      form.submit();
-    };
-    return { text, key: String(at + 1), send };
-  });
-  const usable = keys && !form.submitting;
-  useShortcuts(Object.fromEntries(reasons.map(({ key, send }) => [key, usable && send])), 'dialog');
+  const send = (text: string): void => {
+    form.set('reason', text);
+    form.submit();
+  };
   return (
     <FormDialog
       danger
@@ -51,8 +52,13 @@ export function RejectDialog({ reject, onClose }: RejectDialogProps): ReactNode 
         {t('reject.hint')}
       </Text>
       <Column gap={space.s}>
-        {reasons.map(({ text, key, send }) => (
-          <Touchable key={key} disabled={form.submitting} onPress={send} style={control.box}>
+        {reasons.map(({ text, key }) => (
+          <Touchable
+            key={key}
+            disabled={form.submitting}
+            onPress={() => send(text)}
+            style={control.box}
+          >
             <Text variant="detail" style={styles.reason}>
               {text}
             </Text>
@@ -60,7 +66,11 @@ export function RejectDialog({ reject, onClose }: RejectDialogProps): ReactNode 
           </Touchable>
         ))}
       </Column>
-      <Field label={t('reject.own')} {...form.field('reason')} />
+      <Field
+        label={t('reject.own')}
+        hint={keys ? t('reject.byNumber') : undefined}
+        {...form.field('reason')}
+      />
     </FormDialog>
   );
 }

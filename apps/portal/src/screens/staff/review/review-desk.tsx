@@ -18,6 +18,7 @@ import { RejectDialog } from './reject-dialog';
 import { ReviewLayout } from './review-layout';
 import { useDecision } from './use-decision';
 import { useKeyLabel, useKeysOn } from './use-keys-setting';
+import { usePhotoFold } from './use-photo-fold';
 import { type TransferFacts, useTransferFacts } from './use-transfer-facts';
 
 /** Whether a desk is the one on screen. Only its keys follow this at once. */
@@ -32,17 +33,19 @@ interface DeskProps extends TransferFacts {
   payment: PaymentDetail;
   review: Review;
   onDone: () => void;
+  onReturn: () => void;
 }
 
-function Desk({ payment, review, read, photo, seen, onDone }: DeskProps): ReactNode {
+function Desk({ payment, review, read, photo, seen, onDone, onReturn }: DeskProps): ReactNode {
   const { t } = useTranslation('staff');
   const navigation = useStaffNavigation();
   const keys = useKeysOn();
   const withKey = useKeyLabel();
-  const decision = useDecision(payment.id, onDone);
+  const decision = useDecision(payment, onDone, onReturn);
   const [activate, setActivate] = useState(false);
   const [dialog, setDialog] = useState<'reject' | 'adjust'>();
   const [failure, setFailure] = useState<string>();
+  const fold = usePhotoFold();
 
   const { status } = payment;
   const elsewhere = status !== 'pending' && !decision.busy;
@@ -52,6 +55,7 @@ function Desk({ payment, review, read, photo, seen, onDone }: DeskProps): ReactN
     : t('review.notWaiting');
   const overtaken = decision.overtaken ?? (elsewhere ? byWhom : undefined);
 
+  const photoUnseen = fold.hidesPhoto && !photo.failed;
   const open = seen && !overtaken;
   const byKey = keys && open && !decision.busy && !photo.failed;
 
@@ -62,7 +66,7 @@ function Desk({ payment, review, read, photo, seen, onDone }: DeskProps): ReactN
     approve({}).catch(({ message }: ApiError) => setFailure(message));
   };
   const shortcuts = {
-    a: byKey && approveAsClaimed,
+    a: byKey && (() => decision.approveByKey({ activateService: activate })),
     r: byKey && (() => setDialog('reject')),
     d: byKey && (() => setDialog('adjust')),
     s: byKey && review.serviceStatus !== 'active' && (() => setActivate(!activate)),
@@ -73,6 +77,7 @@ function Desk({ payment, review, read, photo, seen, onDone }: DeskProps): ReactN
     <DecisionBar
       {...{ overtaken, failure }}
       disabled={!open}
+      onShowPhoto={photoUnseen ? fold.showPhoto : undefined}
       busy={decision.busy}
       onApprove={approveAsClaimed}
       onReject={() => setDialog('reject')}
@@ -98,7 +103,7 @@ function Desk({ payment, review, read, photo, seen, onDone }: DeskProps): ReactN
             label: withKey(t('adjust.open'), 'D'),
             variant: 'plain',
             compact: true,
-            disabled: !open || decision.busy,
+            disabled: !open || decision.busy || photoUnseen,
             onPress: () => setDialog('adjust'),
           },
           {
@@ -113,7 +118,7 @@ function Desk({ payment, review, read, photo, seen, onDone }: DeskProps): ReactN
   );
   return (
     <>
-      <ReviewLayout {...{ photo, claim, outcome, actions }} />
+      <ReviewLayout {...{ photo, fold, claim, outcome, actions }} />
       <DeskKeys shortcuts={shortcuts} />
       {dialog === 'reject' && <RejectDialog reject={decision.reject} onClose={closeDialog} />}
       {dialog === 'adjust' && <AdjustDialog {...{ payment, approve }} onClose={closeDialog} />}
@@ -126,16 +131,25 @@ interface ReviewDeskProps {
   /** False while the transfer waits behind the open one. */
   active: boolean;
   onDone: (id: string) => void;
+  /** Opens the transfer again, after an approval was taken back. */
+  onReturn: (id: string) => void;
 }
 
 /** One transfer and the means to decide it. Key it by the transfer, so that nothing carries over. */
-export const ReviewDesk = memo(function ReviewDesk({ id, active, onDone }: ReviewDeskProps) {
+export const ReviewDesk = memo(function ReviewDesk(props: ReviewDeskProps) {
+  const { id, active, onDone, onReturn } = props;
   const facts = useTransferFacts(id, active);
   return (
     <Loaded read={facts.read}>
       {payment =>
         payment.review && (
-          <Desk {...facts} payment={payment} review={payment.review} onDone={() => onDone(id)} />
+          <Desk
+            {...facts}
+            payment={payment}
+            review={payment.review}
+            onDone={() => onDone(id)}
+            onReturn={() => onReturn(id)}
+          />
         )
       }
     </Loaded>

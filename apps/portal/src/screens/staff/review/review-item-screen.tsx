@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../../../components/page';
 import { useIsWide } from '../../../theme/theme';
 import type { StaffScreenProps } from '../routes';
+import { FailedApprovals } from './failed-approvals';
 import { OpenTransfer } from './open-transfer';
 import { useReviewQueue } from './use-review-queue';
 
@@ -19,6 +20,7 @@ export default function ReviewItemScreen({
   }, [navigation, openId]);
   return (
     <Page title={t('review.title')} width={useIsWide() ? 'full' : 'column'} scroll={false}>
+      <FailedApprovals onOpen={queue.open} />
       <OpenTransfer queue={queue} />
     </Page>
   );

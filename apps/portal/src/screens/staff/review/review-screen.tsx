@@ -6,10 +6,11 @@ import { Column, Row } from '../../../components/layout';
 import { Page, RefreshButton } from '../../../components/page';
 import { Text } from '../../../components/text';
 import { Switch } from '../../../components/toggles';
-import { hasShortcuts } from '../../../platform/shortcuts';
+import { keys } from '../../../platform/shortcuts';
 import { space } from '../../../theme/theme';
 import { BranchPicker } from '../branch-choice';
 import type { StaffScreenProps } from '../routes';
+import { FailedApprovals } from './failed-approvals';
 import { OpenTransfer, useEmptyQueue } from './open-transfer';
 import { QueueList } from './queue-list';
 import { useKeysSetting } from './use-keys-setting';
@@ -36,14 +37,12 @@ export default function ReviewScreen({ navigation }: StaffScreenProps<'Review'>)
   );
 
   if (useWindowDimensions().width < THREE_PANES_FROM) {
+    const openItem = (id: string): void => navigation.navigate('ReviewItem', { id });
     return (
       <Page {...{ title, read }} scroll={false}>
         <BranchPicker />
-        <QueueList
-          {...{ read, empty }}
-          header={statements}
-          onOpen={id => navigation.navigate('ReviewItem', { id })}
-        />
+        <FailedApprovals onOpen={openItem} />
+        <QueueList {...{ read, empty }} header={statements} onOpen={openItem} />
       </Page>
     );
   }
@@ -64,7 +63,7 @@ export default function ReviewScreen({ navigation }: StaffScreenProps<'Review'>)
             ) : null}
           </Column>
           {statements}
-          {hasShortcuts && (
+          {keys.hasShortcuts && (
             <Switch
               label={t('review.keys')}
               detail={t('review.keysHint')}
@@ -74,6 +73,7 @@ export default function ReviewScreen({ navigation }: StaffScreenProps<'Review'>)
           )}
         </Column>
         <Column grow>
+          <FailedApprovals onOpen={queue.open} />
           <OpenTransfer queue={queue} />
         </Column>
       </View>

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/toast';
 import { useAppDispatch } from '../../../hooks/use-store';
 import { useFormat } from '../../../i18n/format';
-import { isApiError } from '../../../services/http';
+import { warnBeforeLeaving } from '../../../platform/leave-warning';
+import { keys } from '../../../platform/shortcuts';
+import { type ApiError, isApiError } from '../../../services/http';
+import { approvalSaved, approvalStarted, approvalUndone } from '../../../store/decisions';
 import { billingApi } from '../../../store/staff-billing-api';
 import { LEDGER_TAGS } from '../../../store/staff-requests';
 
@@ -12,6 +15,8 @@ export interface Decision {
   /** Both reject with the refusal, unless it is that someone else decided first. */
   approve: (request: ApproveRequest) => Promise<void>;
   reject: (reason: string) => Promise<void>;
+  /** Moves on at once, and sends the approval when the key proves not to have begun a sentence. */
+  approveByKey: (request: ApproveRequest) => void;
   busy: boolean;
   /** The server's word on who decided first. */
   overtaken: string | undefined;
@@ -22,16 +27,36 @@ function afterNextFrame(work: () => void): void {
   requestAnimationFrame(() => setTimeout(work));
 }
 
-export function useDecision(id: string, onDecided: () => void): Decision {
+export function useDecision(
+  transfer: PaymentDetail,
+  onDecided: () => void,
+  onReturn: () => void,
+): Decision {
+  const { id } = transfer;
   const { t } = useTranslation('staff');
   const format = useFormat();
-  const [approve] = billingApi.useApproveTransferMutation();
-  const [reject] = billingApi.useRejectTransferMutation();
   const [busy, setBusy] = useState(false);
   const [overtaken, setOvertaken] = useState<string>();
   const dispatch = useAppDispatch();
-  const refreshLedger = (): void => void dispatch(billingApi.util.invalidateTags([...LEDGER_TAGS]));
   const sending = useRef(false);
+
+  // Not through hooks: an approval by key outlives the desk that made it.
+  const { approveTransfer, rejectTransfer } = billingApi.endpoints;
+  const approve = (request: ApproveRequest): Promise<PaymentDetail> =>
+    dispatch(approveTransfer.initiate({ id, ...request }, { track: false })).unwrap();
+  const reject = (reason: string): Promise<PaymentDetail> =>
+    dispatch(rejectTransfer.initiate({ id, reason }, { track: false })).unwrap();
+
+  const refreshLedger = (): void => void dispatch(billingApi.util.invalidateTags([...LEDGER_TAGS]));
+  const factsOf = (payment: PaymentDetail): { name: string | undefined; amount: string } => ({
+    name: payment.customerName,
+    amount: format.money(payment.amount, payment),
+  });
+  function announce(payment: PaymentDetail): void {
+    if (payment.status === 'approved') showToast(t('review.approved', factsOf(payment)));
+    else showToast(t('review.rejected', factsOf(payment)), 'quiet');
+    refreshLedger();
+  }
 
   async function decide(send: () => Promise<PaymentDetail>): Promise<void> {
     if (sending.current) return;
@@ -39,13 +64,8 @@ export function useDecision(id: string, onDecided: () => void): Decision {
     setBusy(true);
     try {
       const payment = await send();
-      const facts = { name: payment.customerName, amount: format.money(payment.amount, payment) };
       onDecided();
-      afterNextFrame(() => {
-        if (payment.status === 'approved') showToast(t('review.approved', facts));
-        else showToast(t('review.rejected', facts), 'quiet');
-        refreshLedger();
-      });
+      afterNextFrame(() => announce(payment));
     } catch (error) {
       refreshLedger();
       if (!isApiError(error) || error.code !== 'already_decided') throw error;
@@ -56,9 +76,36 @@ export function useDecision(id: string, onDecided: () => void): Decision {
     }
   }
 
+  async function approveByKey(request: ApproveRequest): Promise<void> {
+    const stopWarning = warnBeforeLeaving();
+    dispatch(approvalStarted(id));
+    onDecided();
+    try {
+      if (await keys.stoodAlone()) {
+        announce(await approve(request));
+        dispatch(approvalSaved());
+      } else {
+        dispatch(approvalUndone({ id }));
+        onReturn();
+        showToast(t('review.typing', factsOf(transfer)), 'quiet');
+      }
+    } catch (error) {
+      const failure = t('review.failed', {
+        ...factsOf(transfer),
+        why: (error as ApiError).message,
+      });
+      dispatch(approvalUndone({ id, failure }));
+      showToast(t('review.failedBriefly', factsOf(transfer)), 'bad');
+      refreshLedger();
+    } finally {
+      stopWarning();
+    }
+  }
+
   return {
-    approve: request => decide(() => approve({ id, ...request }).unwrap()),
-    reject: reason => decide(() => reject({ id, reason }).unwrap()),
+    approve: request => decide(() => approve(request)),
+    reject: reason => decide(() => reject(reason)),
+    approveByKey: request => void approveByKey(request),
     busy,
     overtaken,
   };

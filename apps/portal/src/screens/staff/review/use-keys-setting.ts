@@ -1,5 +1,5 @@
 import { useAppDispatch, useAppSelector } from '../../../hooks/use-store';
-import { hasShortcuts } from '../../../platform/shortcuts';
+import { keys } from '../../../platform/shortcuts';
 import { staffChose } from '../../../store/staff-choices';
 import { useIsWide } from '../../../theme/theme';
 
@@ -13,7 +13,7 @@ export function useKeysSetting(): { on: boolean; set: (on: boolean) => void } {
 
 export function useKeysOn(): boolean {
   const { on } = useKeysSetting();
-  return useIsWide() && hasShortcuts && on;
+  return useIsWide() && keys.hasShortcuts && on;
 }
 
 /** Adds its key to a button's label while the keys are on. */

@@ -2,6 +2,8 @@ import type { Payment } from '@portal/contract';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { PagedRead } from '../../../components/read';
 import { POLL_MS, usePagedRead } from '../../../hooks/use-read';
+import { useAppDispatch, useAppSelector } from '../../../hooks/use-store';
+import { decided } from '../../../store/decisions';
 import { billingApi } from '../../../store/staff-billing-api';
 import { useBranchId } from '../branch-choice';
 
@@ -31,9 +33,10 @@ export function useReviewQueue(firstId?: string): ReviewQueue {
     { status: 'pending', branchId },
     { pollMs: POLL_MS },
   );
-  const [decided, setDecided] = useState<string[]>([]);
+  const dispatch = useAppDispatch();
+  const decidedIds = useAppSelector(state => state.decisions.decidedIds);
   const [opened, setOpened] = useState({ id: firstId, branchId });
-  const waiting = list.data?.filter(({ id }) => !decided.includes(id));
+  const waiting = list.data?.filter(({ id }) => !decidedIds.includes(id));
   const ids = waiting?.map(({ id }) => id) ?? [];
 
   const keptId = opened.branchId === branchId ? opened.id : undefined;
@@ -54,12 +57,15 @@ export function useReviewQueue(firstId?: string): ReviewQueue {
     following.current = upcomingIds[0];
   });
   const open = useCallback((id: string) => setOpened(now => ({ ...now, id })), []);
-  const advance = useCallback((id: string) => {
-    const next = following.current;
-    setDecided(before => [...before, id]);
-    // The reviewer may have opened another transfer while the decision was on its way.
-    setOpened(now => (now.id === id ? { ...now, id: next } : now));
-  }, []);
+  const advance = useCallback(
+    (id: string) => {
+      const next = following.current;
+      dispatch(decided(id));
+      // The reviewer may have opened another transfer while the decision was on its way.
+      setOpened(now => (now.id === id ? { ...now, id: next } : now));
+    },
+    [dispatch],
+  );
 
   const read = { ...list, data: waiting };
   return { read, openId, open, previousId: ids[at - 1], upcomingIds, advance };

@@ -2,6 +2,7 @@ import type { Evidence, PaymentDetail } from '@portal/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Read } from '../../../components/read';
 import { POLL_MS, useRead } from '../../../hooks/use-read';
+import { useAppSelector } from '../../../hooks/use-store';
 import type { RemotePhoto } from '../../../platform/photo/remote';
 import { billingApi } from '../../../store/staff-billing-api';
 import { statementsApi } from '../../../store/statements-api';
@@ -21,15 +22,16 @@ export function useTransferFacts(id: string, active: boolean): TransferFacts {
   const bank: Read<Evidence> = useRead(statementsApi.endpoints.evidence, id);
   const photo = useTransferPhoto(id);
 
+  const due = useAppSelector(state => active && state.decisions.sendingId === null);
   const [activeSince, setActiveSince] = useState(Infinity);
   const readAgain = useEffectEvent(() => [read, bank].forEach(one => one.refresh()));
   useEffect(() => {
-    setActiveSince(active ? Date.now() : Infinity);
-    if (active) readAgain();
-  }, [active]);
+    setActiveSince(due ? Date.now() : Infinity);
+    if (due) readAgain();
+  }, [due]);
 
   const current = [read, bank].every(one => one.error || (one.updatedAt ?? 0) >= activeSince);
   const complete = active && read.data && (photo.uri || photo.failed);
   const glanced = useSeen(complete ? JSON.stringify([read.data?.review, bank.data]) : undefined);
-  return { read, photo, seen: glanced && current };
+  return { read, photo, seen: due && glanced && current };
 }

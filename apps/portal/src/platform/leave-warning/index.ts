@@ -1,0 +1,3 @@
+import type { WarnBeforeLeaving } from './types';
+
+export const warnBeforeLeaving: WarnBeforeLeaving = () => () => undefined;

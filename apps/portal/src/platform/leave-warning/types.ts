@@ -1,0 +1,2 @@
+/** Has the browser ask before the page is reloaded or closed. Returns what stops it. */
+export type WarnBeforeLeaving = () => () => void;
