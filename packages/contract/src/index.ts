@@ -1,4 +1,5 @@
 export * from './codes';
+export * from './counter-rules';
 export * from './days';
 export * from './languages';
 export * from './limits';
@@ -10,6 +11,7 @@ export * from './schemas/audit';
 export * from './schemas/auth';
 export * from './schemas/branches';
 export * from './schemas/card-alerts';
+export * from './schemas/counter';
 export * from './schemas/credits';
 export * from './schemas/customers';
 export * from './schemas/dashboard';

@@ -9,6 +9,8 @@ export const LIMITS = {
   passwordMax: 200,
   pageSize: 200,
   invoicesPerPayment: 100,
+  /** The customers that one payment can be split between. */
+  paymentParts: 20,
   monthsAhead: 12,
   /** A period is at most this long, and starts at most this far ahead. */
   periodMonths: 13,

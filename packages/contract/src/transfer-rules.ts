@@ -28,7 +28,7 @@ function amountProblem(
   return amount > cap ? { key: 'amountOverCap', params: { cap: formatAmount(cap) } } : null;
 }
 
-function dateProblem(transferDate: string, today: Day): Problem | null {
+export function dateProblem(transferDate: string, today: Day): Problem | null {
   if (!isDay(transferDate)) return { key: transferDate ? 'dayInvalid' : 'required' };
   const age = daysBetween(transferDate, today);
   if (age < 0) return { key: 'dayInFuture' };

@@ -134,11 +134,16 @@ const daysBilledOnce = `
   select ${INVOICE} || 'another invoice also bills ' || "periodStart" as problem
   from periods i where "periodStart" <= reached or "periodStart" < stopped`;
 
-/** For a transfer that staff recorded from a deposit, the statement's line stands in for the photo. */
+/** Staff may record a transfer without a photo. */
 const transferPhotos = `
   select ${PAYMENT} || 'it is a transfer with no photo' as problem
   from payments p where method = 'transfer' and "receiptPhotoKey" is null
-  and not exists (select 1 from deposits where "paymentId" = p.id)`;
+  and "recordedBy" is null`;
+
+const moves = `
+  select ${PAYMENT} || 'it replaces ' || p."movedFrom" || ', which is not a reversed payment of its amount' as problem
+  from payments p left join payments was on was.id = p."movedFrom"
+  where p."movedFrom" is not null and (was."reversedAt" is null or was.amount <> p.amount)`;
 
 const cards = `
   select ${PAYMENT} || 'it is an approved card payment with no capture' as problem
@@ -161,5 +166,6 @@ export const INVARIANTS: string[] = [
   gaplessNumbers('receipt'),
   daysBilledOnce,
   transferPhotos,
+  moves,
   cards,
 ];

@@ -57,6 +57,13 @@ export const problemsEn = {
   changedMeanwhile: 'Someone changed this meanwhile.',
   invoiceRequired: 'Choose at least one invoice.',
   invoiceNotOpen: 'Invoice {{number}} is no longer open.',
+  partsTooFew: 'Add at least one more customer.',
+  partsRepeat: 'A customer is listed twice.',
+  partsPayer: 'One of the parts must be for the customer who paid.',
+  partsSum: 'The parts add up to {{sum}}, but the payment is {{total}}.',
+  otherCurrency: '{{name}} is billed in another currency.',
+  sameCustomer: 'Choose another customer.',
+  cashShort: 'This is less than the amount.',
   reasonRequired: 'Give a reason.',
   lastOwner: 'The last owner cannot be deactivated or demoted.',
 };

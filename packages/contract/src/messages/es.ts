@@ -62,6 +62,13 @@ export const problemsEs: Record<ProblemKey, string> = {
   changedMeanwhile: 'Alguien cambió esto mientras tanto.',
   invoiceRequired: 'Elige al menos una factura.',
   invoiceNotOpen: 'La factura {{number}} ya no está pendiente.',
+  partsTooFew: 'Añade al menos otro cliente.',
+  partsRepeat: 'Un cliente aparece dos veces.',
+  partsPayer: 'Una de las partes debe ser del cliente que pagó.',
+  partsSum: 'Las partes suman {{sum}}, pero el pago es de {{total}}.',
+  otherCurrency: 'A {{name}} se le factura en otra moneda.',
+  sameCustomer: 'Elige otro cliente.',
+  cashShort: 'Es menos que el importe.',
   reasonRequired: 'Indica un motivo.',
   lastOwner: 'No se puede desactivar ni degradar al último propietario.',
 };

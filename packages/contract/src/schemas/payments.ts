@@ -78,7 +78,24 @@ export const reviewSchema = z.object({
 });
 export type Review = z.output<typeof reviewSchema>;
 
+/** Another `part` of the same split payment, or the other end of a move. */
+export const relatedPaymentSchema = z.object({
+  relation: z.enum(['part', 'moved_from', 'moved_to']),
+  id: z.string(),
+  customerId: z.string(),
+  customerName: z.string(),
+  amount: z.int(),
+  label: paymentLabel,
+});
+export type RelatedPayment = z.output<typeof relatedPaymentSchema>;
+
 export const paymentDetailSchema = paymentSchema.extend({
+  /** The day on which the money was paid. Null for a card payment. */
+  paidOn: day.nullable(),
+  /** The member of staff who entered it. Null for a customer's own. */
+  recordedBy: z.string().nullable(),
+  /** Shared by the parts of one payment for several customers. */
+  splitId: z.string().nullable(),
   adjustmentReason: z.string().nullable(),
   reversalReason: z.string().nullable(),
   /** The part that is held as credit. */
@@ -89,6 +106,8 @@ export const paymentDetailSchema = paymentSchema.extend({
   receipt: receiptSchema.nullable(),
   /** For staff. */
   review: reviewSchema.optional(),
+  /** For staff. */
+  related: z.array(relatedPaymentSchema).optional(),
 });
 export type PaymentDetail = z.output<typeof paymentDetailSchema>;
 
@@ -105,7 +124,7 @@ export const paymentListQuery = pageQuery.extend({
   idempotencyKey: idempotencyKey.optional(),
 });
 
-const invoiceIds = z.array(id).max(LIMITS.invoicesPerPayment);
+export const invoiceIds = z.array(id).max(LIMITS.invoicesPerPayment);
 
 /** The text parts of the multipart upload. `checkTransfer` holds the rules. */
 export const transferRequest = z.object({

@@ -30,6 +30,15 @@ export interface PaymentRow {
   adjustmentReason: string | null;
   idempotencyKey: string | null;
   requestHash: string | null;
+  /** The member of staff who entered it. Null for a customer's own. */
+  recordedBy: string | null;
+  /** The day on which cash or a terminal's slip was taken. With no `transferDate`, no bank line matches it. */
+  paidOn: Day | null;
+  /** Shared by the parts of one payment for several customers. */
+  splitId: string | null;
+  /** The reversed payment, made to the wrong customer, that this one replaces. */
+  movedFrom: string | null;
+  /** Who approved it, or took the money. */
   reviewedBy: string | null;
   reviewedAt: Instant | null;
   approvedOn: Day | null;

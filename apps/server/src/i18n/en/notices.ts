@@ -9,6 +9,14 @@ export default {
     'Payment approved',
     `We received ${amount}.${claim && ` You had recorded ${claim}.`} Your receipt is ready.`,
   ],
+  approved_part: (amount: string) => [
+    'Payment approved',
+    `Your account received ${amount} of a payment for several accounts. Your receipt is ready.`,
+  ],
+  receipt_replaced: (amount: string) => [
+    'Receipt replaced',
+    `Your ${amount} payment has a new receipt. The earlier one is no longer valid.`,
+  ],
   rejected: (amount: string) => [
     'Payment rejected',
     `Your ${amount} transfer was rejected. Open it to see why.`,

@@ -10,6 +10,14 @@ export default {
     'Pago aprobado',
     `Recibimos ${amount}.${claim && ` Habías registrado ${claim}.`} Tu recibo está listo.`,
   ],
+  approved_part: amount => [
+    'Pago aprobado',
+    `Tu cuenta recibió ${amount} de un pago para varias cuentas. Tu recibo está listo.`,
+  ],
+  receipt_replaced: amount => [
+    'Recibo reemplazado',
+    `Tu pago de ${amount} tiene un recibo nuevo. El anterior ya no es válido.`,
+  ],
   rejected: amount => [
     'Pago rechazado',
     `Tu transferencia de ${amount} fue rechazada. Ábrela para ver el motivo.`,

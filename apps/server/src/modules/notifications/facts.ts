@@ -9,6 +9,8 @@ export type NoticeFacts =
   | ({ event: 'approved'; claimedAmount: number } & Money)
   | ({
       event:
+        | 'approved_part'
+        | 'receipt_replaced'
         | 'rejected'
         | 'reversed'
         | 'credit'
@@ -24,6 +26,8 @@ export type NoticeFacts =
 
 export const NOTICE_KINDS: Record<NoticeFacts['event'], NoticeKind> = {
   approved: 'payment_approved',
+  approved_part: 'payment_approved',
+  receipt_replaced: 'account_changed',
   rejected: 'payment_rejected',
   reversed: 'payment_rejected',
   invoice: 'invoice_issued',

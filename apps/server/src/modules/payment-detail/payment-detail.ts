@@ -10,6 +10,7 @@ import { invoicesOfPayment } from '../payments/invoices-of-payment';
 import { findPayment, reviewerName } from '../payments/queries';
 import { presentReceipt } from '../payments/receipt-queries';
 import { flagsOf } from '../proofs/flags';
+import { relatedPayments } from './related-payments';
 
 function matchOf(amount: number, owed: number): Review['invoiceMatch'] {
   if (owed === 0) return 'none';
@@ -66,6 +67,7 @@ export async function paymentDetail(
     .executeTakeFirst();
   const detail: PaymentDetail = {
     ...payment,
+    paidOn: payment.paidOn ?? payment.transferDate,
     unappliedAmount: await unspentOf(db, id),
     invoices,
     events,
@@ -79,12 +81,17 @@ export async function paymentDetail(
     .selectAll()
     .where('id', '=', payment.customerId)
     .executeTakeFirstOrThrow();
+  const forStaff = {
+    ...detail,
+    customerName: customer.name,
+    related: await relatedPayments(db, caller.scope, payment),
+  };
   // How a customer stands after moving to another branch is that branch's business.
   if (!covers(caller.scope, customer.branchId)) {
     const own = invoices.filter(invoice => covers(caller.scope, invoice.branchId));
-    return { ...detail, invoices: own, customerName: customer.name, possibleDuplicate: false };
+    return { ...forStaff, invoices: own, possibleDuplicate: false };
   }
   const review = await reviewOf(db, clock.now(), caller.scope, { payment, customer, invoices });
   const possibleDuplicate = review.flags.some(({ kind }) => kind === 'duplicate');
-  return { ...detail, customerName: customer.name, possibleDuplicate, review };
+  return { ...forStaff, possibleDuplicate, review };
 }

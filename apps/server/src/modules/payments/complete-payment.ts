@@ -5,7 +5,7 @@ import type { PaymentRow } from '../../db/tables/payments';
 import type { Trx } from '../../db/types';
 import { branchOf } from '../branches/queries';
 import { addCredit } from '../ledger/credits';
-import { moneyOf } from '../notifications/facts';
+import { moneyOf, type NoticeFacts } from '../notifications/facts';
 import { notify } from '../notifications/notify';
 import { addEvent } from './events';
 import { chosenInvoiceIds } from './invoices-of-payment';
@@ -51,11 +51,9 @@ export async function completePayment(
   } as const;
   await addCredit(trx, now, credit, await chosenInvoiceIds(trx, id));
   await issueReceipt(trx, now, payment, customer.name);
-  const facts = {
-    event: 'approved',
-    claimedAmount: payment.claimedAmount,
-    ...moneyOf(payment),
-  } as const;
+  const facts: NoticeFacts = payment.splitId
+    ? { event: 'approved_part', ...moneyOf(payment) }
+    : { event: 'approved', claimedAmount: payment.claimedAmount, ...moneyOf(payment) };
   await notify(trx, now, [{ ownerId: customer.id, facts, targetRoute: `/payments/${id}` }]);
   return payment;
 }

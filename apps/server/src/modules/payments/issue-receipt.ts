@@ -57,3 +57,20 @@ export async function issueReceipt(
     .execute();
   await addEvent(trx, now, payment.id, 'receipt_issued');
 }
+
+/** Voids the valid receipt of a payment whose customer is locked. */
+export async function voidValidReceipt(
+  trx: Trx,
+  now: Instant,
+  paymentId: string,
+  reason: string,
+): Promise<void> {
+  const voided = await trx
+    .updateTable('receipts')
+    .set({ voidedAt: now, voidReason: reason })
+    .where('paymentId', '=', paymentId)
+    .where('voidedAt', 'is', null)
+    .returning('id')
+    .executeTakeFirst();
+  if (voided) await addEvent(trx, now, paymentId, 'receipt_voided', reason);
+}

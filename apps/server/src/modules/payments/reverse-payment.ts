@@ -3,12 +3,17 @@ import { branchTime } from '../../billing/branch-time';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Trx } from '../../db/types';
 import { branchOf } from '../branches/queries';
+import { releaseAhead } from '../invoices/pay-ahead';
 import { cancelCredit } from '../ledger/credits';
 import { moneyOf } from '../notifications/facts';
 import { notify } from '../notifications/notify';
 import { addEvent } from './events';
+import { voidValidReceipt } from './issue-receipt';
 
-/** Takes back an approved payment of a locked customer, spent credit included. Its invoices reopen. */
+/**
+ * Takes back an approved payment of a locked customer, spent credit included, and voids its receipt.
+ * Its invoices reopen, apart from months paid ahead, which go back to the cycle.
+ */
 export async function reversePayment(
   trx: Trx,
   now: Instant,
@@ -17,7 +22,9 @@ export async function reversePayment(
 ): Promise<void> {
   const { id, customerId } = payment;
   const { today } = branchTime(now, (await branchOf(trx, payment)).timezone);
+  await voidValidReceipt(trx, now, id, reason);
   await cancelCredit(trx, now, payment, reason);
+  await releaseAhead(trx, now, payment);
   await trx
     .updateTable('payments')
     .set({ reversedAt: now, reversedOn: today, reversalReason: reason })

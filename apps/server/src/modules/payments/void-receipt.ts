@@ -4,8 +4,9 @@ import { alreadyDecided } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
-import { addEvent } from './events';
-import { issueReceipt } from './issue-receipt';
+import { moneyOf } from '../notifications/facts';
+import { notify } from '../notifications/notify';
+import { issueReceipt, voidValidReceipt } from './issue-receipt';
 import { lockPayment } from './queries';
 import { findReceipt, presentReceipt } from './receipt-queries';
 import { reversePayment } from './reverse-payment';
@@ -22,22 +23,17 @@ export function voidReceipt(
     const now = ctx.clock.now();
     const { paymentId, number } = await findReceipt(trx, owner, id);
     const { payment, customer } = await lockPayment(trx, owner, paymentId);
-    const receipt = await trx
-      .updateTable('receipts')
-      .set({ voidedAt: now, voidReason: reason })
-      .where('id', '=', id)
-      .where('voidedAt', 'is', null)
-      .returningAll()
-      .executeTakeFirst();
-    if (!receipt)
-      throw alreadyDecided({
-        en: 'This receipt is already void.',
-        es: 'Este recibo ya está anulado.',
-      });
+    if ((await findReceipt(trx, owner, id)).voidedAt)
+      throw alreadyDecided(words => words.counter.receiptAlreadyVoid);
 
-    await addEvent(trx, now, paymentId, 'receipt_voided', reason);
     if (request.reversePayment) await reversePayment(trx, now, payment, reason);
-    else await issueReceipt(trx, now, payment, customer.name);
+    else {
+      await voidValidReceipt(trx, now, paymentId, reason);
+      await issueReceipt(trx, now, payment, customer.name);
+      const facts = { event: 'receipt_replaced', ...moneyOf(payment) } as const;
+      const targetRoute = `/payments/${paymentId}`;
+      await notify(trx, now, [{ ownerId: customer.id, facts, targetRoute }]);
+    }
     await audit(trx, now, {
       actorId: owner.id,
       action: 'receipt.void',
@@ -46,6 +42,6 @@ export function voidReceipt(
       after: { number, voided: true, paymentId, paymentReversed: request.reversePayment },
       reason,
     });
-    return presentReceipt(receipt);
+    return presentReceipt(await findReceipt(trx, owner, id));
   });
 }

@@ -56,7 +56,9 @@ export async function recordDeposit(
   }
   const { amount, day: transferDate, reference: bankReference } = deposit;
   const draft = { customerId, method: 'transfer', amount, transferDate, bankReference } as const;
-  const { id: paymentId } = await insertPayment(trx, now, await branchOf(trx, customer), draft, []);
+  const recorded = { ...draft, recordedBy: staff.id };
+  const branch = await branchOf(trx, customer);
+  const { id: paymentId } = await insertPayment(trx, now, branch, recorded, []);
   await assignDeposit(trx, now, staff, { depositId, paymentId });
   return paymentId;
 }

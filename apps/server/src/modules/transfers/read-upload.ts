@@ -8,7 +8,7 @@ export interface TransferUpload extends z.output<typeof transferRequest> {
   photo: Buffer | null;
 }
 
-function photoTooLarge(): Refusal {
+export function photoTooLarge(): Refusal {
   const problem = {
     key: 'photoBytes',
     params: { megabytes: LIMITS.photoBytes / 2 ** 20 },
