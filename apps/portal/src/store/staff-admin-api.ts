@@ -1,5 +1,4 @@
 import type {
-  AuditEntry,
   Branch,
   BranchChoices,
   BranchCreateRequest,
@@ -69,10 +68,6 @@ export const adminApi = api.injectEndpoints({
     editPortal: build.mutation<Portal, PortalEditRequest>({
       query: data => ({ url: '/portal', method: 'PATCH', data }),
       invalidatesTags: ['Portal'],
-    }),
-    auditLog: build.infiniteQuery<Page<AuditEntry>, void, string>({
-      ...pagedQuery('/audit'),
-      providesTags: ['Audit'],
     }),
   }),
 });

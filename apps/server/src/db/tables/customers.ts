@@ -44,6 +44,9 @@ export interface AuditRow {
   actorId: string | null;
   action: string;
   entityId: string;
+  customerId: string | null;
+  /** Shared by the entries of one bulk action. */
+  bulkId: string | null;
   beforeJson: string | null;
   afterJson: string | null;
   reason: string | null;

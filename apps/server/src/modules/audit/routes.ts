@@ -6,7 +6,7 @@ export const auditRoutes: Route[] = [
   route({
     method: 'GET',
     url: '/audit',
-    summary: 'List staff actions, newest first',
+    summary: 'List staff actions, newest first. A bulk action is one entry, unless `each` is true',
     access: 'owner',
     query: auditListQuery,
     returns: pageOf(auditEntrySchema),

@@ -40,6 +40,11 @@ export default {
     dueDayChange: 'From 1 to 28. After a change, one prorated invoice bridges to the new day.',
     firstDueHint: 'Leave empty for the next due day. Nothing earlier is billed.',
   },
+  share: {
+    label: 'Share message',
+    copied: 'Message copied',
+    copyByHand: 'It could not be shared. Select the message and copy it.',
+  },
   pin: {
     oneTime: 'One-time PIN',
     shownOnce:

@@ -43,6 +43,11 @@ export default {
     dueDayChange: 'Del 1 al 28. Tras un cambio, una factura prorrateada cubre hasta el nuevo día.',
     firstDueHint: 'Déjalo vacío para usar el próximo día de pago. No se factura nada anterior.',
   },
+  share: {
+    label: 'Compartir mensaje',
+    copied: 'Mensaje copiado',
+    copyByHand: 'No se pudo compartir. Selecciona el mensaje y cópialo.',
+  },
   pin: {
     oneTime: 'PIN de un solo uso',
     shownOnce:

@@ -1,5 +1,5 @@
 import { customerFilter } from '@portal/contract';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../../components/field';
 import { Freshness } from '../../../components/freshness';
@@ -14,18 +14,9 @@ import { Directory } from '../parts/directory';
 import { useListMoney } from '../parts/use-list-money';
 import type { StaffScreenProps } from '../routes';
 import { CustomerDetail } from './customer-detail';
+import { useSearchText } from './use-search-text';
 
-const TYPING_PAUSE_MS = 200;
 const VIEWS = ['all', ...customerFilter.options] as const;
-
-function useAfterPause(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 export default function CustomersScreen({
   route,
@@ -38,7 +29,7 @@ export default function CustomersScreen({
   const id = wide || route.name === 'Customer' ? route.params?.id : undefined;
   const filter = customerFilter.safeParse(route.params?.filter).data;
   const [search, setSearch] = useState('');
-  const q = useAfterPause(search.replace(/\s+/g, ' ').trim()) || undefined;
+  const q = useSearchText(search);
   const list = usePagedRead(
     customersApi.endpoints.customers,
     { q, filter, branchId: useBranchId() },

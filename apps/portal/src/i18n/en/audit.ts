@@ -1,0 +1,24 @@
+import core from './audit/core';
+
+export default {
+  none: 'Nothing has been done yet',
+  server: 'A command on the server',
+  yes: 'Yes',
+  no: 'No',
+  blank: '(empty)',
+  bulk: '{{count}} at once',
+  partOfBulk: 'One of {{count}} done at once',
+  showBulk: 'Show all {{count}}',
+  showAll: 'Back to the whole log',
+  person: 'Person',
+  anyone: 'Anyone',
+  day: 'Day',
+  findCustomer: 'Search for a customer',
+  clear: 'Clear filters',
+  noMatch: 'No entry matches',
+  noMatchHint: 'Try another person, day or customer.',
+  /** Each is an `AuditArea`. */
+  areas: {
+    core,
+  },
+};

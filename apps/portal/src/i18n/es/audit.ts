@@ -1,0 +1,25 @@
+import type en from '../en/audit';
+import core from './audit/core';
+
+/** Model-translated. */
+export default {
+  none: 'Aún no se ha hecho nada',
+  server: 'Un comando en el servidor',
+  yes: 'Sí',
+  no: 'No',
+  blank: '(vacío)',
+  bulk: '{{count}} a la vez',
+  partOfBulk: 'Uno de {{count}} hechos a la vez',
+  showBulk: 'Ver los {{count}}',
+  showAll: 'Volver a todo el registro',
+  person: 'Persona',
+  anyone: 'Cualquiera',
+  day: 'Día',
+  findCustomer: 'Buscar un cliente',
+  clear: 'Quitar filtros',
+  noMatch: 'Ninguna entrada coincide',
+  noMatchHint: 'Prueba con otra persona, otro día u otro cliente.',
+  areas: {
+    core,
+  },
+} satisfies typeof en;
