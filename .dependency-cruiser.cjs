@@ -12,7 +12,7 @@ const layered = (root, layers) =>
 /** Each module may use only those after it, so no circle of folders can form. */
 const modules = [
   ...['home', 'dashboard', 'reports', 'exports', 'history', 'documents'],
-  ...['imports', 'statements', 'counter', 'transfers', 'cards'],
+  ...['worklist', 'feed', 'outages', 'imports', 'statements', 'counter', 'transfers', 'cards'],
   ...['payment-detail', 'proofs', 'deposits'],
   ...['enrolment', 'credits', 'service', 'payments', 'invoices', 'ledger'],
   ...['staff', 'auth', 'customers', 'plans', 'branches'],

@@ -21,7 +21,7 @@ test('a reminder goes out once, from 09:00 branch time, on the day that daylight
   const { remindersAt } = await useReminded();
   expect(await remindersAt('2027-03-14T12:59:00Z')).toEqual([]);
   expect(await remindersAt('2027-03-14T13:00:00Z')).toMatchObject([
-    { body: 'You owe $25.00. Your next payment is due on March 17, 2027.' },
+    { body: '$25.00 is due on March 17, 2027.' },
   ]);
   expect(await remindersAt('2027-03-14T14:00:00Z')).toHaveLength(1);
 });
@@ -45,7 +45,7 @@ test('two invoices due on one day give one reminder, which mentions a transfer u
     await remindersAt('2027-03-14T15:00:00Z', { 'accept-language': 'es-MX,en;q=0.5' }),
   ).toMatchObject([
     {
-      body: 'Debes $50.00. Tu próximo pago vence el 17 de marzo de 2027. Tu transferencia está en revisión.',
+      body: 'Tu pago de $50.00 vence el 17 de marzo de 2027. Tu transferencia está en revisión.',
     },
   ]);
 });

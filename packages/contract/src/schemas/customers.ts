@@ -15,6 +15,7 @@ import {
   reason,
 } from './fields';
 import { planSummarySchema } from './plans';
+import { statusCause } from './status-cause';
 
 export const serviceStatus = z.enum(['active', 'suspended', 'cut_off']);
 export type ServiceStatus = z.output<typeof serviceStatus>;
@@ -41,6 +42,10 @@ export const customerSchema = z.object({
   firstDueDate: day.nullable(),
   serviceStatus,
   statusSince: day,
+  /** Why the service is off. Null while it is active, or when staff did not say. */
+  statusCause: statusCause.nullable(),
+  /** The day by which the customer has promised to pay. */
+  promisedDate: day.nullable(),
   remindersOn: z.boolean(),
   mustChangePin: z.boolean(),
   lockedUntil: instant.nullable(),
@@ -71,17 +76,20 @@ export const customerDetails = z.object({
   monthlyPrice: amount.nullish(),
   dueDay: z.int().min(1).max(28),
   firstDueDate: dayInput.optional(),
+  promisedDate: dayInput.nullish(),
 });
 export type CustomerDetails = z.output<typeof customerDetails>;
 
 export const customerCreateRequest = customerDetails.extend({
   serviceStatus: serviceStatus.default('active'),
+  statusCause: statusCause.optional(),
 });
 export type CustomerCreateRequest = z.input<typeof customerCreateRequest>;
 
 export const customerEditRequest = customerDetails
   .extend({
     serviceStatus,
+    statusCause,
     /** On cutting off: false keeps the days that are already invoiced. */
     creditUnusedDays: z.boolean(),
     /** With a new plan or own price: also apply it to the days already invoiced from today on. */
@@ -93,7 +101,7 @@ export const customerEditRequest = customerDetails
   .partial();
 export type CustomerEditRequest = z.input<typeof customerEditRequest>;
 
-/** `reconnect` lists customers who have paid up and are still suspended or cut off. */
+/** `reconnect` lists customers who are off for not paying and have no arrears left. */
 export const customerFilter = z.enum(['overdue', 'reconnect']);
 export type CustomerFilter = z.output<typeof customerFilter>;
 

@@ -8,6 +8,8 @@ export const noticeKind = z.enum([
   'invoice_issued',
   'status_changed',
   'account_changed',
+  'overdue',
+  'outage',
 ]);
 export type NoticeKind = z.output<typeof noticeKind>;
 

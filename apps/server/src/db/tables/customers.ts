@@ -1,4 +1,4 @@
-import type { Day, Instant, ServiceStatus } from '@portal/contract';
+import type { Day, Instant, ServiceStatus, StatusCause } from '@portal/contract';
 import type { Flag } from './flag';
 
 export interface CustomerRow {
@@ -20,6 +20,9 @@ export interface CustomerRow {
   dueDay: number;
   serviceStatus: ServiceStatus;
   statusSince: Day;
+  /** Null while active, or when staff did not say. */
+  statusCause: StatusCause | null;
+  promisedDate: Day | null;
   remindersOn: Flag;
   /** The billing cycle has dealt with every day before this one. */
   billFrom: Day;

@@ -52,8 +52,22 @@ export default {
     `A refund of ${amount} was cancelled, and is your credit again.`,
   ],
   price: (amount: string) => ['New monthly price', `Your service now costs ${amount} a month.`],
-  reminder: (amount: string, due: string, underReview: boolean) => [
-    'Payment reminder',
-    `You owe ${amount}. Your next payment is due on ${due}.${underReview ? ' Your transfer is under review.' : ''}`,
+  reminder: (amount: string, due: string) => ['Payment reminder', `${amount} is due on ${due}.`],
+  late: (amount: string) => `${amount} is already late.`,
+  overdue: (amount: string, due: string) => [
+    'Payment overdue',
+    `${amount} is late, since ${due}. Pay it to keep your service on.`,
   ],
+  underReview: 'Your transfer is under review.',
+  payToReconnect: (amount: string) => `Pay ${amount} to be reconnected.`,
+  onRequest: 'This was at your request.',
+  outage: {
+    planned: 'Planned work',
+    began: 'Outage in your area',
+    updated: 'Outage update',
+    starts: (time: string) => `Starts: ${time}`,
+    ends: (time: string) => `Expected end: ${time}`,
+    resolved: (message: string) => ['Service restored', `This is now over: ${message}`],
+    called_off: (message: string) => ['Planned work cancelled', `This will not happen: ${message}`],
+  },
 };

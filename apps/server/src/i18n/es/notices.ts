@@ -53,8 +53,22 @@ export default {
     `Se canceló un reembolso de ${amount}, que vuelve a ser saldo a tu favor.`,
   ],
   price: amount => ['Nuevo precio mensual', `Tu servicio ahora cuesta ${amount} al mes.`],
-  reminder: (amount, due, underReview) => [
-    'Recordatorio de pago',
-    `Debes ${amount}. Tu próximo pago vence el ${due}.${underReview ? ' Tu transferencia está en revisión.' : ''}`,
+  reminder: (amount, due) => ['Recordatorio de pago', `Tu pago de ${amount} vence el ${due}.`],
+  late: amount => `Ya tienes ${amount} en mora.`,
+  overdue: (amount, due) => [
+    'Pago vencido',
+    `Tienes ${amount} en mora desde el ${due}. Paga para conservar tu servicio.`,
   ],
+  underReview: 'Tu transferencia está en revisión.',
+  payToReconnect: amount => `Paga ${amount} para que te reconectemos.`,
+  onRequest: 'Se hizo a petición tuya.',
+  outage: {
+    planned: 'Trabajos programados',
+    began: 'Avería en tu zona',
+    updated: 'Novedades de la avería',
+    starts: time => `Inicio: ${time}`,
+    ends: time => `Fin previsto: ${time}`,
+    resolved: message => ['Servicio restablecido', `Ya terminó: ${message}`],
+    called_off: message => ['Trabajos cancelados', `Ya no se hará: ${message}`],
+  },
 } satisfies typeof en;

@@ -13,7 +13,8 @@ import { fold } from '../../fold';
 import { branchesToday } from '../branches/queries';
 import { inScope, narrow, type Scope } from '../caller';
 import { fetchPage } from '../paging';
-import { AWAITS_RECONNECTION, customersIn, presentCustomer } from './queries';
+import { awaitsReconnection } from './arrears';
+import { customersIn, presentCustomer } from './queries';
 
 const WORDS = 8;
 
@@ -46,13 +47,16 @@ export async function listCustomers(
     .select(['id', 'searchText'])
     .where(inScope(scope, 'branchId'));
   if (query.q) matches = matches.where(await matching(db, query.q));
-  if (query.filter === 'reconnect') matches = matches.where(AWAITS_RECONNECTION);
-  if (query.filter === 'overdue') {
+  if (query.filter) {
     const branches = await branchesToday(db, scope, now);
     matches = matches.where(eb =>
       eb.or(
         branches.map(({ id, today }) =>
-          eb('branchId', '=', id).and('oldestDueDate', '<=', overdueCutoff(today)),
+          eb('branchId', '=', id).and(
+            query.filter === 'reconnect'
+              ? awaitsReconnection(today)
+              : eb('oldestDueDate', '<=', overdueCutoff(today)),
+          ),
         ),
       ),
     );

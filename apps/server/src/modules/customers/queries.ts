@@ -1,5 +1,5 @@
 import type { Customer, Instant } from '@portal/contract';
-import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import { branchTime } from '../../billing/branch-time';
 import { isOverdue, nextDueDate } from '../../billing/due';
 import type { BranchRow, PlanRow } from '../../db/tables/branches';
@@ -11,9 +11,6 @@ import { inScope, type Scope } from '../caller';
 type Joined = Omit<CustomerRow, 'pinHash' | 'failedAttempts' | 'imported'> &
   Pick<BranchRow, 'currency' | 'currencyDigits' | 'timezone'> &
   Pick<PlanRow, 'speedMbps' | 'monthlyPrice'> & { branchName: string; planName: string };
-
-/** Paid up, and still suspended or cut off. */
-export const AWAITS_RECONNECTION = sql<SqlBool>`customers."serviceStatus" <> 'active' and customers.balance <= 0`;
 
 export function customersIn(
   db: Db,
@@ -41,6 +38,7 @@ export function customersIn(
       'nextBillDate',
     ])
     .select(['address', 'sector', 'idNumber', 'routerUser', 'ownPrice', 'firstDueDate', 'billFrom'])
+    .select(['statusCause', 'promisedDate'])
     .select(['branches.name as branchName', 'currency', 'currencyDigits', 'timezone'])
     .select(['plans.name as planName', 'speedMbps', 'monthlyPrice'])
     .where(inScope(scope, 'customers.branchId'));

@@ -7,7 +7,7 @@ import type { Context } from '../../runtime/context';
 import { branchesToday } from '../branches/queries';
 import type { Scope } from '../caller';
 import { countCardAlerts } from '../cards/count-alerts';
-import { AWAITS_RECONNECTION } from '../customers/queries';
+import { awaitsReconnection } from '../customers/arrears';
 
 const figuresOf = prepared(
   (db, { branchId, today, cutoff }: { branchId: string; today: Day; cutoff: Day }) => {
@@ -17,7 +17,7 @@ const figuresOf = prepared(
     return db.selectNoFrom([
       sql<number>`(select count(*) ${payments} and status = 'pending')`.as('pending'),
       sql<number>`(select count(*) ${customers} and "oldestDueDate" <= ${cutoff})`.as('overdue'),
-      sql<number>`(select count(*) ${customers} and ${AWAITS_RECONNECTION})`.as('reconnect'),
+      sql<number>`(select count(*) ${customers} and ${awaitsReconnection(today)})`.as('reconnect'),
       sql<number>`(select count(*) ${payments} and "approvedOn" = ${today})`.as('approvals'),
       sql<number>`(${total} and "approvedOn" = ${today}) - (${total} and "reversedOn" = ${today})`.as(
         'collected',

@@ -42,8 +42,8 @@ export function editCustomer(
   id: string,
   edit: CustomerEditRequest,
 ): Promise<Customer> {
-  const { serviceStatus, creditUnusedDays, prorate, reason, remindersOn, expected, ...fields } =
-    edit;
+  const { serviceStatus, statusCause, creditUnusedDays, reason, ...others } = edit;
+  const { prorate, remindersOn, expected, ...fields } = others;
   return transact(ctx.db, async trx => {
     const now = ctx.clock.now();
     const before = await lockCustomer(trx, id, staff.scope);
@@ -91,8 +91,10 @@ export function editCustomer(
         reason,
       });
     }
-    if (serviceStatus)
-      await changeStatus(trx, now, staff, after, { serviceStatus, reason, creditUnusedDays });
+    if (serviceStatus || statusCause) {
+      const status = { serviceStatus: serviceStatus ?? after.serviceStatus, statusCause };
+      await changeStatus(trx, now, staff, after, { ...status, reason, creditUnusedDays });
+    }
     return findCustomer(trx, now, staff.scope, id);
   });
 }

@@ -1,4 +1,4 @@
-import type { CustomerDetails, Day, Instant } from '@portal/contract';
+import type { CustomerDetails, Day, Instant, StatusCause } from '@portal/contract';
 import { randomCode } from '../../adapters/secrets';
 import { newId } from '../../db/ids';
 import type { CustomerRow } from '../../db/tables/customers';
@@ -13,6 +13,7 @@ export interface CustomerDraft
   firstDueDate: Day;
   legacyNumber?: string | null;
   imported?: boolean;
+  statusCause?: StatusCause;
 }
 
 /** Stores a checked customer under a new random code. Nothing before `firstDueDate` is billed. */
@@ -45,6 +46,7 @@ export async function insertCustomer(
       mustChangePin: 1,
       failedAttempts: 0,
       statusSince: today,
+      statusCause: serviceStatus === 'active' ? null : draft.statusCause,
       remindersOn: 1,
       billFrom: firstDueDate,
       nextBillDate: serviceStatus === 'cut_off' ? null : firstDueDate,

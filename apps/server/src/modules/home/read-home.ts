@@ -1,74 +1,80 @@
-import { daysBetween, type Home, type PaymentSummary } from '@portal/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { addDays, arrearsOn, daysBetween, type Home } from '@portal/contract';
+import { sql, type SqlBool } from 'kysely';
 import { branchTime } from '../../billing/branch-time';
 import { isOverdue, nextDueDate } from '../../billing/due';
+import { jsonRows, parseRows } from '../../db/json-rows';
 import { literal } from '../../db/literal';
 import { prepared } from '../../db/prepared';
-import type { Db, Tables } from '../../db/types';
 import { found } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { INVOICE_SUMMARY } from '../invoices/queries';
-import { countUnread } from '../notifications/inbox';
+import { unreadOf } from '../notifications/inbox';
+import { mostPressing, reaches } from '../outages/reach';
 import { PAYMENT_SUMMARY, UNSETTLED } from '../payments/queries';
 
 const RECENT_PAYMENTS = 3;
 
-interface Of {
-  customerId: string;
-}
+/** The paid invoice that reaches furthest, with no unpaid or unbilled day of service before it. */
+const LAST_PAID = sql<SqlBool>`paid.id = (
+  select id from invoices i
+  where i."customerId" = customers.id and i."periodEnd" is not null and i.status = 'paid'
+    and i."periodStart" < coalesce(i."creditedFrom", '9999')
+    and i."periodStart" < coalesce(customers."nextBillDate", '9999')
+    and not exists (select 1 from invoices o where o."customerId" = customers.id
+      and o.status = 'open' and o."periodStart" <= i."periodStart")
+  order by i."periodEnd" desc, i."periodStart" desc limit 1)`;
 
-const standing = prepared((db, { customerId }: Of) =>
-  db
-    .selectFrom('customers')
-    .innerJoin('branches', 'branches.id', 'customers.branchId')
-    .innerJoin('plans', 'plans.id', 'customers.planId')
-    .select(['customers.name', 'code', 'remindersOn', 'serviceStatus', 'statusSince'])
-    .select(['balance', 'oldestDueDate', 'nextBillDate'])
-    .select(['planId', 'plans.name as planName', 'speedMbps', 'monthlyPrice', 'ownPrice'])
-    .select([
-      'branches.name as branchName',
-      'branches.phone',
-      'bankName',
-      'bankAccount',
-      'bankHolder',
-    ])
-    .select(['currency', 'currencyDigits', 'timezone', 'cardEnabled'])
-    .where('customers.id', '=', customerId),
-);
-
-const openInvoices = prepared((db, { customerId }: Of) =>
-  db
-    .selectFrom('invoices')
-    .select(INVOICE_SUMMARY)
-    .where('customerId', '=', customerId)
-    .where('status', '=', literal('open'))
-    .orderBy('dueDate')
-    .orderBy('id'),
-);
-
-function paymentsOf(
-  db: Db,
-  { customerId }: Of,
-): SelectQueryBuilder<Tables, 'payments', PaymentSummary> {
-  return db
+/** One statement: one round trip, and figures that agree while a payment is being approved. */
+const standing = prepared((db, { customerId }: { customerId: string }) => {
+  const payments = db
     .selectFrom('payments')
     .select(PAYMENT_SUMMARY)
     .where('customerId', '=', customerId)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc');
-}
-
-const recentPayments = prepared((db, of: Of) => paymentsOf(db, of).limit(literal(RECENT_PAYMENTS)));
-
-const unsettledPayments = prepared((db, of: Of) => paymentsOf(db, of).where(UNSETTLED));
+  const invoices = db
+    .selectFrom('invoices')
+    .select(INVOICE_SUMMARY)
+    .where('customerId', '=', customerId)
+    .where('status', '=', literal('open'))
+    .orderBy('dueDate')
+    .orderBy('id');
+  const outages = db
+    .selectFrom('outages')
+    .select(['id', 'sector', 'message', 'startsAt', 'expectedEnd', 'updatedAt'])
+    .where(sql<SqlBool>`outages."branchId" = customers."branchId"`)
+    .where('resolvedAt', 'is', null);
+  return db
+    .selectFrom('customers')
+    .innerJoin('branches', 'branches.id', 'customers.branchId')
+    .innerJoin('plans', 'plans.id', 'customers.planId')
+    .leftJoin('invoices as paid', join => join.on(LAST_PAID))
+    .select(['customers.name', 'code', 'remindersOn', 'customers.sector'])
+    .select(['serviceStatus', 'statusSince', 'statusCause'])
+    .select(['balance', 'oldestDueDate', 'nextBillDate', 'dueDay'])
+    .select(['planId', 'plans.name as planName', 'speedMbps', 'monthlyPrice', 'ownPrice'])
+    .select(['branches.name as branchName', 'branches.phone'])
+    .select(['bankName', 'bankAccount', 'bankHolder'])
+    .select(['branches.currency', 'branches.currencyDigits', 'timezone', 'cardEnabled'])
+    .select(['paid.periodEnd', 'paid.creditedFrom'])
+    .select([
+      jsonRows(db, invoices).as('invoices'),
+      jsonRows(db, payments.select('reviewedAt').limit(literal(RECENT_PAYMENTS))).as('recent'),
+      jsonRows(db, payments.where(UNSETTLED)).as('unsettled'),
+      jsonRows(db, outages).as('outages'),
+      unreadOf(db, customerId).as('unread'),
+    ])
+    .where('customers.id', '=', customerId);
+});
 
 export async function readHome({ db, clock, cards }: Context, customerId: string): Promise<Home> {
-  const of = { customerId };
-  const row = found((await standing(db, of))[0]);
+  const row = found((await standing(db, { customerId }))[0]);
   const serverTime = clock.now();
   const { today, utcOffsetMinutes } = branchTime(serverTime, row.timezone);
   const due = nextDueDate(row);
   const { phone, bankName, bankAccount, bankHolder } = row;
+  const openInvoices = parseRows(row.invoices);
+  const outages = parseRows(row.outages).filter(outage => reaches(outage, row.sector));
   return {
     customer: {
       id: customerId,
@@ -79,6 +85,8 @@ export async function readHome({ db, clock, cards }: Context, customerId: string
     branch: { name: row.branchName, phone, bankName, bankAccount, bankHolder },
     serviceStatus: row.serviceStatus,
     statusSince: row.statusSince,
+    statusCause: row.statusCause,
+    outage: row.serviceStatus === 'cut_off' ? null : mostPressing(outages, serverTime),
     plan: {
       id: row.planId,
       name: row.planName,
@@ -88,14 +96,18 @@ export async function readHome({ db, clock, cards }: Context, customerId: string
     currency: row.currency,
     currencyDigits: row.currencyDigits,
     balance: row.balance,
+    arrears: arrearsOn(today, openInvoices),
+    paidThrough: row.creditedFrom ? addDays(row.creditedFrom, -1) : row.periodEnd,
+    dueDay: row.dueDay,
+    nextBillDate: row.nextBillDate,
     nextDueDate: due,
     daysUntilDue: due && daysBetween(today, due),
     overdue: isOverdue(row, today),
     cardAvailable: cards !== null && row.cardEnabled === 1,
-    openInvoices: row.balance > 0 ? await openInvoices(db, of) : [],
-    recentPayments: await recentPayments(db, of),
-    unsettledPayments: await unsettledPayments(db, of),
-    unreadCount: await countUnread(db, customerId),
+    openInvoices,
+    recentPayments: parseRows(row.recent),
+    unsettledPayments: parseRows(row.unsettled),
+    unreadCount: row.unread ?? 0,
     today,
     serverTime,
     utcOffsetMinutes,

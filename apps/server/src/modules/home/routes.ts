@@ -1,4 +1,4 @@
-import { homeSchema } from '@portal/contract';
+import { branchPhonesSchema, homeSchema } from '@portal/contract';
 import { type Route, route } from '../route';
 import { readHome } from './read-home';
 
@@ -10,5 +10,22 @@ export const homeRoutes: Route[] = [
     access: 'customer',
     returns: homeSchema,
     handle: ({ ctx, caller }) => readHome(ctx, caller.id),
+  }),
+  route({
+    method: 'GET',
+    url: '/branch-phones',
+    summary: 'List the phone numbers of active branches, for help with signing in',
+    access: 'public',
+    returns: branchPhonesSchema,
+    handle: async ({ ctx }) => ({
+      items: await ctx.db
+        .selectFrom('branches')
+        .select(['name', 'phone'])
+        .where('active', '=', 1)
+        .where('phone', '<>', '')
+        .orderBy('name')
+        .$narrowType<{ phone: string }>()
+        .execute(),
+    }),
   }),
 ];

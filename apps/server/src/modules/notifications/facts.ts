@@ -1,10 +1,26 @@
-import type { Currency, Day, NoticeKind, ServiceStatus } from '@portal/contract';
+import type {
+  Currency,
+  Day,
+  Instant,
+  NoticeKind,
+  ServiceStatus,
+  StatusCause,
+} from '@portal/contract';
 
 interface Money extends Currency {
   amount: number;
 }
 
-/** What a notice says. It holds no free text, so no code or PIN can end up in one. */
+export interface OutageFacts {
+  event: 'outage';
+  stage: 'planned' | 'began' | 'updated' | 'resolved' | 'called_off';
+  message: string;
+  startsAt: Instant;
+  expectedEnd: Instant | null;
+  timezone: string;
+}
+
+/** What a notice says. No text about one customer is free, so no code or PIN can end up in one. */
 export type NoticeFacts =
   | ({ event: 'approved'; claimedAmount: number } & Money)
   | ({
@@ -21,8 +37,10 @@ export type NoticeFacts =
     } & Money)
   | ({ event: 'invoice'; number: string; dueDate: Day; remaining?: number } & Money)
   | ({ event: 'invoice_voided'; number: string } & Money)
-  | ({ event: 'reminder'; dueDate: Day; underReview: boolean } & Money)
-  | { event: 'status'; serviceStatus: ServiceStatus };
+  | ({ event: 'reminder'; dueDate: Day; underReview: boolean; arrears?: number } & Money)
+  | ({ event: 'overdue'; dueDate: Day; underReview: boolean } & Money)
+  | { event: 'status'; serviceStatus: ServiceStatus; cause?: StatusCause | null; arrears?: Money }
+  | OutageFacts;
 
 export const NOTICE_KINDS: Record<NoticeFacts['event'], NoticeKind> = {
   approved: 'payment_approved',
@@ -38,6 +56,8 @@ export const NOTICE_KINDS: Record<NoticeFacts['event'], NoticeKind> = {
   refund_cancelled: 'account_changed',
   price: 'account_changed',
   reminder: 'reminder',
+  overdue: 'overdue',
+  outage: 'outage',
   status: 'status_changed',
 };
 

@@ -1,20 +1,19 @@
 import type { Inbox, Instant, PageQuery } from '@portal/contract';
-import { prepared } from '../../db/prepared';
-import type { Db } from '../../db/types';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, Tables } from '../../db/types';
 import type { Reader } from '../../i18n/reader';
 import { fetchPage } from '../paging';
 import { wordNotice } from './word-notice';
 
-const unread = prepared((db, { ownerId }: { ownerId: string }) =>
-  db
+export function unreadOf(
+  db: Db,
+  ownerId: string,
+): SelectQueryBuilder<Tables, 'notifications', { count: number }> {
+  return db
     .selectFrom('notifications')
     .select(eb => eb.fn.countAll<number>().as('count'))
     .where('ownerId', '=', ownerId)
-    .where('readAt', 'is', null),
-);
-
-export async function countUnread(db: Db, ownerId: string): Promise<number> {
-  return (await unread(db, { ownerId }))[0]?.count ?? 0;
+    .where('readAt', 'is', null);
 }
 
 export async function readInbox(
@@ -29,7 +28,8 @@ export async function readInbox(
     query,
     row => ({ ...row, ...wordNotice(JSON.parse(row.facts), reader) }),
   );
-  return { ...page, unreadCount: await countUnread(db, ownerId) };
+  const { count } = await unreadOf(db, ownerId).executeTakeFirstOrThrow();
+  return { ...page, unreadCount: count };
 }
 
 export async function markRead(

@@ -1,6 +1,6 @@
-import type { Samples } from '../sample';
+import { OPEN, type Samples } from '../sample';
 import type { World } from '../world';
 
 export async function serviceSamples(_world: World): Promise<Samples> {
-  return {};
+  return { 'GET /branch-phones': ['public', OPEN] };
 }

@@ -22,6 +22,8 @@ const LOOKS: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   payment_approved: { name: 'check-circle', tone: 'good' },
   payment_rejected: { name: 'x-circle', tone: 'bad' },
   reminder: { name: 'clock', tone: 'warning' },
+  overdue: { name: 'alert-circle', tone: 'bad' },
+  outage: { name: 'wifi-off', tone: 'warning' },
   account_changed: { name: 'dollar-sign', tone: 'brand' },
   invoice_issued: { name: 'file-text', tone: 'brand' },
   status_changed: { name: 'wifi', tone: 'brand' },
