@@ -21,7 +21,7 @@ export async function openContext(settings: Settings): Promise<Context> {
     clock.heldAt = installation.clockHeldAt;
     const files = await openFileStore(settings);
     const cards = await loadCardProcessor(settings, db);
-    return { db, clock, files, cards, log, sandbox: installation.mode === 'sandbox' };
+    return { db, clock, files, cards, log, settings, sandbox: installation.mode === 'sandbox' };
   } catch (error) {
     await db.destroy();
     throw error;

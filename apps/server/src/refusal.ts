@@ -43,7 +43,7 @@ export function invalid(field: string, key: ProblemKey, params?: Problem['params
 
 /** Also the answer for a record outside the caller's scope. */
 export function notFound(): Refusal {
-  return new Refusal('missing', 'not_found', { en: 'Not found.', es: 'No encontrado.' });
+  return new Refusal('missing', 'not_found', words => words.operations.notFound);
 }
 
 export function found<Row>(row: Row | null | undefined): Row {
@@ -57,16 +57,15 @@ export function alreadyDecided(text: Message | Text): Refusal {
 
 export function tooMany(retryAfterSeconds: number): Refusal {
   const minutes = Math.ceil(retryAfterSeconds / 60);
-  const text = {
-    en: `Too many attempts. Try again in ${minutes} min.`,
-    es: `Demasiados intentos. Vuelve a intentarlo en ${minutes} min.`,
-  };
+  const text: Message = words => words.operations.tooMany(minutes);
   return new Refusal('throttled', 'too_many', text, { retryAfterSeconds });
 }
 
 export function unreadable(): Refusal {
-  return new Refusal('invalid', 'unreadable', {
-    en: 'The request could not be read. Try again.',
-    es: 'No se pudo leer la solicitud. Vuelve a intentarlo.',
-  });
+  return new Refusal('invalid', 'unreadable', words => words.operations.unreadable);
+}
+
+/** An earlier try of this call took effect, and its reply cannot be given again. */
+export function alreadyDone(): Refusal {
+  return new Refusal('conflict', 'already_done', words => words.operations.alreadyDone);
 }

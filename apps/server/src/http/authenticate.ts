@@ -23,10 +23,7 @@ export async function authenticate(
   const token = /^bearer (\S+)$/i.exec(authorization)?.[1];
   const caller = token ? await findCaller(ctx.db, ctx.clock.now(), token) : null;
   if (!caller) {
-    throw new Refusal('unauthenticated', 'not_signed_in', {
-      en: 'Sign in to continue.',
-      es: 'Inicia sesión para continuar.',
-    });
+    throw new Refusal('unauthenticated', 'not_signed_in', words => words.operations.notSignedIn);
   }
   if (
     caller.role === 'customer' &&
@@ -34,16 +31,14 @@ export async function authenticate(
     access !== 'anyToken' &&
     access !== 'anyCustomer'
   ) {
-    throw new Refusal('forbidden', 'pin_change_required', {
-      en: 'Choose your own PIN first.',
-      es: 'Primero elige tu propio PIN.',
-    });
+    throw new Refusal(
+      'forbidden',
+      'pin_change_required',
+      words => words.operations.pinChangeRequired,
+    );
   }
   if (!ROLES[access].includes(caller.role)) {
-    throw new Refusal('forbidden', 'wrong_role', {
-      en: 'Your account cannot do this.',
-      es: 'Tu cuenta no puede hacer esto.',
-    });
+    throw new Refusal('forbidden', 'wrong_role', words => words.operations.wrongRole);
   }
   return caller;
 }

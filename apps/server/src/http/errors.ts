@@ -2,7 +2,8 @@ import type { RefusalBody } from '@portal/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { MissingFile, StoreError } from '../adapters/file-store';
 import { outageOf } from '../db/outage';
-import { Reader, type Text } from '../i18n/reader';
+import type { Catalogue } from '../i18n/catalogue';
+import { Reader } from '../i18n/reader';
 import { Refusal, type RefusalKind, unreadable } from '../refusal';
 
 const STATUS: Record<RefusalKind, number> = {
@@ -17,29 +18,12 @@ const STATUS: Record<RefusalKind, number> = {
   unavailable: 503,
 };
 
-const OUTAGES = {
-  photo_missing: {
-    en: 'This photo is not available right now.',
-    es: 'Esta foto no está disponible en este momento.',
-  },
-  photos_unavailable: {
-    en: 'Photos cannot be saved or shown right now. Try again in a few minutes.',
-    es: 'No se pueden guardar ni mostrar fotos en este momento. Vuelve a intentarlo en unos minutos.',
-  },
-  cannot_write: {
-    en: 'Nothing can be saved right now. Try again in a few minutes.',
-    es: 'No se puede guardar nada en este momento. Vuelve a intentarlo en unos minutos.',
-  },
-  unavailable: {
-    en: 'The service is unavailable for a moment. Try again shortly.',
-    es: 'El servicio no está disponible por un momento. Vuelve a intentarlo en breve.',
-  },
-} satisfies Record<string, Text>;
-
 /** A full disk, or a database or photo store that is away. */
 function asOutage(error: unknown): Refusal | null {
-  const refuse = (code: keyof typeof OUTAGES): Refusal =>
-    new Refusal('unavailable', code, OUTAGES[code], { retryAfterSeconds: 30 });
+  const refuse = (code: keyof Catalogue['operations']['outages']): Refusal =>
+    new Refusal('unavailable', code, words => words.operations.outages[code], {
+      retryAfterSeconds: 30,
+    });
   if (error instanceof MissingFile) return refuse('photo_missing');
   if (error instanceof StoreError) return refuse('photos_unavailable');
   // A run of the jobs gathers their failures.
@@ -53,10 +37,7 @@ function asRefusal(error: unknown): Refusal | null {
   if (error instanceof Refusal) return error;
   const { statusCode = 500 } = error as { statusCode?: number };
   if (statusCode === 413) {
-    return new Refusal('too_large', 'too_large', {
-      en: 'The request is too large.',
-      es: 'La solicitud es demasiado grande.',
-    });
+    return new Refusal('too_large', 'too_large', words => words.operations.tooLarge);
   }
   return statusCode < 500 ? unreadable() : null;
 }
@@ -103,11 +84,7 @@ export function sendError(error: unknown, request: FastifyRequest, reply: Fastif
   const refusal = expected ?? asOutage(error);
   reply.type('application/json').header('cache-control', 'no-store');
   if (!refusal) {
-    const message = reader.say({
-      en: 'Something went wrong on our side. Try again.',
-      es: 'Algo falló de nuestro lado. Vuelve a intentarlo.',
-    });
-    void reply.code(500).send({ code: 'server_error', message });
+    void reply.code(500).send({ code: 'server_error', message: reader.words.operations.fault });
     return;
   }
   const { retryAfterSeconds } = refusal.details;

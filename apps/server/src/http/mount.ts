@@ -4,10 +4,11 @@ import type { z } from 'zod';
 import { Reader } from '../i18n/reader';
 import type { Caller } from '../modules/caller';
 import { syncClock } from '../modules/installation/sandbox-clock';
-import type { Route } from '../modules/route';
+import type { Call, Route } from '../modules/route';
 import { invalidFields, notFound } from '../refusal';
 import type { Context } from '../runtime/context';
 import { authenticate } from './authenticate';
+import { answerOnce, answersOnce } from './idempotency/answer-once';
 import { jsonSchema } from './openapi';
 
 declare module 'fastify' {
@@ -41,6 +42,7 @@ function withoutEmpty(query: unknown): object {
 
 export function mount(app: FastifyInstance, ctx: Context, tag: string, route: Route): void {
   const { returns, options } = route;
+  const answer = answersOnce(route) ? (call: Call) => answerOnce(route, call) : route.handle;
   app.route({
     ...options,
     method: route.method,
@@ -57,7 +59,7 @@ export function mount(app: FastifyInstance, ctx: Context, tag: string, route: Ro
       reply.header('cache-control', 'no-store');
       if (typeof returns === 'string')
         reply.type(returns.startsWith('text/') ? `${returns}; charset=utf-8` : returns);
-      return route.handle({
+      return answer({
         ctx,
         caller: request.caller,
         params: checkedParams(route, request),

@@ -1,13 +1,16 @@
 import swagger from '@fastify/swagger';
-import { refusalSchema } from '@portal/contract';
+import { idempotencyKey, refusalSchema } from '@portal/contract';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { Route } from '../modules/route';
+import { answersOnce } from './idempotency/answer-once';
 
 /** OpenAPI 3.0's `nullable` also lets Fastify's serialiser skip a check of every such field. */
 export function jsonSchema(schema: z.ZodType, io: 'input' | 'output'): object {
   return z.toJSONSchema(schema, { target: 'openapi-3.0', io, unrepresentable: 'any' });
 }
+
+const KEY_HEADER = jsonSchema(z.object({ 'Idempotency-Key': idempotencyKey.optional() }), 'input');
 
 function describe(route: Route, tag: string): FastifySchema {
   const { params, query, multipart, returns } = route;
@@ -21,6 +24,7 @@ function describe(route: Route, tag: string): FastifySchema {
     tags: [tag],
     security: route.access === 'public' ? [] : [{ bearer: [] }],
     ...{ 'x-access': route.access },
+    ...(answersOnce(route) && { headers: KEY_HEADER }),
     ...(params && { params: jsonSchema(params, 'input') }),
     ...(query && { querystring: jsonSchema(query, 'input') }),
     ...(body && { body: jsonSchema(body, 'input') }),

@@ -12,6 +12,7 @@ export const sandboxRoutes: Route[] = [
     sandboxOnly: true,
     body: sandboxClockRequest,
     returns: doneSchema,
+    retry: 'repeat',
     handle: ({ ctx, body }) => holdClock(ctx, toInstant(Date.parse(body.now))).then(() => DONE),
   }),
   route({
@@ -21,6 +22,7 @@ export const sandboxRoutes: Route[] = [
     access: 'owner',
     sandboxOnly: true,
     returns: doneSchema,
+    retry: 'repeat',
     handle: ({ ctx }) => runJobs(ctx).then(() => DONE),
   }),
 ];

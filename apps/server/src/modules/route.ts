@@ -19,7 +19,12 @@ interface Callers {
 
 export type Access = keyof Callers;
 
-interface Call<Who extends Access, Params, Query, Body> {
+export interface Call<
+  Who extends Access = Access,
+  Params = unknown,
+  Query = unknown,
+  Body = unknown,
+> {
   ctx: Context;
   caller: Callers[Who];
   params: Params;
@@ -56,7 +61,15 @@ export interface Route<
   /** The JSON reply, or the media type of a file. */
   returns: z.ZodType<Reply> | `${string}/${string}`;
   options?: RouteShorthandOptions;
+  /**
+   * A signed-in POST that comes again with its `Idempotency-Key` gets its first reply, and no
+   * transaction of it runs twice. A handler that is safe to run again can ask for less:
+   * `repeat` runs it at every try, and `resume` runs it in full until one try has answered.
+   */
+  retry?: 'repeat' | 'resume';
   handle(call: Call<Who, Params, Query, Body>): Promise<NoInfer<Reply>>;
+  /** Answers a retry when the reply holds a PIN or key, which `first` lacks: it is never stored. */
+  reissue?(call: Call<Who, Params, Query, Body>, first: NoInfer<Reply>): Promise<NoInfer<Reply>>;
 }
 
 /** Infers a handler's types from the access rule and the schemas. */

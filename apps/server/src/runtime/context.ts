@@ -3,6 +3,7 @@ import type { CardProcessor } from '../adapters/card-processor';
 import type { Clock } from '../adapters/clock';
 import type { FileStore } from '../adapters/file-store';
 import type { Db } from '../db/types';
+import type { Settings } from './settings';
 
 /** Everything that an action needs from outside itself. */
 export interface Context {
@@ -13,4 +14,5 @@ export interface Context {
   cards: CardProcessor | null;
   sandbox: boolean;
   log: FastifyBaseLogger;
+  settings: Settings;
 }

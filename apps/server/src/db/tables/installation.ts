@@ -14,6 +14,8 @@ export interface SessionRow {
   ownerType: 'customer' | 'staff';
   ownerId: string;
   expiresAt: Instant;
+  /** The PIN or password that this sign-in last replaced, by which a retry of that call is known. */
+  replacedHash: string | null;
 }
 
 export interface ThrottleRow {
@@ -28,7 +30,19 @@ export interface CounterRow {
   lastNumber: number;
 }
 
+/** One committed transaction, or the reply, of a call that came with an Idempotency-Key. */
+export interface CallStepRow {
+  /** A hash of the caller and the key. */
+  callId: string;
+  step: number;
+  requestHash: string;
+  result: string | null;
+  /** By the machine's clock, which a sandbox does not hold. */
+  at: Instant;
+}
+
 export interface InstallationTables {
+  call_steps: CallStepRow;
   installation: InstallationRow;
   sessions: SessionRow;
   throttles: ThrottleRow;

@@ -1,3 +1,28 @@
 import type en from '../en/operations';
 
-export default {} satisfies typeof en;
+export default {
+  notFound: 'No encontrado.',
+  tooMany: minutes => `Demasiados intentos. Vuelve a intentarlo en ${minutes} min.`,
+  unreadable: 'No se pudo leer la solicitud. Vuelve a intentarlo.',
+  tooLarge: 'La solicitud es demasiado grande.',
+  fault: 'Algo falló de nuestro lado. Vuelve a intentarlo.',
+  outages: {
+    photo_missing: 'Esta foto no está disponible en este momento.',
+    photos_unavailable:
+      'No se pueden guardar ni mostrar fotos en este momento. Vuelve a intentarlo en unos minutos.',
+    cannot_write: 'No se puede guardar nada en este momento. Vuelve a intentarlo en unos minutos.',
+    unavailable: 'El servicio no está disponible por un momento. Vuelve a intentarlo en breve.',
+  },
+  keyReused: 'Ya se guardó una versión anterior. Revísala antes de enviar la que cambiaste.',
+  alreadyDone: 'Esto ya se guardó. Actualiza para verlo.',
+
+  notSignedIn: 'Inicia sesión para continuar.',
+  pinChangeRequired: 'Primero elige tu propio PIN.',
+  wrongRole: 'Tu cuenta no puede hacer esto.',
+  wrongCredentials: 'Ese código y ese PIN no coinciden.',
+  noStaffAccess: 'Sin acceso de personal',
+  locked: minutes => `Demasiados PIN incorrectos. Vuelve a intentarlo en ${minutes} min.`,
+  alreadySetUp: 'Este portal ya está configurado. Entra como personal.',
+  setupTokenWrong:
+    'Este enlace de configuración no es válido. Usa el que mostró el servidor en su último arranque.',
+} satisfies typeof en;

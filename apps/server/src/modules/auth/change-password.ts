@@ -1,10 +1,10 @@
 import type { ChangePasswordRequest } from '@portal/contract';
-import { hashSecret, secretMatches } from '../../adapters/secrets';
 import { invalid } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import type { StaffCaller } from '../caller';
 import { commitThenRefuse } from './commit-then-refuse';
 import { storePassword } from './reset-password';
+import { checkChange, rememberChange } from './secret-change';
 import { lockStaff } from './staff-accounts';
 import { countAttempt, refuseIfThrottled, staffThrottles } from './throttle';
 
@@ -22,15 +22,22 @@ export async function changePassword(
     .select('passwordHash')
     .where('id', '=', caller.id)
     .executeTakeFirstOrThrow();
-  const passwordHash = (await secretMatches(known.passwordHash, currentPassword))
-    ? await hashSecret(newPassword)
-    : null;
+  const change = await checkChange(ctx.db, caller, known.passwordHash, [
+    currentPassword,
+    newPassword,
+  ]);
+  if (change === 'done') return;
 
-  await commitThenRefuse(ctx.db, async trx => {
+  const overtaken = await commitThenRefuse(ctx.db, async trx => {
     const staff = await lockStaff(trx, caller.id);
-    const right = passwordHash !== null && staff.passwordHash === known.passwordHash;
-    const throttled = await countAttempt(trx, now, throttles, !right);
-    if (throttled || !right) return throttled ?? invalid('currentPassword', 'passwordWrong');
-    await storePassword(trx, now, caller, caller.id, passwordHash);
+    if (staff.passwordHash !== known.passwordHash) return true;
+    const throttled = await countAttempt(trx, now, throttles, change.newHash === null);
+    if (throttled || change.newHash === null)
+      return throttled ?? invalid('currentPassword', 'passwordWrong');
+    await storePassword(trx, now, caller, caller.id, change.newHash);
+    await rememberChange(trx, caller, known.passwordHash);
+    return false;
   });
+  // The password changed while it was being checked, perhaps by another try of this call.
+  if (overtaken) await changePassword(ctx, caller, { currentPassword, newPassword });
 }

@@ -8,11 +8,10 @@ export function lockRefusal(lockedUntil: Instant | null, now: Instant): Refusal 
   if (lockedUntil === null || lockedUntil <= now) return null;
   const retryAfterSeconds = secondsUntil(lockedUntil, now);
   const minutes = Math.ceil(retryAfterSeconds / 60);
-  const text = {
-    en: `Too many wrong PINs. Try again in ${minutes} min.`,
-    es: `Demasiados PIN incorrectos. Vuelve a intentarlo en ${minutes} min.`,
-  };
-  return new Refusal('locked', 'locked', text, { lockedUntil, retryAfterSeconds });
+  return new Refusal('locked', 'locked', words => words.operations.locked(minutes), {
+    lockedUntil,
+    retryAfterSeconds,
+  });
 }
 
 /**

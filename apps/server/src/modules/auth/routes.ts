@@ -13,7 +13,7 @@ import {
 import { DONE, type Route, route } from '../route';
 import { changePassword } from './change-password';
 import { changePin } from './change-pin';
-import { resetPin } from './reset-pin';
+import { reissuePin, resetPin } from './reset-pin';
 import { setUp } from './set-up';
 import { signInCustomer } from './sign-in-customer';
 import { signInStaff } from './sign-in-staff';
@@ -53,6 +53,7 @@ export const authRoutes: Route[] = [
     access: 'anyCustomer',
     body: changePinRequest,
     returns: doneSchema,
+    retry: 'repeat',
     handle: ({ ctx, caller, body }) => changePin(ctx, caller, body).then(() => DONE),
   }),
   route({
@@ -63,6 +64,7 @@ export const authRoutes: Route[] = [
     params: idParams,
     returns: oneTimePinSchema,
     handle: ({ ctx, caller, params }) => resetPin(ctx, caller, params.id),
+    reissue: ({ ctx, caller, params }) => reissuePin(ctx, caller, params.id),
   }),
   route({
     method: 'POST',
@@ -71,6 +73,7 @@ export const authRoutes: Route[] = [
     access: 'staff',
     body: changePasswordRequest,
     returns: doneSchema,
+    retry: 'repeat',
     handle: ({ ctx, caller, body }) => changePassword(ctx, caller, body).then(() => DONE),
   }),
   route({
@@ -79,6 +82,7 @@ export const authRoutes: Route[] = [
     summary: 'End this sign-in',
     access: 'anyToken',
     returns: doneSchema,
+    retry: 'repeat',
     async handle({ ctx, caller }) {
       await ctx.db.deleteFrom('sessions').where('tokenHash', '=', caller.tokenHash).execute();
       return DONE;

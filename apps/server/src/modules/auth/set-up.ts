@@ -22,28 +22,24 @@ export async function issueSetupToken(db: Db, preset?: string): Promise<string |
   return numUpdatedRows ? token : null;
 }
 
-function checkToken(installation: InstallationRow, token: string): void {
+/** SETUP_TOKEN is good from the first request, which a worker may answer before a token is stored. */
+function checkToken({ settings }: Context, installation: InstallationRow, token: string): void {
   if (installation.providerName !== null) {
-    throw alreadyDecided({
-      en: 'This portal is already set up. Sign in as staff.',
-      es: 'Este portal ya está configurado. Entra como personal.',
-    });
+    throw alreadyDecided(words => words.operations.alreadySetUp);
   }
-  if (installation.setupTokenHash !== sha256(token)) {
-    throw new Refusal('forbidden', 'setup_token_wrong', {
-      en: 'This set-up link is not valid. Use the one that the server printed when it last started.',
-      es: 'Este enlace de configuración no es válido. Usa el que mostró el servidor en su último arranque.',
-    });
+  const preset = settings.SETUP_TOKEN && sha256(settings.SETUP_TOKEN);
+  if (![installation.setupTokenHash, preset].includes(sha256(token))) {
+    throw new Refusal('forbidden', 'setup_token_wrong', words => words.operations.setupTokenWrong);
   }
 }
 
 /** Creates the first owner and signs them in. */
 export async function setUp(ctx: Context, request: z.output<typeof setupRequest>): Promise<SignIn> {
   const { token, providerName, publicUrl, username, displayName } = request;
-  checkToken(await readInstallation(ctx.db), token);
+  checkToken(ctx, await readInstallation(ctx.db), token);
   const passwordHash = await hashSecret(request.password);
   return transact(ctx.db, async trx => {
-    checkToken(await lockInstallation(trx), token);
+    checkToken(ctx, await lockInstallation(trx), token);
     const id = newId();
     const now = ctx.clock.now();
     await trx

@@ -9,10 +9,11 @@ import { startSession } from './sessions';
 import { countAttempt, customerThrottles, refuseIfThrottled } from './throttle';
 
 function wrongCredentials(): Refusal {
-  return new Refusal('unauthenticated', 'wrong_credentials', {
-    en: 'That code and PIN do not match.',
-    es: 'Ese código y ese PIN no coinciden.',
-  });
+  return new Refusal(
+    'unauthenticated',
+    'wrong_credentials',
+    words => words.operations.wrongCredentials,
+  );
 }
 
 export async function signInCustomer(

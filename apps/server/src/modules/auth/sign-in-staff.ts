@@ -28,10 +28,11 @@ export async function signInStaff(
     const throttled = await countAttempt(trx, now, throttles, !right);
     if (throttled) return throttled;
     if (!right) {
-      return new Refusal('unauthenticated', 'no_staff_access', {
-        en: 'No staff access',
-        es: 'Sin acceso de personal',
-      });
+      return new Refusal(
+        'unauthenticated',
+        'no_staff_access',
+        words => words.operations.noStaffAccess,
+      );
     }
     return startSession(trx, now, { id: staff.id, name: staff.displayName, role: staff.role });
   });

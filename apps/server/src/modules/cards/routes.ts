@@ -32,6 +32,7 @@ export const cardRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/payments/card',
+    retry: 'repeat',
     summary: 'Start paying what remains on some invoices by card. Takes an Idempotency-Key header',
     access: 'customer',
     body: cardPaymentRequest,
@@ -51,6 +52,7 @@ export const cardRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/payments/:id/cancel',
+    retry: 'repeat',
     summary: 'Cancel a card payment. It stays processing until the card processor confirms',
     access: 'customer',
     params: idParams,

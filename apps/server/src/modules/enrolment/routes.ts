@@ -5,6 +5,7 @@ import {
   idParams,
   newCustomerSchema,
 } from '@portal/contract';
+import { reissuePin } from '../auth/reset-pin';
 import { type Route, route } from '../route';
 import { createCustomer } from './create-customer';
 import { editCustomer } from './edit-customer';
@@ -18,6 +19,10 @@ export const enrolmentRoutes: Route[] = [
     body: customerCreateRequest,
     returns: newCustomerSchema,
     handle: ({ ctx, caller, body }) => createCustomer(ctx, caller, body),
+    reissue: async ({ ctx, caller }, first) => ({
+      ...first,
+      ...(await reissuePin(ctx, caller, first.id)),
+    }),
   }),
   route({
     method: 'PATCH',

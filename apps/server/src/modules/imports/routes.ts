@@ -24,6 +24,7 @@ export const importRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/imports/preview',
+    retry: 'repeat',
     summary: 'Read a customer list without storing it: its problems, and the rows that are ready',
     access: 'staff',
     multipart: spreadsheetUploadParts,
@@ -64,6 +65,7 @@ export const importRoutes: Route[] = [
     access: 'staff',
     body: issuePinsRequest,
     returns: slipsSchema,
+    retry: 'repeat',
     handle: async ({ ctx, caller, body }) => ({
       slips: await issuePins(ctx, caller, body.customerIds),
     }),

@@ -22,6 +22,7 @@ export const notificationRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/notifications/read',
+    retry: 'repeat',
     summary: 'Mark some or all notices as read',
     access: 'customer',
     body: markReadRequest,
@@ -32,6 +33,7 @@ export const notificationRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/devices',
+    retry: 'repeat',
     summary: "Register the caller's device",
     access: 'signedIn',
     body: deviceRequest,

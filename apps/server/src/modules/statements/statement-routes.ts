@@ -35,6 +35,7 @@ export const statementRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/statements/preview',
+    retry: 'repeat',
     summary: 'Read a bank statement without storing it: its columns, questions and problems',
     access: 'staff',
     multipart: spreadsheetUploadParts,
@@ -47,6 +48,7 @@ export const statementRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/statements',
+    retry: 'resume',
     summary: "Store a bank statement's new deposits, and remember its columns",
     access: 'staff',
     multipart: statementUploadParts,
@@ -112,6 +114,7 @@ export const statementRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/reconciliation/approve',
+    retry: 'resume',
     summary: 'Approve confirmed matches. Those that are no longer exact are skipped',
     access: 'staff',
     body: approveMatchesRequest,

@@ -20,6 +20,7 @@ export const transferRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/payments/transfer',
+    retry: 'repeat',
     summary: 'Record a bank transfer with its photo. Takes an Idempotency-Key header',
     access: 'customer',
     multipart: transferRequest.extend({ photo: z.file() }),
