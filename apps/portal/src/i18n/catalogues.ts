@@ -4,6 +4,7 @@ import type { Language } from '@portal/contract';
 export const catalogues = {
   common: { en: () => import('./en/common'), es: () => import('./es/common') },
   home: { en: () => import('./en/home'), es: () => import('./es/home') },
+  credits: { en: () => import('./en/credits'), es: () => import('./es/credits') },
   auth: { en: () => import('./en/auth'), es: () => import('./es/auth') },
   account: { en: () => import('./en/account'), es: () => import('./es/account') },
   pay: { en: () => import('./en/pay'), es: () => import('./es/pay') },

@@ -68,6 +68,11 @@ export const staffScreens: ScreenTable<StaffScreens, StaffTab> = {
     tab: 'MoreTab',
     component: lazy(() => import('../screens/staff/more/more-screen')),
   },
+  CreditMany: {
+    path: 'staff/credits',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/credits/credit-many-screen')),
+  },
   Plans: {
     path: 'staff/plans/:id?',
     tab: 'MoreTab',

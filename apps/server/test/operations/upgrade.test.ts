@@ -39,6 +39,19 @@ test('a database newer than the code is refused', async () => {
   await expect(open(settings)).rejects.toThrow('newer than this program (it has 999-later)');
 });
 
+test('a migration keeps the text that it writes, and cannot leave a row without its record', async () => {
+  await closing(await open(await useSettings()), async db => {
+    const write = `INSERT INTO later (id) VALUES ('someText TEXT')`;
+    const orphan = `INSERT INTO counters (branchId, kind, lastNumber) VALUES ('none', 'invoice', 0)`;
+    await asLaterVersion([orphan], () => expect(migrate(db)).rejects.toThrow('counters'));
+    await asLaterVersion([NEW_TABLE, write], () => migrate(db));
+    expect((await sql`select id from later`.execute(db)).rows).toEqual([{ id: 'someText TEXT' }]);
+    await expect(
+      sql`insert into counters values ('none', 'invoice', 0)`.execute(db),
+    ).rejects.toThrow(/foreign key/i);
+  });
+});
+
 test('a migration that fails half way leaves nothing behind', async () => {
   await closing(await open(await useSettings()), async db => {
     await asLaterVersion([NEW_TABLE, 'NONSENSE'], () =>

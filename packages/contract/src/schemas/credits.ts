@@ -78,11 +78,15 @@ export const creditBatchQuery = z.object({
 });
 export type CreditBatchQuery = z.output<typeof creditBatchQuery>;
 
+const batchId = z.string().regex(/^[\w-]{16,64}$/);
+
+export const creditBatchParams = z.object({ id: batchId });
+
 export const creditBatchRequest = creditBatchQuery.extend({
   amount,
   reason,
   /** Chosen by the caller. Sending it again finishes the batch, and credits nobody twice. */
-  batchId: id,
+  batchId,
 });
 export type CreditBatchRequest = z.input<typeof creditBatchRequest>;
 

@@ -1,3 +1,4 @@
+import billing from './audit/billing';
 import core from './audit/core';
 
 export default {
@@ -19,6 +20,7 @@ export default {
   noMatchHint: 'Try another person, day or customer.',
   /** Each is an `AuditArea`. */
   areas: {
+    billing,
     core,
   },
 };

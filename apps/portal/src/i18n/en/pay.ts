@@ -159,7 +159,6 @@ export default {
     plan: 'Plan',
     issued: 'Issued',
     due: 'Due date',
-    openingCredit: 'Paid from earlier credit',
     remaining: 'Left to pay',
     share: '{{amount}} to this invoice',
     noPayments: 'No payments for this invoice.',

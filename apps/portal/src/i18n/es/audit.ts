@@ -1,4 +1,5 @@
 import type en from '../en/audit';
+import billing from './audit/billing';
 import core from './audit/core';
 
 /** Model-translated. */
@@ -20,6 +21,7 @@ export default {
   noMatch: 'Ninguna entrada coincide',
   noMatchHint: 'Prueba con otra persona, otro día u otro cliente.',
   areas: {
+    billing,
     core,
   },
 } satisfies typeof en;

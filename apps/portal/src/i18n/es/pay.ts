@@ -167,7 +167,6 @@ export default {
     plan: 'Plan',
     issued: 'Emitida',
     due: 'Vencimiento',
-    openingCredit: 'Pagado con saldo anterior',
     remaining: 'Por pagar',
     share: '{{amount}} a esta factura',
     noPayments: 'Esta factura no tiene pagos.',

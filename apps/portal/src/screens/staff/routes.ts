@@ -22,6 +22,7 @@ export type StaffScreens = {
   Invoice: { id: string };
   Payment: { id: string };
   More: undefined;
+  CreditMany: undefined;
   Plans: Listed;
   Branches: Listed;
   Staff: Listed;

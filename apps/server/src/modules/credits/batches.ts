@@ -1,13 +1,14 @@
 import type { CreditBatch, CreditBatchQuery, creditBatchRequest } from '@portal/contract';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import { newId } from '../../db/ids';
 import { transact } from '../../db/transact';
 import type { Db } from '../../db/types';
 import { fold } from '../../fold';
 import { found, Refusal } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { slicesOf } from '../../runtime/pace';
-import { audit } from '../audit/record';
+import { audit, auditAsOne } from '../audit/record';
 import { findBranch } from '../branches/queries';
 import { inScope, type Scope, type StaffCaller } from '../caller';
 import { lockCustomer } from '../customers/lock';
@@ -82,9 +83,11 @@ export async function giveToMany(
   const { branchId, batchId, reason } = request;
   const { currency, currencyDigits } = await findBranch(db, staff.scope, branchId);
   const ids = (await recipients(db, request)).map(row => row.customerId);
+  const bulkId = newId();
   for await (const among of slicesOf(ids, PER_TRANSACTION)) {
     await transact(db, async trx => {
       const now = clock.now();
+      auditAsOne(trx, bulkId);
       for (const id of among) await lockCustomer(trx, id, 'all');
       // Asked again under the locks, since someone may have paid or moved meanwhile.
       const credits = await recipients(trx, request, among);
@@ -125,16 +128,18 @@ export async function takeBackBatch(
     .where(inScope(staff.scope, 'branchId'))
     .execute();
   const { branchId } = found(credits[0]);
+  const bulkId = newId();
   for await (const some of slicesOf(
     credits.filter(credit => !credit.cancelledAt),
     PER_TRANSACTION,
   )) {
     for (const { id } of some) {
-      await transact(db, trx => takeBackCredit(trx, clock.now(), staff, id, reason)).catch(
-        (error: unknown) => {
-          if (!(error instanceof Refusal)) throw error;
-        },
-      );
+      await transact(db, trx => {
+        auditAsOne(trx, bulkId);
+        return takeBackCredit(trx, clock.now(), staff, id, reason);
+      }).catch((error: unknown) => {
+        if (!(error instanceof Refusal)) throw error;
+      });
     }
   }
   return batchTotals(db, staff.scope, branchId, batchId);

@@ -1,6 +1,7 @@
 import {
   adjustmentListQuery,
   adjustmentSchema,
+  creditBatchParams,
   creditBatchQuery,
   creditBatchRequest,
   creditBatchSchema,
@@ -74,7 +75,7 @@ export const creditRoutes: Route[] = [
     url: '/credit-batches/:id/cancel',
     summary: 'Take back a batch. The reply counts what could not be taken back',
     access: 'staff',
-    params: idParams,
+    params: creditBatchParams,
     body: reasonRequest,
     returns: creditBatchSchema,
     handle: ({ ctx, caller, params, body }) => takeBackBatch(ctx, caller, params.id, body.reason),

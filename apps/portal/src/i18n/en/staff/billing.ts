@@ -14,7 +14,6 @@ export default {
     title: 'Invoice',
     period: 'Period',
     issued: 'Issued',
-    openingCredit: 'Paid from opening credit',
     download: 'Download invoice',
     void: 'Void invoice',
     voidTitle: 'Void invoice {{number}}?',

@@ -17,7 +17,6 @@ export default {
     title: 'Factura',
     period: 'Periodo',
     issued: 'Emitida',
-    openingCredit: 'Pagado con saldo inicial',
     download: 'Descargar factura',
     void: 'Anular factura',
     voidTitle: '¿Anular la factura {{number}}?',

@@ -1,23 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AdjustmentRow } from '../../../components/adjustment-row';
+import { ListCard } from '../../../components/card';
 import { Page } from '../../../components/page';
 import { PageTabs } from '../../../components/page-tabs';
 import { PagedList } from '../../../components/paged-list';
 import type { EmptyProps } from '../../../components/states';
 import { usePagedRead } from '../../../hooks/use-read';
+import { creditsApi } from '../../../store/credits-api';
 import { payApi } from '../../../store/pay-api';
 import type { CustomerScreenProps } from '../routes';
 import { InvoiceItem, PaymentItem } from './history-items';
 import { STATUSES, StatusFilter } from './status-filter';
 import { SummaryCard } from './summary-card';
 
+const TABS = ['payments', 'invoices', 'credits'] as const;
+
 export default function HistoryScreen(props: CustomerScreenProps<'History'>): ReactNode {
   const { route, navigation } = props;
-  const { t } = useTranslation('pay');
-  const onInvoices = route.params?.tab === 'invoices';
+  const { t } = useTranslation(['pay', 'credits']);
+  const tab = TABS.find(one => one === route.params?.tab) ?? 'payments';
   const status = STATUSES.find(one => one === route.params?.status);
-  const payments = usePagedRead(payApi.endpoints.payments, { status }, { skip: onInvoices });
-  const invoices = usePagedRead(payApi.endpoints.invoices, undefined, { skip: !onInvoices });
+  const payments = usePagedRead(
+    payApi.endpoints.payments,
+    { status },
+    { skip: tab !== 'payments' },
+  );
+  const invoices = usePagedRead(payApi.endpoints.invoices, undefined, { skip: tab !== 'invoices' });
+  const credits = usePagedRead(creditsApi.endpoints.adjustments, {}, { skip: tab !== 'credits' });
   const filter = (next: typeof status): void => navigation.setParams({ status: next });
 
   const noPayments: EmptyProps = status
@@ -30,19 +40,32 @@ export default function HistoryScreen(props: CustomerScreenProps<'History'>): Re
   return (
     <Page
       title={t('history.title')}
-      read={onInvoices ? invoices : payments}
+      read={{ payments, invoices, credits }[tab]}
       scroll={false}
-      action={!onInvoices && <StatusFilter value={status} onChange={filter} />}
+      action={tab === 'payments' && <StatusFilter value={status} onChange={filter} />}
     >
       <PageTabs
         options={[
           { value: 'payments', label: t('history.payments') },
           { value: 'invoices', label: t('history.invoices') },
+          { value: 'credits', label: t('credits:tab') },
         ]}
-        value={onInvoices ? 'invoices' : 'payments'}
-        onChange={tab => navigation.setParams({ tab: tab === 'invoices' ? tab : undefined })}
+        value={tab}
+        onChange={next => navigation.setParams({ tab: next === 'payments' ? undefined : next })}
       />
-      {onInvoices ? (
+      {tab === 'credits' && (
+        <PagedList
+          read={credits}
+          header={<SummaryCard />}
+          renderItem={adjustment => (
+            <ListCard>
+              <AdjustmentRow adjustment={adjustment} />
+            </ListCard>
+          )}
+          empty={{ icon: 'gift', title: t('credits:none'), message: t('credits:noneHint') }}
+        />
+      )}
+      {tab === 'invoices' && (
         <PagedList
           key="invoices"
           read={invoices}
@@ -54,7 +77,8 @@ export default function HistoryScreen(props: CustomerScreenProps<'History'>): Re
             message: t('history.noInvoicesHint'),
           }}
         />
-      ) : (
+      )}
+      {tab === 'payments' && (
         <PagedList
           key={status}
           read={payments}

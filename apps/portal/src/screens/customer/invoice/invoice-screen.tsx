@@ -1,6 +1,7 @@
 import type { InvoiceDetail } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CreditApplied } from '../../../components/adjustment-row';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
@@ -26,13 +27,12 @@ interface PartProps {
 function Figures({ invoice }: PartProps): ReactNode {
   const { t } = useTranslation('pay');
   const format = useFormat();
-  const { periodStart: start, periodEnd: end, remaining, openingCreditApplied: credit } = invoice;
+  const { periodStart: start, periodEnd: end, remaining } = invoice;
   const rows = [
     ['period', start && end && `${format.day(start)} – ${format.day(end)}`],
     ['plan', invoice.planName],
-    ['issued', format.date(invoice.issuedAt)],
+    ['issued', format.day(invoice.issuedOn)],
     ['due', format.day(invoice.dueDate)],
-    ['openingCredit', credit > 0 && format.money(credit, invoice)],
     ['remaining', invoice.status === 'open' && format.money(remaining, invoice)],
   ] as const;
   return (
@@ -93,7 +93,7 @@ function Download({ invoice: { id, number } }: PartProps): ReactNode {
 }
 
 export default function InvoiceScreen({ route }: CustomerScreenProps<'Invoice'>): ReactNode {
-  const { t } = useTranslation('pay');
+  const { t } = useTranslation(['pay', 'credits']);
   const titleOf = useInvoiceTitle();
   const read = useRead(payApi.endpoints.invoice, route.params.id);
   const { data } = read;
@@ -108,10 +108,16 @@ export default function InvoiceScreen({ route }: CustomerScreenProps<'Invoice'>)
         {invoice => (
           <>
             {invoice.status === 'void' && (
-              <Banner tone="quiet" message={t('invoice.voided', { reason: invoice.voidReason })} />
+              <Banner
+                tone="quiet"
+                message={t('invoice.voided', {
+                  reason: invoice.voidReason ?? t('credits:voiding.unpaidAhead'),
+                })}
+              />
             )}
             <Figures invoice={invoice} />
             <LinkedPayments invoice={invoice} />
+            <CreditApplied invoice={invoice} />
           </>
         )}
       </Loaded>

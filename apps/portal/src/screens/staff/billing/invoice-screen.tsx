@@ -1,6 +1,7 @@
 import type { InvoiceDetail } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CreditApplied } from '../../../components/adjustment-row';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { DetailRow } from '../../../components/detail-row';
@@ -14,16 +15,15 @@ import { useFormat } from '../../../i18n/format';
 import { useInvoiceTitle } from '../../../i18n/invoice-title';
 import { billingApi } from '../../../store/staff-billing-api';
 import { recordUrl } from '../../../store/staff-requests';
-import { ReasonDialog } from '../parts/reason-dialog';
 import { type StaffScreenProps, useStaffNavigation } from '../routes';
 import { CustomerLink } from './customer-link';
+import { VoidInvoiceDialog } from './void-invoice-dialog';
 
 function InvoiceView({ invoice }: { invoice: InvoiceDetail }): ReactNode {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation(['staff', 'credits']);
   const format = useFormat();
   const titleOf = useInvoiceTitle();
   const navigation = useStaffNavigation();
-  const [voidInvoice] = billingApi.useVoidInvoiceMutation();
   const [voiding, setVoiding] = useState(false);
   const { id, number, periodStart, periodEnd, status } = invoice;
   const pdf = usePdf(recordUrl('/invoices', id, 'pdf'), number);
@@ -33,7 +33,6 @@ function InvoiceView({ invoice }: { invoice: InvoiceDetail }): ReactNode {
       <Card title={titleOf(invoice)} action={<InvoicePill invoice={invoice} />}>
         <DetailRow label={t('field.amount')} value={money(invoice.amount)} />
         <DetailRow label={t('field.remaining')} value={money(invoice.remaining)} />
-        <DetailRow label={t('invoice.openingCredit')} value={money(invoice.openingCreditApplied)} />
         <DetailRow
           label={t('invoice.period')}
           value={
@@ -42,8 +41,11 @@ function InvoiceView({ invoice }: { invoice: InvoiceDetail }): ReactNode {
         />
         <DetailRow label={t('field.planId')} value={invoice.planName} />
         <DetailRow label={t('field.dueDate')} value={format.day(invoice.dueDate)} />
-        <DetailRow label={t('invoice.issued')} value={format.dateTime(invoice.issuedAt)} />
-        <DetailRow label={t('invoice.voidReason')} value={invoice.voidReason} />
+        <DetailRow label={t('invoice.issued')} value={format.day(invoice.issuedOn)} />
+        <DetailRow
+          label={t('invoice.voidReason')}
+          value={invoice.voidedAt && (invoice.voidReason ?? t('credits:voiding.unpaidAhead'))}
+        />
       </Card>
       <CustomerLink id={invoice.customerId} name={invoice.customerName} />
       {invoice.payments.length > 0 && (
@@ -62,6 +64,7 @@ function InvoiceView({ invoice }: { invoice: InvoiceDetail }): ReactNode {
           ))}
         </Card>
       )}
+      <CreditApplied invoice={invoice} />
       <Button
         variant="secondary"
         icon="download"
@@ -72,16 +75,7 @@ function InvoiceView({ invoice }: { invoice: InvoiceDetail }): ReactNode {
       {status !== 'void' && (
         <Button variant="danger" label={t('invoice.void')} onPress={() => setVoiding(true)} />
       )}
-      {voiding && (
-        <ReasonDialog
-          danger
-          title={t('invoice.voidTitle', { number })}
-          message={t('invoice.voidEffect')}
-          submitLabel={t('invoice.void')}
-          send={reason => voidInvoice({ id, reason }).unwrap()}
-          onClose={() => setVoiding(false)}
-        />
-      )}
+      {voiding && <VoidInvoiceDialog invoice={invoice} onClose={() => setVoiding(false)} />}
     </>
   );
 }

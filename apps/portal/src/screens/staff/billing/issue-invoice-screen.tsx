@@ -60,7 +60,7 @@ function IssueForm({ customer, branch }: { customer: Customer; branch?: Branch }
   const chooseKind = (chosen: Kind): void => {
     form.set('kind', chosen);
     if (chosen === 'service' && !amount)
-      form.set('amount', amountToText(customer.plan.monthlyPrice, digits));
+      form.set('amount', amountToText(customer.monthlyPrice ?? customer.plan.monthlyPrice, digits));
   };
   const title = t('issue.title');
   return (

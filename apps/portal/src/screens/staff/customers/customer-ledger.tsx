@@ -1,53 +1,21 @@
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { InvoiceRow } from '../../../components/invoice-row';
 import { PageTabs } from '../../../components/page-tabs';
 import { PaymentRow } from '../../../components/payment-row';
-import type { PagedRead } from '../../../components/read';
-import { Empty, type EmptyProps, Loaded } from '../../../components/states';
 import { usePagedRead } from '../../../hooks/use-read';
 import { billingApi } from '../../../store/staff-billing-api';
+import { CustomerCredits } from '../credits/customer-credits';
+import { PagedRows } from '../parts/paged-rows';
 import { useStaffNavigation } from '../routes';
 
-const TABS = ['invoices', 'payments'] as const;
+const TABS = ['invoices', 'payments', 'credits'] as const;
 const YEAR_OF_ROWS = 12;
 
-interface RowsProps<Item> {
-  read: PagedRead<Item>;
-  empty: EmptyProps;
-  row: (item: Item) => ReactNode;
-}
-
-function Rows<Item extends { id: string }>({ read, empty, row }: RowsProps<Item>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Loaded read={read}>
-        {items =>
-          items.length ? (
-            items.map(item => <Fragment key={item.id}>{row(item)}</Fragment>)
-          ) : (
-            <Empty {...empty} />
-          )
-        }
-      </Loaded>
-      {read.hasMore && (
-        <Button
-          variant="plain"
-          label={t('action.showMore')}
-          busy={read.loadingMore}
-          onPress={read.loadMore}
-        />
-      )}
-    </>
-  );
-}
-
-/** A customer's invoices and payments, newest first. */
+/** A customer's invoices, payments and credits, newest first. */
 export function CustomerLedger({ customerId }: { customerId: string }): ReactNode {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation(['staff', 'credits']);
   const navigation = useStaffNavigation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('invoices');
   const filter = { customerId, limit: YEAR_OF_ROWS };
@@ -56,12 +24,16 @@ export function CustomerLedger({ customerId }: { customerId: string }): ReactNod
   return (
     <Card spacing="rows">
       <PageTabs
-        options={TABS.map(value => ({ value, label: t(`customer.${value}`) }))}
+        options={TABS.map(value => ({
+          value,
+          label: t(value === 'credits' ? 'credits:tab' : `customer.${value}`),
+        }))}
         value={tab}
         onChange={setTab}
       />
-      {tab === 'invoices' ? (
-        <Rows
+      {tab === 'credits' && <CustomerCredits customerId={customerId} />}
+      {tab === 'invoices' && (
+        <PagedRows
           read={invoices}
           empty={{ icon: 'file-text', title: t('customer.noInvoices') }}
           row={invoice => (
@@ -71,8 +43,9 @@ export function CustomerLedger({ customerId }: { customerId: string }): ReactNod
             />
           )}
         />
-      ) : (
-        <Rows
+      )}
+      {tab === 'payments' && (
+        <PagedRows
           read={payments}
           empty={{ icon: 'repeat', title: t('customer.noPayments') }}
           row={payment => (

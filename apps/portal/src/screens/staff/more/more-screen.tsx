@@ -15,6 +15,7 @@ import { useIsOwner } from '../admin/owner-only';
 import type { StaffScreenProps } from '../routes';
 
 const TILES = [
+  { screen: 'CreditMany', icon: 'gift', label: 'credits:many.title', owners: false },
   { screen: 'Plans', icon: 'wifi', label: 'plans.title', owners: false },
   { screen: 'Statements', icon: 'file-text', label: 'more.statements', owners: false },
   { screen: 'Import', icon: 'upload', label: 'more.import', owners: false },
@@ -26,7 +27,7 @@ const TILES = [
 ] as const;
 
 export default function MoreScreen({ navigation }: StaffScreenProps<'More'>): ReactNode {
-  const { t } = useTranslation(['staff', 'common']);
+  const { t } = useTranslation(['staff', 'common', 'credits']);
   const name = useAccount()?.name;
   const owner = useIsOwner();
   const signOut = useSignOut();
