@@ -25,6 +25,7 @@ export * from './schemas/payment-states';
 export * from './schemas/payments';
 export * from './schemas/plans';
 export * from './schemas/receipts';
+export * from './schemas/reports';
 export * from './schemas/sandbox';
 export * from './schemas/staff';
 export * from './schemas/status-cause';

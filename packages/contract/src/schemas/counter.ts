@@ -75,3 +75,9 @@ export const moveRequest = z.object({ customerId: id, reason });
 export type MoveRequest = z.input<typeof moveRequest>;
 
 export const ownerSchema = z.object({ displayName: z.string() });
+
+/** `a5` reads on a phone, and `roll` is for an 80 mm receipt printer. */
+export const receiptPaper = z.enum(['a5', 'a4', 'roll']);
+export type ReceiptPaper = z.output<typeof receiptPaper>;
+
+export const receiptPdfQuery = z.object({ paper: receiptPaper.default('a5') });

@@ -11,6 +11,7 @@ export const counter: Step[] = [
   `CREATE INDEX payments_split ON payments (splitId) WHERE splitId IS NOT NULL`,
   `CREATE UNIQUE INDEX payments_moved ON payments (movedFrom) WHERE movedFrom IS NOT NULL`,
 
-  `CREATE INDEX invoices_issued_on ON invoices (branchId, issuedOn, amount)`,
+  // Every invoice meets the condition. It keeps the index from queries that only filter by branch.
+  `CREATE INDEX invoices_issued_on ON invoices (branchId, issuedOn, amount) WHERE amount > 0`,
   `CREATE INDEX invoices_voided_on ON invoices (branchId, voidedOn, amount) WHERE voidedOn IS NOT NULL`,
 ];

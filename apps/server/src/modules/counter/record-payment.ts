@@ -84,10 +84,8 @@ export async function recordPayment(
   };
   const invoiceIds = await invoicesToPay(trx, now, customer, recording);
   const payment = await takePart(trx, now, staff, own, money, invoiceIds);
+  if (recording.refuseDuplicate) await refuseDuplicate(trx, staff, payment, { reader, timezone });
   const rest = await takeOtherParts(trx, now, staff, payment, others);
-  for (const each of [payment, ...rest]) {
-    if (recording.refuseDuplicate) await refuseDuplicate(trx, staff, each, { reader, timezone });
-    await takeOwnDeposit(trx, now, each);
-  }
+  for (const each of [payment, ...rest]) await takeOwnDeposit(trx, now, each);
   return payment;
 }

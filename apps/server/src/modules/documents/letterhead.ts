@@ -5,6 +5,8 @@ import { INK, type Pdf, renderPdf } from './pdf';
 import { PAGE, phrase, Sheet, WIDTH } from './sheet';
 import { WORDS } from './words';
 
+const A4_WIDTH = 595.28;
+
 interface Letterhead {
   title: string;
   number: string;
@@ -12,6 +14,8 @@ interface Letterhead {
   issuer: string;
   issuedAt: Instant;
   sandbox: boolean;
+  /** A4 is the same page, enlarged. */
+  paper?: 'a5' | 'a4';
   voided: { notice: string; reason: string | null } | null;
 }
 
@@ -45,8 +49,9 @@ export function onLetterhead(
 ): Promise<Buffer> {
   const words = reader.say(WORDS);
   const issuer = JSON.parse(head.issuer) as Issuer;
+  const scale = head.paper === 'a4' ? A4_WIDTH / PAGE.width : 1;
   const options = {
-    size: [PAGE.width, PAGE.height],
+    size: head.paper === 'a4' ? 'A4' : [PAGE.width, PAGE.height],
     // The sheet breaks pages itself.
     margin: 0,
     bufferPages: true,
@@ -58,6 +63,7 @@ export function onLetterhead(
     },
   };
   return renderPdf(options, pdf => {
+    pdf.scale(scale).on('pageAdded', () => pdf.scale(scale));
     const sheet = new Sheet(pdf);
     const legal = [issuer.legalName, issuer.taxId && `${words.taxId} ${issuer.taxId}`];
     sheet.row(

@@ -2,12 +2,11 @@ import { groupCode } from '@portal/contract';
 import type { ReceiptRow } from '../../db/tables/payments';
 import type { Reader } from '../../i18n/reader';
 import type { Context } from '../../runtime/context';
-import { readInstallation } from '../installation/queries';
-import type { ReceiptLine } from '../payments/issue-receipt';
 import { onLetterhead } from './letterhead';
-import { drawQr, INK, printedMoney } from './pdf';
+import { drawQr, INK } from './pdf';
+import { receiptContent } from './receipt-content';
 import { PAGE, phrase, type Sheet, WIDTH } from './sheet';
-import { wordCharge, WORDS } from './words';
+import { WORDS } from './words';
 
 const QR_SIDE = 96;
 /** Also the quiet zone that a scanner needs. */
@@ -33,51 +32,31 @@ function drawVerification(sheet: Sheet, reader: Reader, page: string, code: stri
   sheet.pdf.link(PAGE.margin, top, WIDTH, height, link);
 }
 
-/** The customer's code is left off: it is half of their sign-in, and receipts get shared. */
 export async function receiptPdf(
   ctx: Context,
   reader: Reader,
   receipt: ReceiptRow,
+  paper: 'a5' | 'a4',
 ): Promise<Buffer> {
-  const { publicUrl } = await readInstallation(ctx.db);
-  const payment = await ctx.db
-    .selectFrom('payments')
-    .select(['method', 'amount', 'currency', 'currencyDigits', 'transferDate', 'bankReference'])
-    .where('id', '=', receipt.paymentId)
-    .executeTakeFirstOrThrow();
+  const content = await receiptContent(ctx, reader, receipt);
   const words = reader.say(WORDS);
-  const money = (amount: number): string => printedMoney(reader, amount, payment);
-  const lines = JSON.parse(receipt.lines) as ReceiptLine[];
-  const credit = lines.reduce((left, line) => left - line.appliedAmount, payment.amount);
   const voided = receipt.voidedAt
     ? { notice: words.receiptVoided, reason: receipt.voidReason }
     : null;
-  const head = { ...receipt, title: words.receipt, sandbox: ctx.sandbox, voided };
+  const head = { ...receipt, title: words.receipt, sandbox: ctx.sandbox, voided, paper };
 
   return onLetterhead(reader, head, sheet => {
     // First, so that the code is on the first page however many invoices follow.
-    drawVerification(sheet, reader, `${publicUrl}/verify`, receipt.verificationCode);
+    drawVerification(sheet, reader, content.verifyPage, receipt.verificationCode);
     const status = words.receiptStatus[voided ? 'voided' : 'valid'];
-    sheet.headline(words.received, money(payment.amount), status, voided ? 'bad' : 'good');
-    sheet.details([
-      [words.customer, receipt.customerName],
-      [words.date, reader.day(receipt.issuedOn, 'long')],
-      [words.method, words.methods[payment.method]],
-      [words.transferDate, payment.transferDate && reader.day(payment.transferDate, 'long')],
-      [words.bankReference, payment.bankReference],
-    ]);
+    sheet.headline(words.received, content.total, status, voided ? 'bad' : 'good');
+    sheet.details(content.details);
     sheet.rule();
-    for (const line of lines) {
-      const { title, note } = wordCharge(reader, line, `${words.invoice} ${line.number}`);
-      const amount = phrase('body', money(line.appliedAmount));
-      sheet.row([phrase('body', title), phrase('note', note)], [amount]);
+    for (const { title, note, amount, credit } of content.lines) {
+      const figure = phrase('body', amount, credit && INK.good);
+      sheet.row([phrase('body', title), phrase('note', note)], [figure]);
     }
-    if (credit > 0)
-      sheet.row([phrase('body', words.credit)], [phrase('body', money(credit), INK.good)]);
     sheet.rule();
-    sheet.row(
-      [phrase('heading', `${words.total} (${payment.currency})`)],
-      [phrase('heading', money(payment.amount))],
-    );
+    sheet.row([phrase('heading', content.totalLabel)], [phrase('heading', content.total)]);
   });
 }

@@ -1,4 +1,4 @@
-import { idParams } from '@portal/contract';
+import { idParams, receiptPdfQuery } from '@portal/contract';
 import type { FastifyReply } from 'fastify';
 import { findInvoice } from '../invoices/queries';
 import { findReceipt } from '../payments/receipt-queries';
@@ -22,11 +22,13 @@ export const documentRoutes: Route[] = [
     ...PDF,
     url: '/receipts/:id/pdf',
     summary: 'Download a receipt, with its QR code and verification code',
-    async handle({ ctx, caller, params, reader, reply }) {
+    query: receiptPdfQuery,
+    async handle({ ctx, caller, params, query: { paper }, reader, reply }) {
       const receipt = await findReceipt(ctx.db, caller, params.id);
-      const { receiptPdf } = await import('./receipt-pdf');
       nameFile(reply, receipt.number);
-      return receiptPdf(ctx, reader, receipt);
+      return paper === 'roll'
+        ? (await import('./receipt-roll')).receiptRollPdf(ctx, reader, receipt)
+        : (await import('./receipt-pdf')).receiptPdf(ctx, reader, receipt, paper);
     },
   }),
   route({

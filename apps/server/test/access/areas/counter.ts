@@ -1,4 +1,4 @@
-import { on, type Samples, sends } from '../sample';
+import { on, OPEN, type Samples, sends } from '../sample';
 import type { World } from '../world';
 
 export async function counterSamples(world: World): Promise<Samples> {
@@ -12,7 +12,13 @@ export async function counterSamples(world: World): Promise<Samples> {
     customers.map(({ id }) => ({ customerId: id, amount: 1 }));
   const cash = { method: 'cash', amount: 2, photo };
   const theirs = { ...cash, customerId: elsewhere.customer.id };
-  const mixed = halves(elsewhere.customer, customer);
+  const remote = await portal.addNewCustomer(await portal.addBranch({ name: 'Remote' }));
+  const mixed = halves(elsewhere.customer, remote);
+  const figure = { branchId: target.branch.id, currency: 'USD', figure: 'takings' };
+  const everyone = ['takings', 'closingDebt', 'notDue'].map(name => ({
+    query: { currency: 'USD', figure: name },
+    outsider: 200 as const,
+  }));
   return {
     'GET /customers/{id}/counter': ['staff', on(customer)],
     'POST /payments/record': [
@@ -31,6 +37,9 @@ export async function counterSamples(world: World): Promise<Samples> {
       'owner',
       on(toMove, { customerId: forgetful.id, reason: 'Wrong customer' }),
     ],
-    'GET /owners': ['staff', { outsider: 200 }],
+    'GET /report': ['staff', OPEN, { query: { branchId: target.branch.id }, outsider: 404 }],
+    'GET /report/rows': ['staff', ...everyone, { query: figure, outsider: 404 }],
+    'GET /report/export': ['staff', ...everyone, { query: figure, outsider: 404 }],
+    'GET /owners': ['staff', OPEN],
   };
 }

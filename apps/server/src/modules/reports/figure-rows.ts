@@ -1,0 +1,30 @@
+import {
+  addDays,
+  type FigureQuery,
+  type Page,
+  type PageQuery,
+  type ReportRow,
+} from '@portal/contract';
+import type { Db } from '../../db/types';
+import { found } from '../../refusal';
+import { debtorRows } from './debtor-rows';
+import type { Range } from './range';
+import { type RecordFigure, recordRows, type Row } from './record-rows';
+
+type Query = FigureQuery & PageQuery;
+
+function rowsOf(db: Db, range: Range, query: Query): Promise<Page<Row>> {
+  const { figure } = query;
+  const branchIds = range.branches.map(({ id }) => id);
+  if (figure === 'openingDebt') return debtorRows(db, branchIds, addDays(range.from, -1), query);
+  if (figure === 'closingDebt') return debtorRows(db, branchIds, range.to, query);
+  return recordRows(db, range, { ...query, figure: figure as RecordFigure });
+}
+
+/** A page of the rows behind one figure. A currency that no branch in the range has is not found. */
+export async function figureRows(db: Db, range: Range, query: Query): Promise<Page<ReportRow>> {
+  const branches = range.branches.filter(({ currency }) => currency === query.currency);
+  const { currency, currencyDigits } = found(branches[0]);
+  const page = await rowsOf(db, { ...range, branches }, query);
+  return { ...page, items: page.items.map(row => ({ ...row, currency, currencyDigits })) };
+}
