@@ -24,6 +24,7 @@ export * from './schemas/outages';
 export * from './schemas/payment-states';
 export * from './schemas/payments';
 export * from './schemas/plans';
+export * from './schemas/proofs';
 export * from './schemas/receipts';
 export * from './schemas/reports';
 export * from './schemas/sandbox';

@@ -8,6 +8,7 @@ export const catalogues = {
   auth: { en: () => import('./en/auth'), es: () => import('./es/auth') },
   account: { en: () => import('./en/account'), es: () => import('./es/account') },
   pay: { en: () => import('./en/pay'), es: () => import('./es/pay') },
+  proof: { en: () => import('./en/proof'), es: () => import('./es/proof') },
   device: { en: () => import('./en/device'), es: () => import('./es/device') },
   staff: { en: () => import('./en/staff'), es: () => import('./es/staff') },
   spreadsheets: { en: () => import('./en/spreadsheets'), es: () => import('./es/spreadsheets') },

@@ -13,6 +13,8 @@ function securityHeaders(webDir: string): OutgoingHttpHeaders {
       directives: {
         defaultSrc: ["'self'"],
         scriptSrc: ["'self'", ...inlineScriptHashes(webDir)],
+        // The HEIC converter starts its worker from a blob.
+        workerSrc: ["'self'", 'blob:'],
         // react-native-web writes its styles into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],

@@ -1,3 +1,4 @@
+import { tidyProofs } from '../modules/proofs/tidy';
 import type { Context } from '../runtime/context';
 import { sweepCardPayments } from './card-sweep';
 import { issueMonthlyInvoices } from './monthly-invoices';
@@ -7,7 +8,13 @@ import { forgetExpired } from './tidy';
 type Job = (ctx: Context, signal?: AbortSignal) => Promise<void>;
 
 /** Invoices come before reminders, so that one issued late is still reminded of. */
-const JOBS: Job[] = [issueMonthlyInvoices, sendReminders, sweepCardPayments, forgetExpired];
+const JOBS: Job[] = [
+  issueMonthlyInvoices,
+  sendReminders,
+  sweepCardPayments,
+  forgetExpired,
+  tidyProofs,
+];
 
 /** Every job can be run again, or by several servers at once. One that fails does not stop the rest. */
 export async function runJobs(ctx: Context, signal?: AbortSignal): Promise<void> {

@@ -81,7 +81,15 @@ function writes({ target, elsewhere, photo }: World): Samples {
     'PATCH /me': ['customer', sends({ remindersOn: false }, 200)],
     'POST /devices': ['signedIn', sends({ pushToken: 'sample', platform: 'web' }, 200)],
     'POST /notifications/read': ['customer', sends({ ids: [target.notice.id] }, 200)],
-    'POST /payments/transfer': ['customer', sends(transfer)],
+    'POST /payments/transfer': [
+      'customer',
+      sends(transfer),
+      {
+        body: { ...transfer, invoiceIds: [], corrects: target.pending.id, proofId: customer.id },
+        outsider: 404,
+        insider: 404,
+      },
+    ],
     'POST /payments/card': ['customer', sends({ invoiceIds })],
     'POST /payments/{id}/cancel': ['customer', on(target.card)],
     'POST /payments/{id}/approve': ['staff', on(target.pending)],

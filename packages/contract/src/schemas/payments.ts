@@ -11,6 +11,7 @@ import {
   paymentMethod,
   paymentStatus,
 } from './payment-states';
+import { paymentFlagSchema } from './proofs';
 import { receiptSchema } from './receipts';
 
 export const paymentSummarySchema = z.object({
@@ -50,19 +51,6 @@ export const paymentSchema = paymentSummarySchema.extend({
 });
 export type Payment = z.output<typeof paymentSchema>;
 
-/**
- * `duplicate`: the same customer, reference and amount within 30 days.
- * `same_photo` and `same_reference`: another customer in the reviewer's scope used it.
- */
-export const paymentFlagSchema = z.object({
-  kind: z.enum(['duplicate', 'same_photo', 'same_reference']),
-  paymentId: z.string(),
-  customerName: z.string(),
-  status: paymentStatus,
-  createdAt: instant,
-});
-export type PaymentFlag = z.output<typeof paymentFlagSchema>;
-
 export const reviewSchema = z.object({
   customerCode: z.string(),
   serviceStatus,
@@ -96,6 +84,8 @@ export const paymentDetailSchema = paymentSchema.extend({
   recordedBy: z.string().nullable(),
   /** Shared by the parts of one payment for several customers. */
   splitId: z.string().nullable(),
+  /** Of a rejected transfer: the one that was sent in its place. */
+  correctionId: z.string().nullable(),
   adjustmentReason: z.string().nullable(),
   reversalReason: z.string().nullable(),
   /** The part that is held as credit. */
@@ -135,6 +125,16 @@ export const transferRequest = z.object({
     .transform(Number),
   transferDate: z.string().trim().default(''),
   bankReference: z.string().trim().normalize().default(''),
+  /** Issues this many coming months, and pays them too. */
+  monthsAhead: z
+    .string()
+    .trim()
+    .regex(/^\d{1,15}$/, named('wholeNumber'))
+    .transform(Number)
+    .pipe(z.number().max(LIMITS.monthsAhead))
+    .optional(),
+  /** The rejected transfer that this one replaces. */
+  corrects: id.optional(),
   invoiceIds,
 });
 

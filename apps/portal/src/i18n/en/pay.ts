@@ -28,6 +28,16 @@ export default {
     ask: 'If you need the bank details, ask your branch.',
   },
   ticks: { title: 'Invoices', partPaid: 'part paid, of {{amount}}' },
+  ahead: {
+    title: 'Pay ahead',
+    hint_one: 'Add the next month',
+    hint_other: 'Add up to {{count}} months',
+    months_one: '{{count}} month ahead',
+    months_other: '{{count}} months ahead',
+    until: '{{amount}} · until {{day}}',
+    fewer: 'One month fewer',
+    more: 'One month more',
+  },
   photo: {
     title: 'Receipt photo',
     hint: 'A photo or a screenshot',

@@ -31,6 +31,16 @@ export default {
     ask: 'Si necesitas los datos bancarios, pídelos en tu sucursal.',
   },
   ticks: { title: 'Facturas', partPaid: 'resto de {{amount}}' },
+  ahead: {
+    title: 'Pagar por adelantado',
+    hint_one: 'Añade el próximo mes',
+    hint_other: 'Añade hasta {{count}} meses',
+    months_one: '{{count}} mes por adelantado',
+    months_other: '{{count}} meses por adelantado',
+    until: '{{amount}} · hasta el {{day}}',
+    fewer: 'Un mes menos',
+    more: 'Un mes más',
+  },
   photo: {
     title: 'Foto del comprobante',
     hint: 'Una foto o una captura',

@@ -14,12 +14,13 @@ export function pixelsFor(holder: HTMLElement | null): number {
 export async function drawPages(
   data: Uint8Array,
   pixels: number = MOST_PIXELS,
+  mostPages: number = Infinity,
 ): Promise<HTMLCanvasElement[]> {
   const task = getDocument({ data, isEvalSupported: false });
   try {
     const pdf = await task.promise;
     const canvases = [];
-    for (let number = 1; number <= pdf.numPages; number++) {
+    for (let number = 1; number <= Math.min(pdf.numPages, mostPages); number++) {
       const page = await pdf.getPage(number);
       const scale = pixels / page.getViewport({ scale: 1 }).width;
       const viewport = page.getViewport({ scale });

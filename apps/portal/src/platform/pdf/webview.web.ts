@@ -7,7 +7,7 @@ declare const ReactNativeWebView: { postMessage(state: PdfState): void };
 
 const data = Uint8Array.from(atob(document.body.dataset.pdf ?? ''), char => char.charCodeAt(0));
 
-drawPages(data).then(
+drawPages(data, undefined, Number(document.body.dataset.pages)).then(
   pages => {
     document.body.append(...pages);
     ReactNativeWebView.postMessage('drawn');

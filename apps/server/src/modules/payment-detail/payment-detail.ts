@@ -9,7 +9,8 @@ import { unspentOf } from '../ledger/applied';
 import { invoicesOfPayment } from '../payments/invoices-of-payment';
 import { findPayment, reviewerName } from '../payments/queries';
 import { presentReceipt } from '../payments/receipt-queries';
-import { flagsOf } from '../proofs/flags';
+import { correctionOf } from '../proofs/corrections';
+import { flagsOf, suggestsDuplicate } from '../proofs/flags';
 import { relatedPayments } from './related-payments';
 
 function matchOf(amount: number, owed: number): Review['invoiceMatch'] {
@@ -68,6 +69,7 @@ export async function paymentDetail(
   const detail: PaymentDetail = {
     ...payment,
     paidOn: payment.paidOn ?? payment.transferDate,
+    correctionId: await correctionOf(db, payment),
     unappliedAmount: await unspentOf(db, id),
     invoices,
     events,
@@ -92,6 +94,6 @@ export async function paymentDetail(
     return { ...forStaff, invoices: own, possibleDuplicate: false };
   }
   const review = await reviewOf(db, clock.now(), caller.scope, { payment, customer, invoices });
-  const possibleDuplicate = review.flags.some(({ kind }) => kind === 'duplicate');
+  const possibleDuplicate = suggestsDuplicate(review.flags);
   return { ...forStaff, possibleDuplicate, review };
 }

@@ -14,16 +14,9 @@ export async function lockPendingTransfer(
   const locked = await lockPayment(trx, staff, id);
   const { method, status } = locked.payment;
   if (status === 'pending') return locked;
-  if (method === 'card') {
-    throw alreadyDecided({
-      en: 'Only the card processor decides a card payment.',
-      es: 'Solo el procesador de tarjetas decide un pago con tarjeta.',
-    });
-  }
-  const name = await reviewerName(trx, locked.payment);
-  const approved = status === 'approved';
-  throw alreadyDecided({
-    en: `${name} already ${approved ? 'approved' : 'rejected'} this payment.`,
-    es: `${name} ya ${approved ? 'aprobó' : 'rechazó'} este pago.`,
-  });
+  if (method === 'card') throw alreadyDecided(words => words.transfers.cardDecides);
+  const name = (await reviewerName(trx, locked.payment)) ?? '';
+  throw alreadyDecided(({ transfers }) =>
+    status === 'approved' ? transfers.alreadyApproved(name) : transfers.alreadyRejected(name),
+  );
 }

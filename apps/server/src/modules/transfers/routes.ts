@@ -5,11 +5,11 @@ import {
   reasonRequest,
   transferRequest,
 } from '@portal/contract';
-import { z } from 'zod';
 import { sha256 } from '../../adapters/secrets';
 import { transact } from '../../db/transact';
 import { paymentDetail } from '../payment-detail/payment-detail';
 import { attemptOf } from '../payments/idempotency';
+import { PHOTO_PARTS } from '../proofs/read-upload';
 import { type Route, route } from '../route';
 import { approveTransfer } from './approve-transfer';
 import { readTransferUpload } from './read-upload';
@@ -21,20 +21,22 @@ export const transferRoutes: Route[] = [
     method: 'POST',
     url: '/payments/transfer',
     retry: 'repeat',
-    summary: 'Record a bank transfer with its photo. Takes an Idempotency-Key header',
+    summary:
+      'Record a bank transfer with its photo, for what is owed or months ahead. Takes an Idempotency-Key header',
     access: 'customer',
-    multipart: transferRequest.extend({ photo: z.file() }),
+    multipart: transferRequest.extend(PHOTO_PARTS),
     returns: paymentDetailSchema,
     async handle({ ctx, caller, request, reader }) {
       const upload = await readTransferUpload(request);
-      const { amount, transferDate, bankReference, invoiceIds, photo } = upload;
+      const { amount, transferDate, bankReference, invoiceIds, photo, proofId } = upload;
       const content = [
         'transfer',
         amount,
         transferDate,
         bankReference,
         invoiceIds.toSorted(),
-        photo && sha256(photo),
+        photo ? sha256(photo) : proofId,
+        ...[upload.monthsAhead, upload.corrects].filter(Boolean),
       ];
       return paymentDetail(
         ctx,

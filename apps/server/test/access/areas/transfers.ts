@@ -1,6 +1,8 @@
 import type { Samples } from '../sample';
 import type { World } from '../world';
 
-export async function transfersSamples(_world: World): Promise<Samples> {
-  return {};
+export async function transfersSamples({ photo }: World): Promise<Samples> {
+  return {
+    'POST /proofs': ['signedIn', { body: { photo }, outsider: 200 }],
+  };
 }

@@ -19,11 +19,7 @@ export default {
       over_other: '{{amount}} more than the invoices',
       none: 'Names no open invoice',
     },
-    flag: {
-      duplicate: 'Same reference and amount as a payment on {{date}} ({{status}}). Compare',
-      same_photo: '{{name}} sent the same photo on {{date}} ({{status}}). Compare',
-      same_reference: '{{name}} gave the same reference on {{date}} ({{status}}). Compare',
-    },
+
     balanceAfter: 'Balance after approval',
     activate: 'Also set the service to active',
     reconnectionBill: 'Reconnecting bills a further {{amount}}, for the days to the next due date.',

@@ -22,11 +22,7 @@ export default {
       over_other: '{{amount}} más que las facturas',
       none: 'No indica ninguna factura por pagar',
     },
-    flag: {
-      duplicate: 'Misma referencia e importe que un pago del {{date}} ({{status}}). Comparar',
-      same_photo: '{{name}} envió la misma foto el {{date}} ({{status}}). Comparar',
-      same_reference: '{{name}} dio la misma referencia el {{date}} ({{status}}). Comparar',
-    },
+
     balanceAfter: 'Saldo tras aprobar',
     activate: 'Activar también el servicio',
     reconnectionBill:

@@ -5,21 +5,21 @@ import { Banner } from '../../../components/banner';
 import { useFormat } from '../../../i18n/format';
 import { useStaffNavigation } from '../routes';
 
-/** Each flag opens the other payment. None of them blocks a decision. */
+/** A flag opens the other payment, if the reviewer may see it. None of them blocks a decision. */
 export function PaymentFlags({ flags }: { flags: PaymentFlag[] }): ReactNode {
-  const { t } = useTranslation(['staff', 'common']);
+  const { t } = useTranslation(['proof', 'common']);
   const format = useFormat();
   const navigation = useStaffNavigation();
-  return flags.map(({ kind, paymentId, customerName, status, createdAt }) => (
+  return flags.map(({ kind, paymentId, customerName, label, createdAt }) => (
     <Banner
       key={`${kind} ${paymentId}`}
       tone="warning"
-      message={t(`review.flag.${kind}`, {
+      message={t(`flag.${kind}`, {
         name: customerName,
-        date: format.date(createdAt),
-        status: t(`common:paymentStatus.${status}`).toLowerCase(),
+        date: createdAt && format.date(createdAt),
+        status: label && t(`common:paymentStatus.${label}`).toLowerCase(),
       })}
-      onPress={() => navigation.push('Payment', { id: paymentId })}
+      onPress={paymentId ? () => navigation.push('Payment', { id: paymentId }) : undefined}
     />
   ));
 }

@@ -1,0 +1,20 @@
+import { transact } from '../../db/transact';
+import type { Context } from '../../runtime/context';
+import { countAttempt } from '../auth/throttle';
+import type { Caller } from '../caller';
+
+/** In the throttles' window of 15 minutes, across all of the installation's processes. */
+const TURNS = { customer: 20, staff: 400 };
+
+/** Counts one of an account's uploads or readings, and refuses it past the limit. */
+export async function spendTurn(
+  ctx: Context,
+  { id, role }: Caller,
+  work: 'upload' | 'reading',
+): Promise<void> {
+  const allowed = TURNS[role === 'customer' ? 'customer' : 'staff'];
+  const refusal = await transact(ctx.db, trx =>
+    countAttempt(trx, ctx.clock.now(), [{ subject: `proof ${work} ${id}`, allowed }], true),
+  );
+  if (refusal) throw refusal;
+}
