@@ -11,7 +11,7 @@ const layered = (root, layers) =>
 
 /** Each module may use only those after it, so no circle of folders can form. */
 const modules = [
-  ...['home', 'dashboard', 'reports', 'exports', 'history', 'documents'],
+  ...['home', 'dashboard', 'reports', 'exports', 'search', 'history', 'documents'],
   ...['worklist', 'feed', 'outages', 'imports', 'statements', 'counter', 'transfers', 'cards'],
   ...['payment-detail', 'proofs', 'deposits'],
   ...['enrolment', 'credits', 'service', 'payments', 'invoices', 'ledger'],

@@ -22,6 +22,7 @@ import { planRoutes } from '../modules/plans/routes';
 import { proofRoutes } from '../modules/proofs/routes';
 import { reportRoutes } from '../modules/reports/routes';
 import type { Route } from '../modules/route';
+import { searchRoutes } from '../modules/search/routes';
 import { serviceRoutes } from '../modules/service/routes';
 import { staffRoutes } from '../modules/staff/routes';
 import { depositRoutes } from '../modules/statements/deposit-routes';
@@ -44,7 +45,7 @@ export const ROUTES: Record<string, Route[]> = {
   Notices: notificationRoutes,
   Dashboard: dashboardRoutes,
   Reports: reportRoutes,
-  Customers: [...customerRoutes, ...enrolmentRoutes],
+  Customers: [...searchRoutes, ...customerRoutes, ...enrolmentRoutes],
   Service: serviceRoutes,
   Plans: planRoutes,
   Branches: branchRoutes,

@@ -31,11 +31,13 @@ export function transferForm({ invoiceIds = [], photo, ...fields }: Record<strin
 
 /** Makes records through the API. Each helper takes the fields that should differ from its defaults. */
 export function seeding(url: string, owner: Client) {
+  let branches = 0;
+
   /** A USD branch in Bogotá's zone, with a 25.00 plan as `plan`. */
   async function addBranch({ monthlyPrice = 2500, ...fields }: Record<string, any> = {}) {
     const bank = { bankName: 'Sample Bank', bankAccount: '0012 3456 78', phone: '+1 555 0100' };
     const defaults = {
-      name: 'North',
+      name: ++branches === 1 ? 'North' : `North ${branches}`,
       currency: 'USD',
       timezone: 'America/Bogota',
       cardEnabled: true,

@@ -111,6 +111,23 @@ export const customerListQuery = pageQuery.extend({
   filter: customerFilter.optional(),
 });
 
+export const customerNoteRequest = z.object({
+  text: z
+    .string()
+    .overwrite(text => text.replace(/\s+/g, ' '))
+    .pipe(line(1000).min(1)),
+});
+export type CustomerNoteRequest = z.input<typeof customerNoteRequest>;
+
+export const customerNoteSchema = z.object({
+  id: z.string(),
+  day,
+  text: z.string(),
+  authorName: z.string(),
+  createdAt: instant,
+});
+export type CustomerNote = z.output<typeof customerNoteSchema>;
+
 /** `PATCH /me`: what customers set themselves. */
 export const preferencesRequest = z.object({ remindersOn: z.boolean() });
 export type PreferencesRequest = z.input<typeof preferencesRequest>;

@@ -13,8 +13,10 @@ export interface CustomerRow {
   legacyNumber: string | null;
   /** Came from another system, which billed them up to their first due date here. */
   imported: Flag;
-  /** The name, code and old number, folded for search. */
+  /** The name, code and old number, folded. Customers are listed in its order. */
   searchText: string;
+  /** What the search looks in. `search_terms` indexes it. */
+  searchWords: string;
   branchId: string;
   planId: string;
   dueDay: number;
@@ -56,7 +58,24 @@ export interface AuditRow {
   at: Instant;
 }
 
+export interface NoteRow {
+  id: string;
+  customerId: string;
+  day: Day;
+  text: string;
+  authorId: string;
+  createdAt: Instant;
+  removedAt: Instant | null;
+}
+
+export interface SearchTermRow {
+  term: string;
+  customerId: string;
+}
+
 export interface CustomerTables {
+  customer_notes: NoteRow;
+  search_terms: SearchTermRow;
   customers: CustomerRow;
   audit_log: AuditRow;
 }

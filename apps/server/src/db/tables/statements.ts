@@ -40,6 +40,8 @@ export interface ImportedCustomerRow {
   numberKey: string | null;
   nameKey: string;
   phoneKey: string;
+  /** A hash of the row that they came from. Null for an import by the first version. */
+  rowKey: string | null;
 }
 
 export interface StatementTables {

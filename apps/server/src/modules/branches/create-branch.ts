@@ -10,6 +10,7 @@ import type { StaffCaller } from '../caller';
 import { lockInstallation } from '../installation/queries';
 import { checkedCurrency, checkedTimezone } from './locale-fields';
 import { presentBranch } from './queries';
+import { refuseTakenBranchName } from './unique-names';
 
 /** The name's first Latin letter, numbered if another branch has it: N, then N2. */
 async function freePrefix(trx: Trx, name: string): Promise<string> {
@@ -32,6 +33,7 @@ export function createBranch(
   };
   return transact(ctx.db, async trx => {
     await lockInstallation(trx);
+    await refuseTakenBranchName(trx, request.name);
     const now = ctx.clock.now();
     const row = await trx
       .insertInto('branches')

@@ -10,6 +10,7 @@ import { changeCurrency } from './change-currency';
 import { checkedTimezone } from './locale-fields';
 import { lockBranch } from './lock';
 import { findBranch, presentBranch } from './queries';
+import { refuseTakenBranchName } from './unique-names';
 
 async function servesCustomers(trx: Trx, branchId: string): Promise<boolean> {
   const customer = await trx
@@ -30,7 +31,7 @@ export function editBranch(
 ): Promise<Branch> {
   return transact(ctx.db, async trx => {
     const now = ctx.clock.now();
-    await findBranch(trx, owner.scope, id);
+    await refuseTakenBranchName(trx, edit.name, (await findBranch(trx, owner.scope, id)).name);
     const before = await lockBranch(trx, id);
     refuseIfOutdated(presentBranch(before, now), { ...edit, expected });
     const { currency = before.currency } = edit;

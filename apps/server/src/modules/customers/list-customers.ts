@@ -1,52 +1,27 @@
-import {
-  type Customer,
-  type customerListQuery,
-  type Instant,
-  normalizeCode,
-  type Page,
-} from '@portal/contract';
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { type Customer, type customerListQuery, type Instant, type Page } from '@portal/contract';
+import type { Expression, SqlBool } from 'kysely';
 import type { z } from 'zod';
 import { overdueCutoff } from '../../billing/due';
 import type { Db } from '../../db/types';
-import { fold } from '../../fold';
 import { branchesToday } from '../branches/queries';
 import { inScope, narrow, type Scope } from '../caller';
 import { fetchPage } from '../paging';
 import { awaitsReconnection } from './arrears';
 import { customersIn, presentCustomer } from './queries';
 
-const WORDS = 8;
-
-/** A customer's whole code, however it is spaced, or else every word somewhere in the search text. */
-async function matching(db: Db, search: string): Promise<Expression<SqlBool>> {
-  const code = normalizeCode(search);
-  const known = await db
-    .selectFrom('customers')
-    .select('id')
-    .where('code', '=', code)
-    .executeTakeFirst();
-  if (known) return sql`code = ${code}`;
-  const words = fold(search).split(' ').slice(0, WORDS);
-  const patterns = words.map(word => `%${word.replace(/[!%_]/g, '!$&')}%`);
-  return sql`${sql.join(
-    patterns.map(pattern => sql`"searchText" like ${pattern} escape '!'`),
-    sql` and `,
-  )}`;
-}
-
 export async function listCustomers(
   db: Db,
   now: Instant,
   callerScope: Scope,
   query: z.output<typeof customerListQuery>,
+  search?: Expression<SqlBool>,
 ): Promise<Page<Customer>> {
   const scope = narrow(callerScope, query.branchId);
   let matches = db
     .selectFrom('customers')
     .select(['id', 'searchText'])
     .where(inScope(scope, 'branchId'));
-  if (query.q) matches = matches.where(await matching(db, query.q));
+  if (search) matches = matches.where(search);
   if (query.filter) {
     const branches = await branchesToday(db, scope, now);
     matches = matches.where(eb =>

@@ -8,7 +8,7 @@ import type { Db, Tables } from '../../db/types';
 import { found } from '../../refusal';
 import { inScope, type Scope } from '../caller';
 
-type Joined = Omit<CustomerRow, 'pinHash' | 'failedAttempts' | 'imported'> &
+type Joined = Omit<CustomerRow, 'pinHash' | 'failedAttempts' | 'imported' | 'searchWords'> &
   Pick<BranchRow, 'currency' | 'currencyDigits' | 'timezone'> &
   Pick<PlanRow, 'speedMbps' | 'monthlyPrice'> & { branchName: string; planName: string };
 

@@ -1,17 +1,16 @@
 import { type Customer, type CustomerEditRequest, type Day, type Instant } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
 import type { CustomerRow } from '../../db/tables/customers';
-import { transact } from '../../db/transact';
 import { flag, type Trx } from '../../db/types';
 import { invalid } from '../../refusal';
-import type { Context } from '../../runtime/context';
 import { audit, changesBetween } from '../audit/record';
 import { branchOf } from '../branches/queries';
 import type { StaffCaller } from '../caller';
 import { lockCustomer } from '../customers/lock';
 import { requireOpenPlan } from '../customers/placement';
 import { findCustomer } from '../customers/queries';
-import { searchTextOf } from '../customers/search-text';
+import { refuseTakenRouterUser } from '../customers/router-user';
+import { indexCustomer, searchColumnsOf } from '../customers/search-text';
 import { reschedule } from '../invoices/cycles';
 import { reprice } from '../invoices/reprice';
 import { moneyOf } from '../notifications/facts';
@@ -36,65 +35,64 @@ async function billFromAfter(
 
 const priceOf = ({ monthlyPrice, plan }: Customer): number => monthlyPrice ?? plan.monthlyPrice;
 
-export function editCustomer(
-  ctx: Context,
+export async function editCustomer(
+  trx: Trx,
+  now: Instant,
   staff: StaffCaller,
   id: string,
   edit: CustomerEditRequest,
 ): Promise<Customer> {
   const { serviceStatus, statusCause, creditUnusedDays, reason, ...others } = edit;
   const { prorate, remindersOn, expected, ...fields } = others;
-  return transact(ctx.db, async trx => {
-    const now = ctx.clock.now();
-    const before = await lockCustomer(trx, id, staff.scope);
-    const was = await findCustomer(trx, now, staff.scope, id);
-    refuseIfOutdated(was, edit);
-    const details = { ...detailsOf(before), ...fields } as Details;
-    const { branchId, planId } = details;
-    const moves = branchId !== before.branchId;
-    if (moves) await checkMove(trx, staff.scope, before, { ...fields, branchId });
-    if (moves || planId !== before.planId)
-      await requireOpenPlan(trx, staff.scope, branchId, planId);
-    const billFrom = await billFromAfter(trx, now, before, details);
+  const before = await lockCustomer(trx, id, staff.scope);
+  const was = await findCustomer(trx, now, staff.scope, id);
+  refuseIfOutdated(was, edit);
+  const details = { ...detailsOf(before), ...fields } as Details;
+  const { branchId, planId } = details;
+  const moves = branchId !== before.branchId;
+  if (moves) await checkMove(trx, staff.scope, before, { ...fields, branchId });
+  if (moves || planId !== before.planId) await requireOpenPlan(trx, staff.scope, branchId, planId);
+  const billFrom = await billFromAfter(trx, now, before, details);
 
-    const after = await trx
-      .updateTable('customers')
-      .set({
-        ...columnsOf(details),
-        billFrom,
-        remindersOn: flag(remindersOn),
-        searchText: searchTextOf({ ...before, ...details }),
-      })
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    if (billFrom !== before.billFrom) await reschedule(trx, now, after);
+  const after = await trx
+    .updateTable('customers')
+    .set({
+      ...columnsOf(details),
+      billFrom,
+      remindersOn: flag(remindersOn),
+      ...searchColumnsOf({ ...before, ...details }),
+    })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .catch(refuseTakenRouterUser);
+  await indexCustomer(trx, after, before.searchWords);
+  if (billFrom !== before.billFrom) await reschedule(trx, now, after);
 
-    const is = await findCustomer(trx, now, staff.scope, id);
-    const repriced = priceOf(is) !== priceOf(was);
-    if (repriced) {
-      const facts = { event: 'price', ...moneyOf({ ...is, amount: priceOf(is) }) } as const;
-      await notify(trx, now, [{ ownerId: id, facts, targetRoute: '/home' }]);
-      if (prorate) await reprice(trx, now, after, staff.id);
-    }
+  const is = await findCustomer(trx, now, staff.scope, id);
+  const repriced = priceOf(is) !== priceOf(was);
+  if (repriced) {
+    const facts = { event: 'price', ...moneyOf({ ...is, amount: priceOf(is) }) } as const;
+    await notify(trx, now, [{ ownerId: id, facts, targetRoute: '/home' }]);
+    if (prorate) await reprice(trx, now, after, staff.id);
+  }
 
-    const changes = changesBetween(
-      { ...detailsOf(before), remindersOn: was.remindersOn, prorate: false },
-      { ...detailsOf(after), remindersOn: is.remindersOn, prorate: repriced && prorate === true },
-    );
-    if (Object.keys(changes.after).length > 0) {
-      await audit(trx, now, {
-        actorId: staff.id,
-        action: 'customer.edit',
-        entityId: id,
-        ...changes,
-        reason,
-      });
-    }
-    if (serviceStatus || statusCause) {
-      const status = { serviceStatus: serviceStatus ?? after.serviceStatus, statusCause };
-      await changeStatus(trx, now, staff, after, { ...status, reason, creditUnusedDays });
-    }
-    return findCustomer(trx, now, staff.scope, id);
-  });
+  const changes = changesBetween(
+    { ...detailsOf(before), remindersOn: was.remindersOn, prorate: false },
+    { ...detailsOf(after), remindersOn: is.remindersOn, prorate: repriced && prorate === true },
+  );
+  if (Object.keys(changes.after).length > 0) {
+    await audit(trx, now, {
+      actorId: staff.id,
+      action: 'customer.edit',
+      entityId: id,
+      ...changes,
+      reason,
+    });
+  }
+  if (serviceStatus || statusCause) {
+    const status = { serviceStatus: serviceStatus ?? after.serviceStatus, statusCause };
+    await changeStatus(trx, now, staff, after, { ...status, reason, creditUnusedDays });
+  }
+  return findCustomer(trx, now, staff.scope, id);
 }

@@ -3,7 +3,8 @@ import { randomCode } from '../../adapters/secrets';
 import { newId } from '../../db/ids';
 import type { CustomerRow } from '../../db/tables/customers';
 import { flag, type Trx } from '../../db/types';
-import { searchTextOf } from '../customers/search-text';
+import { refuseTakenRouterUser } from '../customers/router-user';
+import { indexCustomer, searchColumnsOf } from '../customers/search-text';
 import { columnsOf } from './details';
 
 const CODE_LENGTH = 8;
@@ -23,14 +24,7 @@ export async function insertCustomer(
   today: Day,
   draft: CustomerDraft,
 ): Promise<CustomerRow> {
-  const {
-    name,
-    firstDueDate,
-    serviceStatus,
-    pinHash,
-    legacyNumber = null,
-    imported = false,
-  } = draft;
+  const { firstDueDate, serviceStatus, pinHash, legacyNumber = null, imported = false } = draft;
   const code = randomCode(CODE_LENGTH);
   const row = await trx
     .insertInto('customers')
@@ -42,7 +36,7 @@ export async function insertCustomer(
       code,
       legacyNumber,
       imported: flag(imported),
-      searchText: searchTextOf({ name, code, legacyNumber }),
+      ...searchColumnsOf({ ...draft, code }),
       mustChangePin: 1,
       failedAttempts: 0,
       statusSince: today,
@@ -55,6 +49,9 @@ export async function insertCustomer(
     })
     .onConflict(conflict => conflict.column('code').doNothing())
     .returningAll()
-    .executeTakeFirst();
-  return row ?? insertCustomer(trx, now, today, draft);
+    .executeTakeFirst()
+    .catch(refuseTakenRouterUser);
+  if (!row) return insertCustomer(trx, now, today, draft);
+  await indexCustomer(trx, row);
+  return row;
 }

@@ -5,6 +5,7 @@ import {
   idParams,
   newCustomerSchema,
 } from '@portal/contract';
+import { transact } from '../../db/transact';
 import { reissuePin } from '../auth/reset-pin';
 import { type Route, route } from '../route';
 import { createCustomer } from './create-customer';
@@ -32,6 +33,7 @@ export const enrolmentRoutes: Route[] = [
     params: idParams,
     body: customerEditRequest,
     returns: customerSchema,
-    handle: ({ ctx, caller, params, body }) => editCustomer(ctx, caller, params.id, body),
+    handle: ({ ctx, caller, params, body }) =>
+      transact(ctx.db, trx => editCustomer(trx, ctx.clock.now(), caller, params.id, body)),
   }),
 ];

@@ -5,6 +5,7 @@ import { invalid } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { audit } from '../audit/record';
 import { findBranch } from '../branches/queries';
+import { refuseTakenPlanName } from '../branches/unique-names';
 import type { StaffCaller } from '../caller';
 import { findPlan } from './queries';
 
@@ -16,6 +17,7 @@ export function createPlan(
   return transact(ctx.db, async trx => {
     const branch = await findBranch(trx, staff.scope, request.branchId);
     if (!branch.active) throw invalid('branchId', 'branchInactive');
+    await refuseTakenPlanName(trx, branch.id, request.name);
     const id = newId();
     await trx
       .insertInto('plans')

@@ -4,6 +4,7 @@ import { flag, type Trx } from '../../db/types';
 import type { Context } from '../../runtime/context';
 import { audit, changesBetween } from '../audit/record';
 import { lockBranch } from '../branches/lock';
+import { refuseTakenPlanName } from '../branches/unique-names';
 import type { StaffCaller } from '../caller';
 import { moneyOf } from '../notifications/facts';
 import { notify } from '../notifications/notify';
@@ -38,6 +39,7 @@ export function editPlan(
     const before = await findPlan(trx, staff.scope, id);
     refuseIfOutdated(before, { ...edit, expected });
     if (Object.keys(edit).length === 0) return before;
+    await refuseTakenPlanName(trx, before.branchId, edit.name, before.name);
     await trx
       .updateTable('plans')
       .set({ ...edit, active: flag(edit.active) })
