@@ -24,8 +24,11 @@ function keepReleaseCached(): void {
 function followOtherTabs(store: AppStore): void {
   window.addEventListener('storage', ({ key }) => {
     if (key !== null && key !== storageKey('session')) return;
-    const changed = JSON.stringify(storedSession()) !== JSON.stringify(store.getState().session);
-    if (changed) window.location.reload();
+    const [now, before] = [storedSession(), store.getState().session];
+    // One account's address is not where the next should start.
+    if (before && before.account.id !== now?.account.id) window.location.replace('/');
+    else if (now?.token !== before?.token || now?.mustChangePin !== before?.mustChangePin)
+      window.location.reload();
   });
 }
 

@@ -45,7 +45,13 @@ async function cachedOrFetched(
   key: string,
   cacheName?: string,
 ): Promise<Response> {
-  return (await caches.match(key, { cacheName, ignoreVary: true })) ?? fetch(request);
+  const cached = await caches.match(key, { cacheName, ignoreVary: true });
+  if (cached) return cached;
+  const reply = await fetch(request);
+  // The PDF viewer is kept from its first use, so that a saved receipt opens with no network.
+  if (reply.ok && reply.headers.get('content-type')?.includes('javascript'))
+    void (await caches.open(release)).put(key, reply.clone());
+  return reply;
 }
 
 self.importScripts('/notice-click.js');

@@ -33,4 +33,5 @@ export * from './schemas/status-cause';
 export * from './schemas/worklist';
 export { doneSchema, idParams, pageOf, pageQuery, refusalSchema } from './schemas/fields';
 export type { Page, PageQuery, RefusalBody } from './schemas/fields';
+export * from './sign-in';
 export * from './spreadsheets';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Glyph, type GlyphProps } from '../platform/fonts/glyph';
+import { Glyph } from '../platform/fonts/glyph';
+import type { GlyphProps } from '../platform/fonts/types';
 import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/theme';
 import type { TextTone } from './text';

@@ -1,5 +1,5 @@
 import { check, type FieldProblems } from '@portal/contract';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { isApiError } from '../services/http';
+import { useBackOnline } from './use-back-online';
 
 type Name<Values> = keyof Values & string;
 
@@ -41,12 +42,14 @@ export interface Form<Values> {
   /** Spread onto a Field, Select, Choice, Checkbox or Switch. */
   field: <Field extends Name<Values>>(name: Field) => FieldBinding<Values[Field]>;
   set: <Field extends Name<Values>>(name: Field, value: Values[Field]) => void;
+  /** Whether a field is one that is typed into. */
+  isTyped: (name: string) => boolean;
   reset: (values?: Values) => void;
   submit: () => void;
   submitting: boolean;
   /** True while there are changes that no successful submission has saved. */
   dirty: boolean;
-  /** A refusal that belongs to no field, such as being offline. */
+  /** A refusal that belongs to no field on screen, such as being offline. */
   error: string | undefined;
 }
 
@@ -61,12 +64,22 @@ export function useForm<Values extends FieldValues, Input = Values>(
   const controls = useRef(new Map<string, Focusable | null>());
   const running = useRef(false);
 
-  function show(messages: Record<string, string>, general?: string): void {
-    const names = Object.keys(values).filter(name => messages[name]);
+  const drawing = new Set<string>();
+  const drawn = useRef(drawing);
+  useEffect(() => {
+    drawn.current = drawing;
+  });
+  useBackOnline(() => {
+    if (errors.root?.type === 'offline')
+      form.setError('root', { message: t('common:error.backOnline') });
+  });
+
+  function show(messages: Record<string, string>, general?: string, type?: string): void {
+    const names = Object.keys(values).filter(name => messages[name] && drawn.current.has(name));
     for (const name of names) form.setError(name as Path<Values>, { message: messages[name] });
     const homeless = Object.entries(messages).find(([name]) => !names.includes(name))?.[1];
     const message = homeless ?? (names.length ? undefined : general);
-    if (message) form.setError('root', { message });
+    if (message) form.setError('root', { message, type });
     controls.current.get(names[0] ?? '')?.focus();
   }
 
@@ -83,7 +96,7 @@ export function useForm<Values extends FieldValues, Input = Values>(
     try {
       await options.onSubmit(checked.value as Input, current);
     } catch (error) {
-      if (isApiError(error)) show(error.fields ?? {}, error.message);
+      if (isApiError(error)) show(error.fields ?? {}, error.message, error.code);
       else show({}, t('common:error.server'));
     }
   }
@@ -105,13 +118,17 @@ export function useForm<Values extends FieldValues, Input = Values>(
   return {
     values,
     set,
-    field: name => ({
-      value: values[name],
-      onChange: value => set(name, value),
-      error: errors[name]?.message as string | undefined,
-      focusRef: control => void controls.current.set(name, control),
-      onSubmit: submit,
-    }),
+    field(name) {
+      drawing.add(name);
+      return {
+        value: values[name],
+        onChange: value => set(name, value),
+        error: errors[name]?.message as string | undefined,
+        focusRef: control => void controls.current.set(name, control),
+        onSubmit: submit,
+      };
+    },
+    isTyped: name => controls.current.has(name),
     reset: next => form.reset(next),
     submit,
     submitting: isSubmitting,

@@ -3,6 +3,8 @@ import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { PagedRead, Read } from '../components/read';
 import type { ApiError } from '../services/http';
+import type { SavedRead } from '../store/saved-reads';
+import { useBackOnline } from './use-back-online';
 import { useScreenFocused } from './use-screen-focused';
 import { useAppSelector } from './use-store';
 
@@ -38,12 +40,35 @@ interface QueryResult {
 
 type QueryHook = (arg: unknown, options: object) => QueryResult;
 
+export interface LiveRead<Data> extends Read<Data> {
+  /** Reads this alone, quietly. `refresh` is the user's, and reads all that the screen shows. */
+  readAgain: () => void;
+}
+
+/** How to read again each thing that is in view, so that one refresh leaves none of them behind. */
+const inView = new Set<() => Promise<unknown>>();
+
+function useSaved(endpointName: string, queryArgs: unknown, skip = false): SavedRead | undefined {
+  const key = defaultSerializeQueryArgs({ endpointName, queryArgs } as never);
+  return useAppSelector(state =>
+    skip ? undefined : state.savedReads?.entries.find(entry => entry.key === key),
+  );
+}
+
+/** The reply that the device has saved for an endpoint. It asks the server for nothing. */
+export function useSavedRead<Query extends Endpoint>(
+  endpoint: Query,
+  arg: Query['Types']['QueryArg'],
+): { data: Query['Types']['ResultType']; fetchedAt: number } | undefined {
+  return useSaved(endpoint.name, arg);
+}
+
 function useSavedQuery(
   endpointName: string,
   useQuery: QueryHook,
   queryArgs: unknown,
   { skip = false, pollMs = 0, keepPrevious = false, freshSeconds }: ReadOptions,
-): [Read<unknown>, QueryResult] {
+): [LiveRead<unknown>, QueryResult] {
   const focused = useScreenFocused();
   const result = useQuery(queryArgs, {
     skip,
@@ -61,16 +86,29 @@ function useSavedQuery(
     wasFocused.current = focused;
   }, [focused, skip, refetch]);
 
-  const key = defaultSerializeQueryArgs({ endpointName, queryArgs } as never);
-  const saved = useAppSelector(state =>
-    skip ? undefined : state.savedReads?.entries.find(entry => entry.key === key),
-  );
+  const active = focused && !skip;
+  useEffect(() => {
+    if (!active) return;
+    inView.add(refetch);
+    return () => void inView.delete(refetch);
+  }, [active, refetch]);
+
+  // Nothing tells a phone, or a browser behind a captive portal, that the network has returned.
+  const cutOff = active && error?.status === 0;
+  useEffect(() => {
+    if (!cutOff || pollMs) return;
+    const timer = setInterval(refetch, POLL_MS);
+    return () => clearInterval(timer);
+  }, [cutOff, pollMs, refetch]);
+  useBackOnline(() => void (cutOff && refetch()));
+
+  const saved = useSaved(endpointName, queryArgs, skip);
   const withdrawn = error?.status === 403 || error?.status === 404;
   const previous = keepPrevious && !error ? result.data : undefined;
   const data = withdrawn ? undefined : (result.currentData ?? saved?.data ?? previous);
 
   const [refreshing, setRefreshing] = useState(false);
-  const read: Read<unknown> = {
+  const read: LiveRead<unknown> = {
     data,
     error,
     fresh: result.currentData !== undefined && !error,
@@ -79,8 +117,10 @@ function useSavedQuery(
     refresh: () => {
       if (skip) return;
       setRefreshing(true);
-      void refetch().finally(() => setRefreshing(false));
+      const reads = [...new Set([refetch, ...inView])].map(again => again());
+      void Promise.all(reads).finally(() => setRefreshing(false));
     },
+    readAgain: () => void (skip || refetch()),
   };
   return [read, result];
 }
@@ -93,7 +133,7 @@ export function useRead<Query extends Endpoint & { useQuery: unknown }>(
   endpoint: Query,
   arg: Query['Types']['QueryArg'],
   options: ReadOptions = {},
-): Read<Query['Types']['ResultType']> {
+): LiveRead<Query['Types']['ResultType']> {
   return useSavedQuery(endpoint.name, endpoint.useQuery as QueryHook, arg, options)[0];
 }
 

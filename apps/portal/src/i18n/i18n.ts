@@ -23,6 +23,10 @@ export function localeFor(language: string): string {
   return regional?.split('@')[0] ?? language;
 }
 
+export function currentLocale(): string {
+  return localeFor(i18next.language);
+}
+
 const lazyCatalogues: BackendModule = {
   type: 'backend',
   init: () => undefined,

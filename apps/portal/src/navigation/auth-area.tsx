@@ -18,9 +18,9 @@ const screens: Record<keyof AuthScreens, ScreenEntry> = {
   Setup: { path: 'setup', component: SetupScreen },
 };
 
-function stateAt(path: string, remember: boolean): InitialState {
+function stateAt(path: string, remember: boolean, ownerId: string | undefined): InitialState {
   const route = routeAt(path, screens);
-  if (!route && remember) rememberWantedPath(path);
+  if (!route && remember) rememberWantedPath({ path, ownerId });
   const above = route && route.name !== 'Welcome' ? [route] : [];
   return { index: above.length, routes: [{ name: 'Welcome' }, ...above] };
 }
@@ -28,11 +28,20 @@ function stateAt(path: string, remember: boolean): InitialState {
 const pinScreens = { NewPin: { path: 'new-pin', component: NewPinScreen } };
 const pinLinks = linksFor(pinScreens, () => ({ routes: [{ name: 'NewPin' }] }));
 
+interface AuthAreaProps {
+  mustChangePin: boolean;
+  /** Whose sign-in has just ended, if anyone's. */
+  lastAccountId: string | undefined;
+}
+
 /** The screens before sign-in, or the only one that a one-time PIN opens. */
-export default function AuthArea({ mustChangePin }: { mustChangePin: boolean }): ReactNode {
+export default function AuthArea({ mustChangePin, lastAccountId }: AuthAreaProps): ReactNode {
   // The page on which someone chose to sign out is not where the next person wants to start.
   const remember = useAppSelector(state => state.lastSignOut !== 'chosen');
-  const links = useMemo(() => linksFor(screens, path => stateAt(path, remember)), [remember]);
+  const links = useMemo(
+    () => linksFor(screens, path => stateAt(path, remember, lastAccountId)),
+    [remember, lastAccountId],
+  );
   return mustChangePin ? (
     <Area links={pinLinks}>
       <ScreenStack screens={pinScreens} first="NewPin" />

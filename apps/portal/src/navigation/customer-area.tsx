@@ -26,8 +26,9 @@ const screens: ScreenTable<CustomerScreens, CustomerTab> = {
   },
 };
 
-// Without this code the screens still work, and notices start at the next load.
+// Without this code the screens still work, and its work starts at the next load.
 const NoticeSync = lazy(() => import('./notice-sync').catch(() => ({ default: () => null })));
+const OfflineCopy = lazy(() => import('./offline-copy').catch(() => ({ default: () => null })));
 
 export function CustomerArea(): ReactNode {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export function CustomerArea(): ReactNode {
       {openPath => (
         <Suspense>
           <NoticeSync openPath={openPath} />
+          <OfflineCopy />
         </Suspense>
       )}
     </TabbedArea>

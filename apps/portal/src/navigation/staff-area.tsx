@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccountSync } from '../hooks/use-account-sync';
 import { POLL_MS, useRead } from '../hooks/use-read';
 import { useAppDispatch, useAppSelector } from '../hooks/use-store';
 import { BranchChoice } from '../screens/staff/branch-choice';
@@ -12,6 +13,7 @@ import { TabbedArea, type TabTable } from './tabbed-area';
 export default function StaffArea(): ReactNode {
   // The text of dialogs and of the photo viewer loads now, so that opening one never blanks a page.
   const { t } = useTranslation(['staff', 'problems', 'device']);
+  useAccountSync();
   const dispatch = useAppDispatch();
   const branchId = useAppSelector(state => state.staffChoices?.branchId);
   const branchChoice = useMemo(

@@ -31,7 +31,8 @@ const Tabs = createBottomTabNavigator();
 
 export function TabbedArea({ screens, tabs, children }: TabbedAreaProps): ReactNode {
   const rail = useIsWide();
-  const accountName = useAccount()?.name ?? '';
+  const account = useAccount();
+  const accountName = account?.name ?? '';
   const ref = useNavigationContainerRef<ParamListBase>();
   const [ready, setReady] = useState(false);
 
@@ -51,7 +52,7 @@ export function TabbedArea({ screens, tabs, children }: TabbedAreaProps): ReactN
       const routes = route.name === first ? [route] : [{ name: first }, route];
       return { routes: [{ name: tab, state: { index: routes.length - 1, routes } }] };
     };
-    const wanted = wantedPath();
+    const wanted = wantedPath(account?.id);
     return {
       links: linksFor(screens, stateAt),
       initialState: wanted ? stateAt(wanted) : undefined,
@@ -63,7 +64,7 @@ export function TabbedArea({ screens, tabs, children }: TabbedAreaProps): ReactN
       },
     };
   });
-  useEffect(() => rememberWantedPath(undefined), []);
+  useEffect(() => rememberWantedPath(null), []);
 
   const shell = useMemo(
     () => ({ accountName, openAccount: () => ref.navigate(accountTab), openPath }),

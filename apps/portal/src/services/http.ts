@@ -2,8 +2,10 @@ import type { RefusalBody } from '@portal/contract';
 import axios, { type AxiosResponse } from 'axios';
 import i18next from 'i18next';
 import { TIMEOUT_MS } from '../config/network';
+import { currentLocale } from '../i18n/i18n';
 import { takeEarlyReply } from '../platform/early-reply';
 import { serverUrl } from '../platform/server-url';
+import { noteReach } from './network';
 
 export interface ApiRequest {
   /** Relative to `/api`. */
@@ -32,7 +34,7 @@ export function isApiError(error: unknown): error is ApiError {
 
 function authHeaders(token: string | undefined): Record<string, string> {
   return {
-    'Accept-Language': i18next.language,
+    'Accept-Language': currentLocale(),
     ...(token && { Authorization: `Bearer ${token}` }),
   };
 }
@@ -53,16 +55,16 @@ function refusalIn(data: unknown): RefusalBody | undefined {
   }
 }
 
-function outcomeOf({ status, data }: AxiosResponse, wantsJson: boolean): Outcome {
+function outcomeOf({ status, data, headers }: AxiosResponse, wantsJson: boolean): Outcome {
   // A captive portal answers 200 with a page of its own.
-  if (status < 300)
-    return wantsJson && typeof data !== 'object' ? { error: offlineError() } : { data };
+  const foreign = wantsJson ? typeof data !== 'object' : /html/i.test(`${headers['content-type']}`);
+  if (status < 300) return foreign ? { error: offlineError() } : { data };
   const refusal = refusalIn(data) ?? { code: 'server', message: i18next.t('error.server') };
   return { error: { ...refusal, status } };
 }
 
-/** Never throws. The timeout starts again at each sign of progress, so a slow upload can finish. */
-export async function send(request: ApiRequest, token: string | undefined): Promise<Outcome> {
+/** The timeout starts again at each sign of progress, so a slow upload can finish. */
+async function exchange(request: ApiRequest, token: string | undefined): Promise<Outcome> {
   const { url, headers, onProgress, timeoutMs = TIMEOUT_MS, ...rest } = request;
   const abort = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -93,4 +95,11 @@ export async function send(request: ApiRequest, token: string | undefined): Prom
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** Never throws. */
+export async function send(request: ApiRequest, token: string | undefined): Promise<Outcome> {
+  const outcome = await exchange(request, token);
+  noteReach(outcome.error?.status !== 0);
+  return outcome;
 }

@@ -1,23 +1,30 @@
 import type {
+  Account,
   ChangePinRequest,
   CustomerSignInRequest,
   SetupRequest,
   SignIn,
   StaffSignInRequest,
 } from '@portal/contract';
-import { api, type QueryRequest } from './api';
-
-const post =
-  (url: string) =>
-  (data: object): QueryRequest => ({ url, method: 'POST', data });
+import { api } from './api';
+import { accountRead } from './session';
+import { postTo } from './staff-requests';
 
 export const authApi = api.injectEndpoints({
   endpoints: build => ({
     customerSignIn: build.mutation<SignIn, CustomerSignInRequest>({
-      query: post('/auth/customer'),
+      query: postTo('/auth/customer'),
     }),
-    staffSignIn: build.mutation<SignIn, StaffSignInRequest>({ query: post('/auth/staff') }),
-    setUp: build.mutation<SignIn, SetupRequest>({ query: post('/setup') }),
-    changePin: build.mutation<unknown, ChangePinRequest>({ query: post('/auth/pin') }),
+    staffSignIn: build.mutation<SignIn, StaffSignInRequest>({ query: postTo('/auth/staff') }),
+    me: build.query<Account, void>({
+      query: () => ({ url: '/me', save: false }),
+      providesTags: ['Staff'],
+      async onQueryStarted(_arg, { dispatch, queryFulfilled }) {
+        const reply = await queryFulfilled.catch(() => undefined);
+        if (reply) dispatch(accountRead(reply.data));
+      },
+    }),
+    setUp: build.mutation<SignIn, SetupRequest>({ query: postTo('/setup') }),
+    changePin: build.mutation<unknown, ChangePinRequest>({ query: postTo('/auth/pin') }),
   }),
 });

@@ -1,5 +1,9 @@
-import { readStored, writeStored } from '../platform/storage';
+import { Platform } from 'react-native';
 import { storageKey } from '../config/storage-keys';
+import { readStored, writeStored } from '../platform/storage';
+import { tabStorage } from '../platform/tab-storage';
+import type { SavedReads } from './saved-reads';
+import type { Session } from './session';
 import type { AppStore, RootState } from './store';
 
 /** Replies to writes, which carry one-time PINs, live in the `api` slice and are never saved. */
@@ -7,20 +11,43 @@ const SAVED_SLICES = [
   'session',
   'preferences',
   'portal',
-  'savedReads',
+  'savedReceipts',
   'transferDraft',
   'staffChoices',
 ] as const;
+
+const READS = storageKey('savedReads');
+
+/** Staff read about other people, often on a shared computer, so a browser keeps that per tab. */
+function readsGoWithTab(session: Session | null): boolean {
+  return Platform.OS === 'web' && session?.account.role !== 'customer';
+}
+
+/** Writes one place and empties the other, which may hold an earlier account's. */
+function saveReads(session: Session | null, reads: SavedReads | null): void {
+  const inTab = readsGoWithTab(session);
+  tabStorage.write(READS, inTab ? reads : null);
+  void writeStored(READS, inTab ? null : reads);
+}
+
+async function loadReads(session: Session): Promise<SavedReads> {
+  const ownerId = session.account.id;
+  const reads = readsGoWithTab(session)
+    ? tabStorage.read<SavedReads>(READS)
+    : await readStored<SavedReads>(READS);
+  if (reads?.ownerId === ownerId) return reads;
+  saveReads(session, null);
+  return { ownerId, entries: [] };
+}
 
 export async function loadSavedState(): Promise<Partial<RootState>> {
   const slices = await Promise.all(
     SAVED_SLICES.map(async name => [name, await readStored(storageKey(name))] as const),
   );
   const state: Partial<RootState> = Object.fromEntries(slices.filter(([, value]) => value));
-  const ownerId = state.session?.account?.id;
-  if (!ownerId) return { ...state, session: null, savedReads: null };
-  const ownReads = state.savedReads?.ownerId === ownerId;
-  return ownReads ? state : { ...state, savedReads: { ownerId, entries: [] } };
+  if (state.session?.account?.id) return { ...state, savedReads: await loadReads(state.session) };
+  saveReads(null, null);
+  return { ...state, session: null, savedReads: null };
 }
 
 export function keepStateSaved(store: AppStore): void {
@@ -29,6 +56,7 @@ export function keepStateSaved(store: AppStore): void {
     const state = store.getState();
     for (const name of SAVED_SLICES)
       if (state[name] !== saved[name]) void writeStored(storageKey(name), state[name]);
+    if (state.savedReads !== saved.savedReads) saveReads(state.session, state.savedReads);
     saved = state;
   });
 }

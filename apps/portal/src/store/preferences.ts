@@ -8,13 +8,18 @@ export interface Preferences {
   language: LanguageChoice;
 }
 
-const initialState: Preferences = { theme: 'system', language: 'system' };
+interface Choices extends Preferences {
+  /** The offer to add the web app to the home screen was turned down. */
+  homeScreenDeclined?: boolean;
+}
+
+const initialState: Choices = { theme: 'system', language: 'system' };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
-    preferencesChanged: (preferences, { payload }: PayloadAction<Partial<Preferences>>) => ({
+    preferencesChanged: (preferences, { payload }: PayloadAction<Partial<Choices>>) => ({
       ...preferences,
       ...payload,
     }),

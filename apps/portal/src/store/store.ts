@@ -12,6 +12,7 @@ import { forgetAccount } from './forget-account';
 import { portalSlice } from './portal';
 import { preferencesSlice } from './preferences';
 import { savedReadsSlice } from './saved-reads';
+import { savedReceiptsSlice } from './saved-receipts';
 import { lastSignOutSlice, sessionSlice } from './session';
 import { staffChoicesSlice } from './staff-choices';
 import { transferDraftSlice } from './transfer-draft';
@@ -23,6 +24,7 @@ const reducer = combineSlices(
   preferencesSlice,
   portalSlice,
   savedReadsSlice,
+  savedReceiptsSlice,
   transferDraftSlice,
   staffChoicesSlice,
   decisionsSlice,
@@ -30,7 +32,7 @@ const reducer = combineSlices(
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
-export type AppThunk = ThunkAction<void, RootState, undefined, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, undefined, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createStore(preloadedState: Partial<RootState> = {}): AppStore {

@@ -17,7 +17,7 @@ export function installable(): Plugin[] {
       buildPlugins: { vite: [{ name: 'quiet', config: () => ({ logLevel: 'warn' }) }] },
       rollupFormat: 'iife',
       globPatterns: ['index.html', 'assets/*.{js,woff2,png}'],
-      // The PDF viewer outweighs the rest together, and is of no use without a connection.
+      // The PDF viewer outweighs the rest together, so it is cached only once it is used.
       globIgnores: ['assets/pdf*'],
     },
     manifest: {

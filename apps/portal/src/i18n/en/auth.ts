@@ -14,6 +14,7 @@ export default {
     pin: 'PIN',
     pinHint: 'First time? Use your one-time PIN.',
     forgot: 'Lost your code or PIN? Your branch can help.',
+    call: 'Call {{name}}: {{phone}}',
   },
   staff: {
     title: 'Staff sign-in',

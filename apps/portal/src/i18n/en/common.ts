@@ -39,6 +39,7 @@ export default {
   },
   error: {
     offline: "You're offline. Try again.",
+    backOnline: 'The connection is back. This was not confirmed, so try again.',
     server: 'The server could not answer. Try again in a moment.',
     loadTitle: 'This could not be loaded',
     offlineTitle: 'No connection',
@@ -51,6 +52,15 @@ export default {
     offline: 'Offline. Last updated {{when}}',
     failed: 'Could not refresh. Last updated {{when}}',
     today: 'today, {{time}}',
+  },
+  homeScreen: {
+    offer:
+      'Safari signs you out after a week away. To stay signed in, press Share, then Add to Home Screen (or Dock), and sign in there.',
+    decline: 'Not now',
+  },
+  receiptNow: {
+    replaced: 'That receipt was replaced. This is the new one, {{number}}.',
+    voided: 'Receipt {{number}} has been voided, and is marked so.',
   },
   discard: {
     title: 'Discard your changes?',

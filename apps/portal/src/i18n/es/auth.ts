@@ -17,6 +17,7 @@ export default {
     pin: 'PIN',
     pinHint: '¿Es tu primera vez? Usa tu PIN temporal.',
     forgot: '¿Perdiste tu código o tu PIN? Tu sucursal puede ayudarte.',
+    call: 'Llamar a {{name}}: {{phone}}',
   },
   staff: {
     title: 'Ingreso del personal',

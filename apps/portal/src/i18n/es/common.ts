@@ -42,6 +42,7 @@ export default {
   },
   error: {
     offline: 'No tienes conexión. Inténtalo de nuevo.',
+    backOnline: 'Volvió la conexión. Esto no se confirmó: inténtalo de nuevo.',
     server: 'El servidor no pudo responder. Inténtalo de nuevo en un momento.',
     loadTitle: 'No se pudo cargar',
     offlineTitle: 'Sin conexión',
@@ -54,6 +55,15 @@ export default {
     offline: 'Sin conexión. Datos: {{when}}',
     failed: 'No se pudo actualizar. Actualizado: {{when}}',
     today: 'hoy, {{time}}',
+  },
+  homeScreen: {
+    offer:
+      'Safari cierra tu sesión tras una semana sin entrar. Para evitarlo, pulsa Compartir, luego Agregar a Inicio (o al Dock), e ingresa allí.',
+    decline: 'Ahora no',
+  },
+  receiptNow: {
+    replaced: 'Ese recibo fue reemplazado. Este es el nuevo, {{number}}.',
+    voided: 'El recibo {{number}} fue anulado y lleva esa marca.',
   },
   discard: {
     title: '¿Descartar los cambios?',

@@ -1,13 +1,5 @@
 import { Appearance } from 'react-native';
+import type { ApplyChrome } from './types';
 
-export interface Chrome {
-  choice: 'system' | 'light' | 'dark';
-  scheme: 'light' | 'dark';
-  language: string;
-  colours: { page: string; surface: string; brand: string };
-}
-
-/** Dresses what the system draws around the app: keyboards, pickers, scroll bars. */
-export function applyChrome({ choice }: Chrome): void {
+export const applyChrome: ApplyChrome = ({ choice }) =>
   Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
-}

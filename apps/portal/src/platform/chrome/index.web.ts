@@ -1,10 +1,10 @@
-import type { Chrome } from '.';
+import type { ApplyChrome } from './types';
 
-export function applyChrome({ scheme, language, colours }: Chrome): void {
+export const applyChrome: ApplyChrome = ({ scheme, language, colours }) => {
   const page = document.documentElement;
   page.lang = language;
   page.style.colorScheme = scheme;
   page.style.background = colours.page;
   page.style.setProperty('--focus', colours.brand);
   document.querySelector('meta[name=theme-color]')?.setAttribute('content', colours.surface);
-}
+};

@@ -1,6 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import type { CopyText } from './types';
 
-export async function copyText(text: string): Promise<boolean> {
+export const copyText: CopyText = async text => {
   Clipboard.setString(text);
   return true;
-}
+};

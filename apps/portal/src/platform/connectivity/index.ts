@@ -1,4 +1,4 @@
-/** Phones have no such event without another library; their next poll finds the network. */
-export function onReconnect(_handler: () => void): () => void {
-  return () => undefined;
-}
+import type { OnReconnect } from './types';
+
+/** Phones have no such event without another library; their next read finds the network. */
+export const onReconnect: OnReconnect = () => () => undefined;

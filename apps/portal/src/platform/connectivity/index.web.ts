@@ -1,4 +1,6 @@
-export function onReconnect(handler: () => void): () => void {
+import type { OnReconnect } from './types';
+
+export const onReconnect: OnReconnect = handler => {
   window.addEventListener('online', handler);
   return () => window.removeEventListener('online', handler);
-}
+};

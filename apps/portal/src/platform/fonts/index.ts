@@ -1,9 +1,4 @@
-import type { TextStyle } from 'react-native';
-
-export type Fonts = Record<
-  'regular' | 'semibold' | 'bold',
-  Pick<TextStyle, 'fontFamily' | 'fontWeight'>
->;
+import type { Fonts } from './types';
 
 /** Android finds a bundled font by its file name and iOS by its PostScript name; these are both. */
 export const fonts: Fonts = {

@@ -1,4 +1,4 @@
-import type { Fonts } from '.';
+import type { Fonts } from './types';
 
 const fontFamily = 'Inter, system-ui, sans-serif';
 

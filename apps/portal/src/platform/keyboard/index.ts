@@ -1,18 +1,11 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import {
-  Keyboard,
-  Platform,
-  TextInput,
-  type ScrollView,
-  type ScrollViewProps,
-  type View,
-} from 'react-native';
+import { Keyboard, Platform, TextInput, type ScrollView, type View } from 'react-native';
+import type { UseFieldInView, UseKeyboardOpen } from './types';
 
 /** Room for the label above a field and for its hint or error below. */
 const MARGIN = 44;
 
-/** For a ScrollView that shrinks above the keyboard, which can leave the focused field out of view. */
-export function useFieldInView(): ScrollViewProps & { ref?: RefObject<ScrollView | null> } {
+export const useFieldInView: UseFieldInView = () => {
   const ref = useRef<ScrollView>(null);
   const offset = useRef(0);
   const content = useRef<View>(null);
@@ -31,9 +24,9 @@ export function useFieldInView(): ScrollViewProps & { ref?: RefObject<ScrollView
       );
     },
   };
-}
+};
 
-export function useKeyboardOpen(): boolean {
+export const useKeyboardOpen: UseKeyboardOpen = () => {
   const [open, setOpen] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     const when = Platform.OS === 'ios' ? 'Will' : 'Did';
@@ -44,4 +37,4 @@ export function useKeyboardOpen(): boolean {
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
   return open;
-}
+};

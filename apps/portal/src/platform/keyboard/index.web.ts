@@ -1,5 +1,5 @@
-import type * as Phone from '.';
+import type { UseFieldInView, UseKeyboardOpen } from './types';
 
 // A browser keeps the focused field in view by itself.
-export const useFieldInView: typeof Phone.useFieldInView = () => ({});
-export const useKeyboardOpen: typeof Phone.useKeyboardOpen = () => false;
+export const useFieldInView: UseFieldInView = () => ({});
+export const useKeyboardOpen: UseKeyboardOpen = () => false;

@@ -1,6 +1,5 @@
 import { Linking } from 'react-native';
+import type { OpenAddress } from './types';
 
-/** Hands a page or a `tel:` number to the system. A tablet with no dialler does nothing. */
-export function openAddress(url: string): void {
-  Linking.openURL(url).catch(() => undefined);
-}
+// A tablet with no dialler does nothing.
+export const openAddress: OpenAddress = url => void Linking.openURL(url).catch(() => undefined);

@@ -1,3 +1,3 @@
-export function openAddress(url: string): void {
-  window.location.assign(url);
-}
+import type { OpenAddress } from './types';
+
+export const openAddress: OpenAddress = url => window.location.assign(url);

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, type RefreshControlProps } from 'react-native';
-
-export type PullToRefreshProps = RefreshControlProps & { colour: string };
+import { RefreshControl } from 'react-native';
+import type { PullToRefreshProps } from './types';
 
 /** For a scroll view's `refreshControl`. */
 export function PullToRefresh({ colour, ...control }: PullToRefreshProps): ReactNode {

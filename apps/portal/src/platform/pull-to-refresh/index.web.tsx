@@ -1,6 +1,6 @@
 import { type ReactNode, type TouchEvent, useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import type { PullToRefreshProps } from '.';
+import type { PullToRefreshProps } from './types';
 
 const TRIGGER = 56;
 

@@ -1,1 +1,4 @@
-export { randomUUID as randomId } from 'expo-crypto';
+import { randomUUID } from 'expo-crypto';
+import type { RandomId } from './types';
+
+export const randomId: RandomId = randomUUID;

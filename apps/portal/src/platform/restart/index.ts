@@ -1,4 +1,4 @@
+import type { RestartApp } from './types';
+
 /** A phone holds all of its code, so drawing again is the whole restart. */
-export function restartApp(redraw: () => void): void {
-  redraw();
-}
+export const restartApp: RestartApp = redraw => redraw();

@@ -1,4 +1,4 @@
+import type { RestartApp } from './types';
+
 /** A browser remembers a failed `import()` until the page is loaded again. */
-export function restartApp(_redraw: () => void): void {
-  window.location.reload();
-}
+export const restartApp: RestartApp = () => window.location.reload();

@@ -1,4 +1,4 @@
-import type { View } from 'react-native';
+import type { Reveal } from './types';
 
-/** Scrolls a view into sight after a key has selected it. Phones have no such keys. */
-export function reveal(_view: View | null): void {}
+// Phones have no such keys.
+export const reveal: Reveal = () => undefined;

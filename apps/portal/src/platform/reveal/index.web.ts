@@ -1,5 +1,4 @@
-import type { View } from 'react-native';
+import type { Reveal } from './types';
 
-export function reveal(view: View | null): void {
+export const reveal: Reveal = view =>
   (view as HTMLElement | null)?.scrollIntoView({ block: 'nearest' });
-}

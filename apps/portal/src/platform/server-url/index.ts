@@ -1,3 +1,4 @@
 import { brand } from '../../config/brand';
+import type { ServerUrl } from './types';
 
-export const serverUrl: string = brand.serverUrl;
+export const serverUrl: ServerUrl = brand.serverUrl;

@@ -1,1 +1,3 @@
-export const serverUrl: string = window.location.origin;
+import type { ServerUrl } from './types';
+
+export const serverUrl: ServerUrl = window.location.origin;

@@ -2,27 +2,30 @@ import { customerSignInRequest } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/field';
-import { Text } from '../../components/text';
 import { useForm } from '../../hooks/use-form';
 import { useLockout } from '../../hooks/use-lockout';
 import { useAppDispatch } from '../../hooks/use-store';
 import { authApi } from '../../store/auth-api';
 import { signedIn } from '../../store/session';
+import { BranchHelp } from './branch-help';
 import { FormPage } from './form-page';
 import { PinField } from './pin-field';
-import { holdTypedPin } from './typed-pin';
+import type { AuthScreenProps } from './routes';
+import { holdSignIn } from './typed-sign-in';
 
-export default function CustomerSignInScreen(): ReactNode {
+export default function CustomerSignInScreen({
+  route,
+}: AuthScreenProps<'CustomerSignIn'>): ReactNode {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
   const [signIn] = authApi.useCustomerSignInMutation();
   const { secondsLeft, watch } = useLockout();
   const form = useForm({
-    defaults: { code: '', pin: '' },
+    defaults: { code: String(route.params?.code ?? ''), pin: '' },
     schema: customerSignInRequest,
     async onSubmit(request) {
       const session = await watch(signIn(request).unwrap());
-      holdTypedPin(session.mustChangePin ? request.pin : '');
+      holdSignIn(session.mustChangePin ? request : undefined);
       dispatch(signedIn(session));
     },
   });
@@ -33,11 +36,7 @@ export default function CustomerSignInScreen(): ReactNode {
       intro={t('customer.intro')}
       submitLabel={t('signIn')}
       {...{ form, secondsLeft }}
-      below={
-        <Text variant="detail" tone="quiet" align="center">
-          {t('customer.forgot')}
-        </Text>
-      }
+      below={<BranchHelp />}
     >
       <Field
         label={t('customer.code')}

@@ -36,7 +36,8 @@ export function FormPage(props: FormPageProps): ReactNode {
   const submit = <Button label={submitLabel} busy={form.submitting} onPress={form.submit} />;
   return (
     <Page hideTitle title={title} footer={typing && submit}>
-      <Column gap={space.l} style={styles.column}>
+      {/* On the web this role makes a real form, which password managers look for. */}
+      <Column role="form" aria-label={title} gap={space.l} style={styles.column}>
         <Column gap={space.s} style={styles.head}>
           <IconDisc name={icon} size={56} />
           <Text variant="title" level={1} align="center">

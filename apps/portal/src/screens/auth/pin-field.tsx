@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
 import { Field, type FieldProps } from '../../components/field';
 
-export function PinField(props: FieldProps): ReactNode {
+/** It has no `maxLength`, which would cut a pasted `123 456` short before its space is dropped. */
+export function PinField({ onChange, ...props }: FieldProps): ReactNode {
   return (
-    <Field secret inputMode="numeric" maxLength={6} autoComplete="current-password" {...props} />
+    <Field
+      secret
+      inputMode="numeric"
+      autoComplete="current-password"
+      {...props}
+      onChange={text => onChange(text.replace(/[\s-]/g, ''))}
+    />
   );
 }

@@ -2,7 +2,8 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type AuthScreens = {
   Welcome: undefined;
-  CustomerSignIn: undefined;
+  /** A slip's QR code carries the customer's code. */
+  CustomerSignIn: { code?: string } | undefined;
   StaffSignIn: undefined;
   Setup: undefined;
 };

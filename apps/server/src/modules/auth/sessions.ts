@@ -1,12 +1,10 @@
-import type { Account, Instant, SignIn } from '@portal/contract';
+import { type Account, type Instant, SIGN_IN_MINUTES, type SignIn } from '@portal/contract';
 import { minutesAfter } from '../../adapters/clock';
 import { randomToken, sha256 } from '../../adapters/secrets';
 import { prepared } from '../../db/prepared';
 import type { Db, Trx } from '../../db/types';
 import type { Caller } from '../caller';
 import { branchIdsOf } from './staff-accounts';
-
-const LIFETIME_MINUTES = { customer: 30 * 24 * 60, staff: 12 * 60 };
 
 export async function startSession(
   trx: Trx,
@@ -16,7 +14,7 @@ export async function startSession(
 ): Promise<SignIn> {
   const ownerType = account.role === 'customer' ? 'customer' : 'staff';
   const token = randomToken();
-  const expiresAt = minutesAfter(now, LIFETIME_MINUTES[ownerType]);
+  const expiresAt = minutesAfter(now, SIGN_IN_MINUTES[ownerType]);
   await trx
     .insertInto('sessions')
     .values({ tokenHash: sha256(token), ownerType, ownerId: account.id, expiresAt })

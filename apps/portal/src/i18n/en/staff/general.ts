@@ -6,6 +6,11 @@ export default {
   inCredit: '{{amount}} in credit',
   notInList: 'This is not in the list',
   optional: 'Optional.',
+  outdated: {
+    field: 'Someone changed this meanwhile. It now shows their value.',
+    overTyped:
+      'Someone changed this meanwhile. It now shows their value. You had entered “{{typed}}”.',
+  },
   saved: 'Saved',
   ownersOnly: {
     title: 'Owners only',

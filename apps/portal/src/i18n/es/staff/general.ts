@@ -9,6 +9,11 @@ export default {
   inCredit: '{{amount}} a favor',
   notInList: 'Esto no está en la lista',
   optional: 'Opcional.',
+  outdated: {
+    field: 'Alguien cambió esto mientras tanto. Ahora muestra su valor.',
+    overTyped:
+      'Alguien cambió esto mientras tanto. Ahora muestra su valor. Habías escrito «{{typed}}».',
+  },
   saved: 'Guardado',
   ownersOnly: {
     title: 'Solo propietarios',

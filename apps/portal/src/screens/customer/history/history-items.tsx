@@ -6,14 +6,14 @@ import { IconButton } from '../../../components/button';
 import { ListCard } from '../../../components/card';
 import { InvoiceRow } from '../../../components/invoice-row';
 import { PaymentRow } from '../../../components/payment-row';
-import { usePdf } from '../../../hooks/use-pdf';
+import { type Pdf, usePdf } from '../../../hooks/use-pdf';
+import { useReceiptPdf } from '../../../hooks/use-receipt-pdf';
 import { useFormat } from '../../../i18n/format';
 import { recordPath } from '../../../store/pay-api';
 import { size } from '../../../theme/theme';
 import { useCustomerNavigation } from '../routes';
 
-function Download({ path, name, label }: Record<'path' | 'name' | 'label', string>): ReactNode {
-  const { download, busy } = usePdf(path, name);
+function Download({ pdf: { download, busy }, label }: { pdf: Pdf; label: string }): ReactNode {
   return (
     <IconButton filled icon="download" label={label} busy={Boolean(busy)} onPress={download} />
   );
@@ -24,12 +24,9 @@ export function PaymentItem({ payment }: { payment: Payment }): ReactNode {
   const format = useFormat();
   const navigation = useCustomerNavigation();
   const { id, receiptId, createdAt } = payment;
+  const pdf = useReceiptPdf({ id: receiptId ?? '', paymentId: id, voided: false });
   const download = receiptId !== null && (
-    <Download
-      path={recordPath('receipts', receiptId, 'pdf')}
-      name={t('file.receipt', { number: payment.transferDate ?? createdAt.slice(0, 10) })}
-      label={t('history.downloadReceipt', { day: format.date(createdAt) })}
-    />
+    <Download pdf={pdf} label={t('history.downloadReceipt', { day: format.date(createdAt) })} />
   );
   return (
     <ListCard>
@@ -46,13 +43,8 @@ export function InvoiceItem({ invoice }: { invoice: Invoice }): ReactNode {
   const { t } = useTranslation('pay');
   const navigation = useCustomerNavigation();
   const { id, number } = invoice;
-  const download = (
-    <Download
-      path={recordPath('invoices', id, 'pdf')}
-      name={t('file.invoice', { number })}
-      label={t('history.downloadInvoice', { number })}
-    />
-  );
+  const pdf = usePdf(recordPath('invoices', id, 'pdf'), t('file.invoice', { number }));
+  const download = <Download pdf={pdf} label={t('history.downloadInvoice', { number })} />;
   return (
     <ListCard>
       <InvoiceRow

@@ -6,13 +6,11 @@ import { Page } from '../../../components/page';
 import { PageTabs } from '../../../components/page-tabs';
 import { PagedList } from '../../../components/paged-list';
 import type { EmptyProps } from '../../../components/states';
-import { usePagedRead } from '../../../hooks/use-read';
-import { creditsApi } from '../../../store/credits-api';
-import { payApi } from '../../../store/pay-api';
 import type { CustomerScreenProps } from '../routes';
 import { InvoiceItem, PaymentItem } from './history-items';
 import { STATUSES, StatusFilter } from './status-filter';
 import { SummaryCard } from './summary-card';
+import { useHistory } from './use-history';
 
 const TABS = ['payments', 'invoices', 'credits'] as const;
 
@@ -21,13 +19,7 @@ export default function HistoryScreen(props: CustomerScreenProps<'History'>): Re
   const { t } = useTranslation(['pay', 'credits']);
   const tab = TABS.find(one => one === route.params?.tab) ?? 'payments';
   const status = STATUSES.find(one => one === route.params?.status);
-  const payments = usePagedRead(
-    payApi.endpoints.payments,
-    { status },
-    { skip: tab !== 'payments' },
-  );
-  const invoices = usePagedRead(payApi.endpoints.invoices, undefined, { skip: tab !== 'invoices' });
-  const credits = usePagedRead(creditsApi.endpoints.adjustments, {}, { skip: tab !== 'credits' });
+  const { payments, invoices, credits, home } = useHistory(tab, status);
   const filter = (next: typeof status): void => navigation.setParams({ status: next });
 
   const noPayments: EmptyProps = status
@@ -56,7 +48,7 @@ export default function HistoryScreen(props: CustomerScreenProps<'History'>): Re
       {tab === 'credits' && (
         <PagedList
           read={credits}
-          header={<SummaryCard />}
+          header={<SummaryCard home={home} />}
           renderItem={adjustment => (
             <ListCard>
               <AdjustmentRow adjustment={adjustment} />
@@ -69,7 +61,7 @@ export default function HistoryScreen(props: CustomerScreenProps<'History'>): Re
         <PagedList
           key="invoices"
           read={invoices}
-          header={<SummaryCard />}
+          header={<SummaryCard home={home} />}
           renderItem={invoice => <InvoiceItem invoice={invoice} />}
           empty={{
             icon: 'file-text',
@@ -82,7 +74,7 @@ export default function HistoryScreen(props: CustomerScreenProps<'History'>): Re
         <PagedList
           key={status}
           read={payments}
-          header={<SummaryCard />}
+          header={<SummaryCard home={home} />}
           renderItem={payment => <PaymentItem payment={payment} />}
           empty={noPayments}
         />

@@ -1,16 +1,17 @@
+import type { Home } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/card';
 import { DetailRow } from '../../../components/detail-row';
-import { useHome } from '../../../hooks/use-home';
+
 import { useFormat } from '../../../i18n/format';
 import { onItsWay } from '../amounts';
 
 /** Where the lists below leave the account. */
-export function SummaryCard(): ReactNode {
+export function SummaryCard({ home }: { home: Home | undefined }): ReactNode {
   const { t } = useTranslation(['pay', 'home']);
   const format = useFormat();
-  const home = useHome().data;
+
   if (!home) return null;
   const inCredit = home.balance < 0;
   const waiting = onItsWay(home);

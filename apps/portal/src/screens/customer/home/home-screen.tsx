@@ -14,6 +14,7 @@ import { useSavedView } from '../../../hooks/use-saved-view';
 import { useAppSelector } from '../../../hooks/use-store';
 import { homeApi } from '../../../store/home-api';
 import { space } from '../../../theme/theme';
+import { HomeScreenOffer } from '../home-screen-offer';
 import { NoticePermissionBanner } from '../notice-permission-banner';
 import { LastPaymentsCard, OpenInvoicesCard } from './activity-cards';
 import { BalanceCard } from './balance-card';
@@ -48,6 +49,7 @@ function Standing({ home, read }: { home: Home; read: Read<Home> }): ReactNode {
         </LazyPart>
       )}
       <NoticePermissionBanner />
+      <HomeScreenOffer />
       <OpenInvoicesCard home={home} />
       <LastPaymentsCard home={home} />
     </Column>

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../components/button';
 import { Text } from '../../../components/text';
 import { useHome } from '../../../hooks/use-home';
-import { usePdfBytes } from '../../../hooks/use-pdf';
-import { recordPath } from '../../../store/pay-api';
+import { useReceiptBytes } from '../../../hooks/use-receipt-pdf';
 import PaySheet from '../card/pay-sheet';
 import UnfinishedCheckout from '../card/unfinished-checkout';
 import { ReceiptButtons } from '../receipt/receipt-buttons';
@@ -30,8 +29,9 @@ function BackHome(): ReactNode {
 }
 
 function KeepReceipt({ receipt }: { receipt: Receipt }): ReactNode {
-  const { data } = usePdfBytes(recordPath('receipts', receipt.id, 'pdf'));
-  return <ReceiptButtons receipt={receipt} bytes={data} />;
+  // Loaded ahead, since Safari refuses a share that starts long after the press.
+  useReceiptBytes(receipt);
+  return <ReceiptButtons receipt={receipt} />;
 }
 
 function Correct({ payment, home }: StepProps): ReactNode {

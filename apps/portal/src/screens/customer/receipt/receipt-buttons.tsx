@@ -2,19 +2,11 @@ import type { Receipt } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/button';
-import { usePdf } from '../../../hooks/use-pdf';
-import { recordPath } from '../../../store/pay-api';
+import { useReceiptPdf } from '../../../hooks/use-receipt-pdf';
 
-interface ReceiptButtonsProps {
-  receipt: Receipt;
-  /** The PDF, once it has been fetched. */
-  bytes: ArrayBuffer | undefined;
-}
-
-export function ReceiptButtons({ receipt, bytes }: ReceiptButtonsProps): ReactNode {
+export function ReceiptButtons({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation('pay');
-  const name = t('file.receipt', { number: receipt.number });
-  const { download, share, busy } = usePdf(recordPath('receipts', receipt.id, 'pdf'), name, bytes);
+  const { download, share, busy } = useReceiptPdf(receipt);
   return (
     <ButtonRow
       buttons={[

@@ -5,24 +5,20 @@ import { Banner } from '../../../components/banner';
 import { Card } from '../../../components/card';
 import { Page } from '../../../components/page';
 import { Loaded } from '../../../components/states';
-import { usePdfBytes } from '../../../hooks/use-pdf';
-import { useRead } from '../../../hooks/use-read';
+import { POLL_MS, useRead } from '../../../hooks/use-read';
+import { useReceiptBytes } from '../../../hooks/use-receipt-pdf';
 import { PdfPreview } from '../../../platform/pdf';
-import { payApi, recordPath } from '../../../store/pay-api';
+import { payApi } from '../../../store/pay-api';
 import type { CustomerScreenProps } from '../routes';
 import { CodeRow } from './code-row';
 import { ReceiptButtons } from './receipt-buttons';
 
 function ReceiptPage({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation('pay');
-  const pdf = usePdfBytes(recordPath('receipts', receipt.id, 'pdf'), receipt.voided);
+  const pdf = useReceiptBytes(receipt);
   const title = t('receipt.numbered', { number: receipt.number });
   return (
-    <Page
-      title={title}
-      scroll={false}
-      footer={<ReceiptButtons receipt={receipt} bytes={pdf.data} />}
-    >
+    <Page title={title} scroll={false} footer={<ReceiptButtons receipt={receipt} />}>
       {receipt.voided && (
         <Banner tone="bad" message={t('receipt.voided', { reason: receipt.voidReason })} />
       )}
@@ -36,7 +32,7 @@ function ReceiptPage({ receipt }: { receipt: Receipt }): ReactNode {
 
 export default function ReceiptScreen({ route }: CustomerScreenProps<'Receipt'>): ReactNode {
   const { t } = useTranslation(['pay', 'device']);
-  const read = useRead(payApi.endpoints.receipt, route.params.id);
+  const read = useRead(payApi.endpoints.receipt, route.params.id, { pollMs: POLL_MS });
   if (read.data) return <ReceiptPage receipt={read.data} />;
   return (
     <Page title={t('receipt.title')}>

@@ -16,8 +16,6 @@ import { Column } from '../../../components/layout';
 import { Checkbox, Switch } from '../../../components/toggles';
 import { useAccount } from '../../../hooks/use-account';
 import type { FieldBinding } from '../../../hooks/use-form';
-import { useAppDispatch, useAppSelector } from '../../../hooks/use-store';
-import { signedIn } from '../../../store/session';
 import { adminApi } from '../../../store/staff-admin-api';
 import { useRecordForm } from '../parts/use-record-form';
 import { RecordForm, useRecordSaved } from './record-directory';
@@ -43,16 +41,6 @@ function BranchBoxes(props: FieldBinding<string[]> & { branches: Branch[] }): Re
   );
 }
 
-/** Keeps the name and role that the app shows in step when owners edit their own account. */
-function useOwnAccountEdited(): (member: Staff) => void {
-  const dispatch = useAppDispatch();
-  const session = useAppSelector(state => state.session);
-  return ({ id, displayName, role }) => {
-    if (session?.account.id === id)
-      dispatch(signedIn({ ...session, account: { id, name: displayName, role } }));
-  };
-}
-
 interface StaffFormProps {
   member: Staff | undefined;
   branches: Branch[];
@@ -63,7 +51,6 @@ export function StaffForm({ member, branches }: StaffFormProps): ReactNode {
   const [create] = adminApi.useCreateStaffMutation();
   const [edit] = adminApi.useEditStaffMutation();
   const ownId = useAccount()?.id;
-  const onEdited = useOwnAccountEdited();
   const form = useRecordForm({
     defaults: {
       displayName: member?.displayName ?? '',
@@ -78,7 +65,7 @@ export function StaffForm({ member, branches }: StaffFormProps): ReactNode {
     create: { schema: staffCreateRequest, send: input => create(input).unwrap() },
     edit: member && {
       schema: staffEditRequest,
-      send: async changes => onEdited(await edit({ id: member.id, ...changes }).unwrap()),
+      send: changes => edit({ id: member.id, ...changes }).unwrap(),
     },
     onSaved: useRecordSaved(),
   });

@@ -4,20 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '../../../components/field';
 import { showToast } from '../../../components/toast';
 import { useForm } from '../../../hooks/use-form';
+import { useSecretChange } from '../../../hooks/use-secret-change';
 import { adminApi } from '../../../store/staff-admin-api';
 import { FormScreen } from '../parts/form-screen';
 import type { StaffScreenProps } from '../routes';
 
 export default function PasswordScreen({ navigation }: StaffScreenProps<'Password'>): ReactNode {
   const { t } = useTranslation('staff');
-  const [change] = adminApi.useChangePasswordMutation();
+  const [send] = adminApi.useChangePasswordMutation();
+  const change = useSecretChange((currentPassword, newPassword) =>
+    send({ currentPassword, newPassword }).unwrap(),
+  );
   const form = useForm({
     defaults: { currentPassword: '', newPassword: '', repeated: '' },
     schema: changePasswordRequest,
     problems: ({ newPassword, repeated }) =>
       newPassword === repeated ? {} : { repeated: t('password.mismatch') },
-    async onSubmit(input) {
-      await change(input).unwrap();
+    async onSubmit({ currentPassword, newPassword }) {
+      await change(currentPassword, newPassword);
       showToast(t('password.changed'));
       navigation.goBack();
     },

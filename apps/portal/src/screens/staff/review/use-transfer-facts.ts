@@ -1,4 +1,4 @@
-import type { Evidence, PaymentDetail } from '@portal/contract';
+import type { PaymentDetail } from '@portal/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Read } from '../../../components/read';
 import { POLL_MS, useRead } from '../../../hooks/use-read';
@@ -19,12 +19,12 @@ export interface TransferFacts {
 /** What is loaded ahead is read again when its turn comes: the last decision may have changed it. */
 export function useTransferFacts(id: string, active: boolean): TransferFacts {
   const read = useRead(billingApi.endpoints.staffPayment, id, { pollMs: active ? POLL_MS : 0 });
-  const bank: Read<Evidence> = useRead(statementsApi.endpoints.evidence, id);
+  const bank = useRead(statementsApi.endpoints.evidence, id);
   const photo = useTransferPhoto(id);
 
   const due = useAppSelector(state => active && state.decisions.sendingId === null);
   const [activeSince, setActiveSince] = useState(Infinity);
-  const readAgain = useEffectEvent(() => [read, bank].forEach(one => one.refresh()));
+  const readAgain = useEffectEvent(() => [read, bank].forEach(one => one.readAgain()));
   useEffect(() => {
     setActiveSince(due ? Date.now() : Infinity);
     if (due) readAgain();

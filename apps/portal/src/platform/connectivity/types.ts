@@ -1,0 +1,2 @@
+/** Returns the function that stops listening. */
+export type OnReconnect = (handler: () => void) => () => void;

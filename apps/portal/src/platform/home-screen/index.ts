@@ -1,0 +1,3 @@
+import type { ForgetsUnlessAdded } from './types';
+
+export const forgetsUnlessAdded: ForgetsUnlessAdded = () => false;

@@ -1,0 +1,2 @@
+/** Unguessable, and fit for a header. */
+export type RandomId = () => string;

@@ -1,0 +1,2 @@
+/** The server's origin, with no closing slash. */
+export type ServerUrl = string;
