@@ -2,6 +2,7 @@ import { addDays, daysBetween } from '@portal/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { checkBooks } from '../../src/operations/check-books';
+import { expectTiesOut } from '../counter/tie-out';
 import { tableCalls } from '../spreadsheets/support';
 import { ok } from '../support/client';
 import { PIN } from '../support/seeding';
@@ -89,14 +90,18 @@ test.each([1, 2])(
     for (let step = 0; step < STEPS || (step < 2 * STEPS && untried().length); step++) {
       const name = world.pick(WEIGHTED);
       const customer = (world.customer = world.pick(world.customers));
+      const month = world.today.slice(0, 7);
       if (await ACTIONS[name][1](world)) done.add(name);
 
       expect(await checkBooks(world.portal.ctx.db), `step ${step}: ${name}`).toEqual([]);
+      if (!world.today.startsWith(month))
+        await expectTiesOut(world.owner, `from=${month}-01&to=${world.today}`);
       const home = await customer.api.read('/home');
       await expectPlainBalance(world, customer, home);
       customer.days.status(home.serviceStatus, world.today);
     }
     await world.portal.runJobs();
+    await expectTiesOut(world.owner, `from=${addDays(world.today, -90)}&to=${world.today}`, 200);
     for (const customer of world.customers)
       await customer.days.expectEachAccounted(FIRST_DUE_DATE, world.today);
     expect(untried()).toEqual([]);
