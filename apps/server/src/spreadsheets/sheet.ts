@@ -9,6 +9,7 @@ import {
   type SpreadsheetPreview,
   type SpreadsheetQuestion,
 } from '@portal/contract';
+import type { Message } from '../i18n/catalogue';
 import type { Reader, Text } from '../i18n/reader';
 import { eachPaced } from '../runtime/pace';
 import { markShownBy, readAmount } from './amounts';
@@ -137,7 +138,7 @@ export class Sheet<Field extends string> {
     return false;
   }
 
-  fault(row: SpreadsheetRow, field: Field, problem: Problem | Text): null {
+  fault(row: SpreadsheetRow, field: Field, problem: Problem | Text | Message): null {
     this.report(row, this.columns[field], problem);
     return null;
   }
@@ -192,10 +193,19 @@ export class Sheet<Field extends string> {
     return { row: row.number, column, value: this.shown(row.cells[at ?? -1]) };
   }
 
-  private report(row: SpreadsheetRow, at: number | undefined, problem: Problem | Text): void {
+  private report(
+    row: SpreadsheetRow,
+    at: number | undefined,
+    problem: Problem | Text | Message,
+  ): void {
     this.problemRows.add(row.number);
     if (this.problems.length >= SPREADSHEET_LIMITS.problemsShown) return;
-    const message = 'key' in problem ? this.reader.problem(problem) : this.reader.say(problem);
+    const message =
+      typeof problem === 'function'
+        ? problem(this.reader.words)
+        : 'key' in problem
+          ? this.reader.problem(problem)
+          : this.reader.say(problem);
     this.problems.push({ ...this.place(row, at), message });
   }
 
