@@ -14,6 +14,7 @@ const MARK = '<!-- The rest of this page is written by scripts/api-reference.ts.
 const WHO: Record<Access, string> = {
   public: 'anyone',
   anyToken: 'any token',
+  feedKey: 'a feed key',
   anyCustomer: 'customer, even with a one-time PIN',
   signedIn: 'customer or staff',
   customer: 'customer',

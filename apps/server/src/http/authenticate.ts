@@ -4,7 +4,7 @@ import type { Access } from '../modules/route';
 import { Refusal } from '../refusal';
 import type { Context } from '../runtime/context';
 
-const ROLES: Record<Exclude<Access, 'public'>, Caller['role'][]> = {
+const ROLES: Record<Exclude<Access, 'public' | 'feedKey'>, Caller['role'][]> = {
   anyToken: ['customer', 'branch_admin', 'owner'],
   signedIn: ['customer', 'branch_admin', 'owner'],
   anyCustomer: ['customer'],
@@ -19,7 +19,7 @@ export async function authenticate(
   access: Access,
   authorization = '',
 ): Promise<Caller | null> {
-  if (access === 'public') return null;
+  if (access === 'public' || access === 'feedKey') return null;
   const token = /^bearer (\S+)$/i.exec(authorization)?.[1];
   const caller = token ? await findCaller(ctx.db, ctx.clock.now(), token) : null;
   if (!caller) {

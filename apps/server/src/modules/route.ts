@@ -7,6 +7,8 @@ import type { Caller, CustomerCaller, StaffCaller } from './caller';
 /** Who may make a call, and the caller that its handler then gets. */
 interface Callers {
   public: null;
+  /** No sign-in will do. The handler gets its scope from the key, with `scopeOfKey`. */
+  feedKey: null;
   /** Any token, even one whose one-time PIN has not been replaced. */
   anyToken: Caller;
   /** A customer, even one whose one-time PIN has not been replaced. */

@@ -7,7 +7,17 @@ import { type Actor, uploadForm, useWorld, type World } from './world';
 
 type Outsider = keyof World['outsiders'];
 
-const NO_TOKEN = { stranger: 'not_signed_in', formerAdmin: 'not_signed_in' };
+const NO_TOKEN = {
+  stranger: 'not_signed_in',
+  formerAdmin: 'not_signed_in',
+  otherRouter: 'not_signed_in',
+};
+const NO_KEY = Object.fromEntries(
+  ['stranger', 'formerAdmin', 'newcomer', 'neighbour', 'otherAdmin'].map(who => [
+    who,
+    'not_signed_in',
+  ]),
+);
 const NO_PIN = { ...NO_TOKEN, newcomer: 'pin_change_required' };
 
 /** Whom each rule turns away before it looks at any record, and whom it is meant for. */
@@ -16,6 +26,7 @@ const RULES: Record<
   { refuses: Partial<Record<Outsider, string>>; for: (keyof World['insiders'])[] }
 > = {
   public: { refuses: {}, for: ['customer'] },
+  feedKey: { refuses: NO_KEY, for: ['router'] },
   anyToken: { refuses: NO_TOKEN, for: ['owner'] },
   anyCustomer: { refuses: { ...NO_TOKEN, otherAdmin: 'wrong_role' }, for: ['customer'] },
   signedIn: { refuses: NO_PIN, for: ['customer', 'admin'] },

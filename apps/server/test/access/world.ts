@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { raiseAlert } from '../../src/modules/cards/alerts';
-import { type Client, ok } from '../support/client';
+import { type Client, client, ok } from '../support/client';
 import { OWNER } from '../support/portal';
 import { PIN, samplePhoto, STAFF_PASSWORD, transferForm } from '../support/seeding';
 import { usePortal } from '../support/use-portal';
@@ -34,7 +34,10 @@ export async function useWorld() {
   const portal = await usePortal();
   const { owner, ctx } = portal;
   const branch = await portal.addBranch({ taxId: 'Private tax id', bankAccount: '7700 1122' });
-  const customer = await portal.addCustomer(branch, { name: 'Private Customer' });
+  const customer = await portal.addCustomer(branch, {
+    name: 'Private Customer',
+    routerUser: 'Private router',
+  });
   const admin = await portal.addAdmin([branch], { displayName: 'Private Admin' });
   const addInvoice = () => portal.addInvoice(customer, { description: 'Private charge' });
   const nextInvoice = async () => ({ amount: 2500, invoiceIds: [(await addInvoice()).id] });
@@ -109,6 +112,11 @@ export async function useWorld() {
   const targetIds: string[] = Object.values(target).map(record => record.id);
   const ownIds = [neighbour.id, newcomer.id, otherAdmin.id];
 
+  async function routerOf(branchId?: string) {
+    const { key } = ok(await owner.post('/feed-keys', { name: 'Router', branchId }));
+    return { api: client(portal.url, key) };
+  }
+
   async function allRows() {
     const rows: Record<string, unknown>[] = [];
     for (const { name } of await ctx.db.introspection.getTables())
@@ -124,6 +132,7 @@ export async function useWorld() {
     elsewhere: { branch: elsewhere, customer: otherCustomer, lookalike, deposit },
     outsiders: {
       stranger: { api: portal.stranger },
+      otherRouter: await routerOf(elsewhere.id),
       formerAdmin: { api: formerAdmin.api, secret: STAFF_PASSWORD },
       newcomer: {
         api: await portal.signIn(newcomer.code, newcomer.oneTimePin),
@@ -136,6 +145,7 @@ export async function useWorld() {
       customer: { api: customer.api, secret: PIN },
       admin: { api: admin.api, secret: STAFF_PASSWORD },
       owner: { api: owner, secret: OWNER.password },
+      router: await routerOf(),
     } satisfies Record<string, Actor>,
     /** What no outsider may be told. The neighbour shares the branch and the plan. */
     secretsFrom(outsider: string): string[] {

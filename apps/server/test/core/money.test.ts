@@ -106,7 +106,10 @@ test('another received amount needs a reason, and both amounts are kept', async 
 
 test('approval changes the service only when the reviewer asks', async () => {
   const { portal, owner, customer } = await useDebtor();
-  await owner.patch(`/customers/${customer.id}`, { serviceStatus: 'suspended' });
+  await owner.patch(`/customers/${customer.id}`, {
+    serviceStatus: 'suspended',
+    statusCause: 'unpaid',
+  });
   const second = await portal.addTransfer(customer);
   await portal.addApprovedTransfer(customer);
   expect((await owner.read('/customers?filter=reconnect')).items).toMatchObject([

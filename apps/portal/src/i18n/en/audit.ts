@@ -1,5 +1,6 @@
 import billing from './audit/billing';
 import core from './audit/core';
+import service from './audit/service';
 
 export default {
   none: 'Nothing has been done yet',
@@ -22,5 +23,6 @@ export default {
   areas: {
     billing,
     core,
+    service,
   },
 };

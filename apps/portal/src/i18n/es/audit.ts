@@ -1,6 +1,7 @@
 import type en from '../en/audit';
 import billing from './audit/billing';
 import core from './audit/core';
+import service from './audit/service';
 
 /** Model-translated. */
 export default {
@@ -23,5 +24,6 @@ export default {
   areas: {
     billing,
     core,
+    service,
   },
 } satisfies typeof en;

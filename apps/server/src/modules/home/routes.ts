@@ -1,5 +1,7 @@
 import { branchPhonesSchema, homeSchema } from '@portal/contract';
+import { readInstallation } from '../installation/queries';
 import { type Route, route } from '../route';
+import { dueDatesCalendar } from './calendar';
 import { readHome } from './read-home';
 
 export const homeRoutes: Route[] = [
@@ -10,6 +12,19 @@ export const homeRoutes: Route[] = [
     access: 'customer',
     returns: homeSchema,
     handle: ({ ctx, caller }) => readHome(ctx, caller.id),
+  }),
+  route({
+    method: 'GET',
+    url: '/home/calendar',
+    summary: "Download the caller's due dates as an iCalendar file",
+    access: 'customer',
+    returns: 'text/calendar',
+    async handle({ ctx, caller, reader, reply }) {
+      const home = await readHome(ctx, caller.id);
+      const calendar = dueDatesCalendar(home, await readInstallation(ctx.db), reader);
+      reply.header('content-disposition', 'attachment; filename="due-dates.ics"');
+      return calendar;
+    },
   }),
   route({
     method: 'GET',

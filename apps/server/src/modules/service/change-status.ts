@@ -10,7 +10,7 @@ import type { BranchRow } from '../../db/tables/branches';
 import type { CustomerRow } from '../../db/tables/customers';
 import type { Trx } from '../../db/types';
 import { invalid } from '../../refusal';
-import { audit } from '../audit/record';
+import { auditMany } from '../audit/record';
 import { lockBranch } from '../branches/lock';
 import type { StaffCaller } from '../caller';
 import { arrearsOf } from '../customers/arrears';
@@ -33,11 +33,11 @@ export function statedCause(change: NewStatus): StatusCause | undefined {
 /** With no cause stated, the earlier one stands, and someone with arrears is off for those. */
 function causeAfter(customer: CustomerRow, change: NewStatus, today: Day): StatusCause | null {
   if (change.serviceStatus === 'active') return null;
-  const late = customer.oldestDueDate !== null && customer.oldestDueDate < today;
-  const earlier = customer.statusCause;
-  if (customer.serviceStatus === change.serviceStatus) return statedCause(change) ?? earlier;
-  if (earlier && earlier !== 'unpaid') return statedCause(change) ?? earlier;
-  return statedCause(change) ?? (late ? 'unpaid' : null);
+  const { serviceStatus, statusCause: earlier, oldestDueDate } = customer;
+  const stated = statedCause(change);
+  if (stated) return stated;
+  if (serviceStatus === change.serviceStatus || (earlier && earlier !== 'unpaid')) return earlier;
+  return oldestDueDate !== null && oldestDueDate < today ? 'unpaid' : null;
 }
 
 /** Tells customers their new status and, where paying would undo it, how much is late by now. */
@@ -100,18 +100,19 @@ export async function changeStatuses(
     await announce(trx, now, branch, today, ids);
   }
 
-  for (const { customer, cause } of moves)
-    await audit(trx, now, {
+  await auditMany(
+    trx,
+    now,
+    moves.map(({ customer: { id, ...was }, cause }) => ({
       actorId: staff.id,
       action: 'customer.status',
-      entityId: customer.id,
-      before: {
-        serviceStatus: customer.serviceStatus,
-        statusCause: customer.statusCause ?? undefined,
-      },
+      entityId: id,
+      customerId: id,
+      before: { serviceStatus: was.serviceStatus, statusCause: was.statusCause ?? undefined },
       after: { serviceStatus, statusCause: cause ?? undefined },
       reason,
-    });
+    })),
+  );
 }
 
 /** Sets a locked customer's service status, or only why it is off. */

@@ -31,7 +31,9 @@ export function OpenInvoicesCard({ home }: { home: Home }): ReactNode {
       {hidden > 0 && (
         <ListRow
           title={t('moreInvoices', { count: hidden })}
-          onPress={() => navigation.navigate('HistoryTab', { screen: 'History' })}
+          onPress={() =>
+            navigation.navigate('HistoryTab', { screen: 'History', params: { tab: 'invoices' }, pop: true })
+          }
         />
       )}
     </Card>
@@ -48,7 +50,7 @@ export function LastPaymentsCard({ home }: { home: Home }): ReactNode {
       variant="plain"
       label={t('payments.seeAll')}
       style={styles.seeAll}
-      onPress={() => navigation.navigate('HistoryTab', { screen: 'History' })}
+      onPress={() => navigation.navigate('HistoryTab', { screen: 'History', params: {}, pop: true })}
     />
   );
   return (

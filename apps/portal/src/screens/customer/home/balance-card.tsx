@@ -13,7 +13,7 @@ import { Text } from '../../../components/text';
 import { useFormat } from '../../../i18n/format';
 import { space } from '../../../theme/theme';
 import { useCustomerNavigation } from '../routes';
-import { countdownOf, type PaymentNews, paymentNewsOf } from './standing';
+import { comingOf, countdownOf, type PaymentNews, paymentNewsOf } from './standing';
 
 const UnfinishedCheckout = lazy(() => import('../card/unfinished-checkout'));
 
@@ -46,6 +46,45 @@ function useMakeUp(home: Home): string | undefined {
     return t('balance.leftOf', { amount: format.money(invoice.amount, home) });
 }
 
+/** The due date, or what is late and what is coming, apart, when the balance has both. */
+function DueRows({ home }: { home: Home }): ReactNode {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const { nextDueDate, balance, openInvoices } = home;
+  const coming = comingOf(home);
+  if (!nextDueDate) return null;
+  if (!coming) {
+    const label = balance <= 0 ? 'nextDue' : openInvoices.length > 1 ? 'oldestDue' : 'due';
+    return <DetailRow label={t(`balance.${label}`)} value={format.day(nextDueDate)} />;
+  }
+  return (
+    <View>
+      <DetailRow
+        label={t('balance.lateSince', { day: format.day(nextDueDate) })}
+        value={format.money(home.arrears, home)}
+        tone="bad"
+      />
+      <DetailRow
+        label={t(coming.several ? 'balance.comingFrom' : 'balance.comingOn', {
+          day: format.day(coming.dueDate),
+        })}
+        value={format.money(coming.amount, home)}
+      />
+    </View>
+  );
+}
+
+function PaidUp({ home: { paidThrough, today, balance, nextBillDate } }: { home: Home }): ReactNode {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const until = paidThrough && paidThrough >= today && format.day(paidThrough, 'long');
+  const lines = [
+    until ? t('balance.paidUntil', { day: until }) : t('balance.nothingOwed'),
+    balance < 0 && nextBillDate && t('balance.creditNote'),
+  ];
+  return <Banner tone="good" message={lines.filter(Boolean).join(' ')} />;
+}
+
 interface BalanceCardProps {
   home: Home;
   spacing: CardSpacing;
@@ -63,7 +102,9 @@ export function BalanceCard({ home, spacing, onPayByCard }: BalanceCardProps): R
   const checkout = home.unsettledPayments.find(payment => payment.status === 'processing');
   const offerCard = home.cardAvailable && !checkout;
   const inCredit = home.balance < 0;
-  const dueLabel = !owes ? 'nextDue' : home.openInvoices.length > 1 ? 'oldestDue' : 'due';
+  const partlyLate = comingOf(home) !== null;
+  const toTransfer = (): void => navigation.navigate('Transfer');
+  const ahead = { variant: 'secondary', compact: true } as const;
   return (
     <Card spacing={spacing}>
       <View>
@@ -76,7 +117,10 @@ export function BalanceCard({ home, spacing, onPayByCard }: BalanceCardProps): R
               <Pill
                 icon={countdown.kind === 'late' ? 'alert-circle' : 'clock'}
                 tone={countdown.tone}
-                label={t(`countdown.${countdown.kind}`, { count: countdown.days })}
+                label={t(`countdown.${partlyLate ? 'partLate' : countdown.kind}`, {
+                  count: countdown.days,
+                  amount: format.money(home.arrears, home),
+                })}
               />
             </View>
           )}
@@ -97,10 +141,7 @@ export function BalanceCard({ home, spacing, onPayByCard }: BalanceCardProps): R
           )}
         </Row>
       </View>
-      <DetailRow
-        label={t(`balance.${dueLabel}`)}
-        value={home.nextDueDate && format.day(home.nextDueDate)}
-      />
+      <DueRows home={home} />
       {topNews && <News {...topNews} />}
       <View style={styles.actions}>
         {checkout && (
@@ -115,14 +156,19 @@ export function BalanceCard({ home, spacing, onPayByCard }: BalanceCardProps): R
               {
                 label: t(offerCard ? 'recordTransferBeside' : 'recordTransfer'),
                 variant: home.cardAvailable ? 'secondary' : 'primary',
-                onPress: () => navigation.navigate('Transfer'),
+                onPress: toTransfer,
               },
             ]}
           />
         ) : (
-          <Banner
-            tone="good"
-            message={t(inCredit ? 'balance.creditNote' : 'balance.nothingOwed')}
+          <PaidUp home={home} />
+        )}
+        {!owes && home.nextBillDate && (
+          <ButtonRow
+            buttons={[
+              offerCard && { ...ahead, label: t('payAhead.card'), onPress: onPayByCard },
+              { ...ahead, label: t('payAhead.transfer'), onPress: toTransfer },
+            ]}
           />
         )}
       </View>

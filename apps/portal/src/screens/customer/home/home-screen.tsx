@@ -19,6 +19,7 @@ import { NoticePermissionBanner } from '../notice-permission-banner';
 import { LastPaymentsCard, OpenInvoicesCard } from './activity-cards';
 import { BalanceCard } from './balance-card';
 import { Greeting } from './greeting';
+import { HelpCard } from './help-card';
 import { ServiceCard } from './service-card';
 
 const PaySheet = lazy(() => import('../card/pay-sheet'));
@@ -36,12 +37,12 @@ function Standing({ home, read }: { home: Home; read: Read<Home> }): ReactNode {
   // On a small phone the status, the balance and the buttons must fit beside whatever else is said.
   const short = useWindowDimensions().height < SHORT_BELOW;
   const crowded =
-    short && (home.serviceStatus !== 'active' || read.error !== undefined || isProcessing(home));
+    short && (home.serviceStatus !== 'active' || Boolean(home.outage) || home.balance <= 0 || read.error !== undefined || isProcessing(home));
   const spacing = crowded ? 'tight' : 'usual';
   return (
     <Column gap={crowded ? space.s + 2 : space.m + 2}>
       <Greeting name={home.customer.name} read={read} brief={crowded} />
-      <ServiceCard home={home} spacing={spacing} />
+      <ServiceCard home={home} fetchedAt={read.updatedAt} spacing={spacing} />
       <BalanceCard home={home} spacing={spacing} onPayByCard={() => setPaying(true)} />
       {paying && (
         <LazyPart>
@@ -52,6 +53,7 @@ function Standing({ home, read }: { home: Home; read: Read<Home> }): ReactNode {
       <HomeScreenOffer />
       <OpenInvoicesCard home={home} />
       <LastPaymentsCard home={home} />
+      <HelpCard home={home} />
     </Column>
   );
 }

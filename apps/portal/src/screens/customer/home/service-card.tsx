@@ -5,45 +5,68 @@ import { StyleSheet } from 'react-native';
 import { Card, type CardSpacing } from '../../../components/card';
 import { DetailRow } from '../../../components/detail-row';
 import { Icon } from '../../../components/icon';
+import { Pill } from '../../../components/pill';
 import { ServicePill } from '../../../components/status-pills';
 import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
+import { serverNow } from '../../../hooks/use-home';
+import { useNow } from '../../../hooks/use-now';
 import { useFormat } from '../../../i18n/format';
 import { space } from '../../../theme/theme';
 import { callBranch } from '../call-branch';
-import { reconnectionStep } from './standing';
+import { OutageNotice } from './outage-notice';
+import { comingOf, outageStage, reconnectionStep } from './standing';
 
-export function ServiceCard({ home, spacing }: { home: Home; spacing: CardSpacing }): ReactNode {
+function WhyOff({ home, status }: { home: Home; status: 'suspended' | 'cut_off' }): ReactNode {
   const { t } = useTranslation('home');
   const format = useFormat();
-  const { serviceStatus, plan, statusSince, today } = home;
-  const { phone } = home.branch;
+  const { statusSince, today } = home;
   const step = reconnectionStep(home);
-  const since = format.day(
-    statusSince,
-    statusSince.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full',
-  );
+  const day = format.day(statusSince, statusSince.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full');
   return (
-    <Card
-      title={t('service.title')}
-      action={<ServicePill status={serviceStatus} />}
-      spacing={spacing}
-    >
-      {serviceStatus !== 'active' && (
-        <Text
-          variant="label"
-          tone={step === 'pay' ? (serviceStatus === 'cut_off' ? 'bad' : 'warning') : 'text'}
-        >
-          {t(`service.since.${serviceStatus}`, { day: since })}{' '}
-          {t(`service.step.${step}`, { amount: format.money(home.balance, home) })}
-        </Text>
+    <Text variant="label" tone={step === 'pay' ? (status === 'cut_off' ? 'bad' : 'warning') : 'text'}>
+      {step !== 'not_installed' && `${t(`service.since.${status}`, { day })} `}
+      {t(`service.step.${step}`, { amount: format.money(home.arrears, home) })}
+    </Text>
+  );
+}
+
+interface ServiceCardProps {
+  home: Home;
+  fetchedAt: number | undefined;
+  spacing: CardSpacing;
+}
+
+export function ServiceCard({ home, fetchedAt, spacing }: ServiceCardProps): ReactNode {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const now = useNow(30_000);
+  const { serviceStatus, plan, outage } = home;
+  const { phone } = home.branch;
+  const stage = outage && outageStage(outage, serverNow(home, fetchedAt ?? now, now));
+  const active = serviceStatus === 'active';
+  const planText = t('service.planValue', { name: plan.name, speed: plan.speedMbps });
+  const price = format.money(plan.monthlyPrice, home);
+  const tight = spacing === 'tight';
+  const pill =
+    active && stage && stage !== 'planned' ? (
+      <Pill tone="warning" icon="wifi-off" label={t('outage.pill')} />
+    ) : (
+      <ServicePill status={serviceStatus} />
+    );
+  return (
+    <Card title={t('service.title')} action={pill} spacing={spacing}>
+      {!active && <WhyOff home={home} status={serviceStatus} />}
+      {outage && stage && <OutageNotice {...{ outage, stage, phone }} brief={tight && !active} />}
+      {tight && (outage || comingOf(home)) ? (
+        <DetailRow label={planText} value={t('service.perMonth', { price })} />
+      ) : (
+        <>
+          <DetailRow label={t('service.plan')} value={planText} />
+          <DetailRow label={t('service.price')} value={price} />
+        </>
       )}
-      <DetailRow
-        label={t('service.plan')}
-        value={t('service.planValue', { name: plan.name, speed: plan.speedMbps })}
-      />
-      <DetailRow label={t('service.price')} value={format.money(plan.monthlyPrice, home)} />
-      {serviceStatus !== 'active' && phone ? (
+      {!active && phone ? (
         <DetailRow label={t('service.phone')}>
           <Touchable
             aria-label={t('service.call', { phone })}

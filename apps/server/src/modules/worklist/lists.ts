@@ -1,0 +1,66 @@
+import {
+  type Day,
+  type Reconnections,
+  type Worklist,
+  WORKLIST_SIZE,
+  type WorklistKind,
+  type WorklistRow,
+} from '@portal/contract';
+import { type Expression, sql, type SqlBool } from 'kysely';
+import type { Db } from '../../db/types';
+import type { Context } from '../../runtime/context';
+import { branchesToday } from '../branches/queries';
+import type { Scope } from '../caller';
+import { awaitsReconnection } from '../customers/arrears';
+import { worklistRows } from './rows';
+
+const LISTS: Record<WorklistKind, (today: Day) => Expression<SqlBool>> = {
+  suspend: today => sql`("oldestDueDate" < ${today} and "serviceStatus" = 'active')`,
+  cut_off: today => sql`("oldestDueDate" < ${today} and "serviceStatus" = 'suspended')`,
+  reconnect: awaitsReconnection,
+};
+
+async function countOf(db: Db, branchId: string, where: Expression<SqlBool>): Promise<number> {
+  const { count } = await db
+    .selectFrom('customers')
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .where('branchId', '=', branchId)
+    .where(where)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function readWorklist(
+  { db, clock }: Context,
+  scope: Scope,
+  list: WorklistKind,
+): Promise<Worklist> {
+  const items: WorklistRow[] = [];
+  let total = 0;
+  for (const branch of await branchesToday(db, scope, clock.now())) {
+    const where = LISTS[list](branch.today);
+    const count = await countOf(db, branch.id, where);
+    if (count === 0) continue;
+    const withDeposit = new Set<string>();
+    items.push(...(await worklistRows(db, { branch, where, limit: WORKLIST_SIZE, withDeposit })));
+    total += count;
+  }
+  items.sort((one, other) => other.daysLate - one.daysLate);
+  return { items: items.slice(0, WORKLIST_SIZE), total };
+}
+
+export async function readReconnections(
+  { db, clock }: Context,
+  scope: Scope,
+): Promise<Reconnections> {
+  const items: Reconnections['items'] = [];
+  for (const { id, today } of await branchesToday(db, scope, clock.now())) {
+    const waiting = db
+      .selectFrom('customers')
+      .select(['id', 'code', 'name'])
+      .where('branchId', '=', id)
+      .where(awaitsReconnection(today));
+    items.push(...(await waiting.orderBy('id').execute()));
+  }
+  return { items: items.slice(0, WORKLIST_SIZE), total: items.length };
+}
