@@ -1,3 +1,4 @@
+import { announceOutages } from '../modules/outages/announce';
 import { tidyProofs } from '../modules/proofs/tidy';
 import type { Context } from '../runtime/context';
 import { sweepCardPayments } from './card-sweep';
@@ -11,6 +12,7 @@ type Job = (ctx: Context, signal?: AbortSignal) => Promise<void>;
 const JOBS: Job[] = [
   issueMonthlyInvoices,
   sendReminders,
+  announceOutages,
   sweepCardPayments,
   forgetExpired,
   tidyProofs,

@@ -21,8 +21,8 @@ export function dueDatesCalendar(
 ): string {
   const { customer, today, nextBillDate, dueDay } = home;
   const calendar = ical({ prodId: { company: 'Payment portal', product: 'Due dates' } });
-  const add = (id: string, day: string, monthly: boolean): unknown =>
-    calendar.createEvent({
+  function add(id: string, day: string, monthly: boolean): void {
+    const event = calendar.createEvent({
       // The same ids at each download, so that a calendar replaces its events and does not double them.
       id: `${id}-${customer.id}`,
       stamp: new Date(home.serverTime),
@@ -32,13 +32,15 @@ export function dueDatesCalendar(
       repeating: monthly ? { freq: ICalEventRepeatingFreq.MONTHLY } : null,
       summary: words.service.calendarTitle(providerName ?? ''),
       description: words.service.calendarText(`${publicUrl}/home`),
-      // Seconds before the day's midnight, so the due date's own alarm is negative.
-      alarms: SCHEDULE.reminderDaysBefore.map(days => ({
-        type: ICalAlarmType.display,
-        relatesTo: ICalAlarmRelatesTo.start,
-        trigger: (days * 24 - SCHEDULE.reminderHour) * HOUR_SECONDS,
-      })),
     });
+    for (const days of SCHEDULE.reminderDaysBefore) {
+      const secondsBefore = (days * 24 - SCHEDULE.reminderHour) * HOUR_SECONDS;
+      // Unless told, the library counts an alarm that follows the start from the event's end.
+      event
+        .createAlarm({ type: ICalAlarmType.display, trigger: secondsBefore })
+        .relatesTo(ICalAlarmRelatesTo.start);
+    }
+  }
 
   const single = new Set(home.openInvoices.map(invoice => invoice.dueDate));
   // After a change of due day, the next invoice bridges to the new one.

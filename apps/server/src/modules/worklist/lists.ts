@@ -8,10 +8,12 @@ import {
 } from '@portal/contract';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Db } from '../../db/types';
+import { found } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { branchesToday } from '../branches/queries';
 import type { Scope } from '../caller';
 import { awaitsReconnection } from '../customers/arrears';
+import { customerRow } from '../customers/row';
 import { worklistRows } from './rows';
 
 const LISTS: Record<WorklistKind, (today: Day) => Expression<SqlBool>> = {
@@ -47,6 +49,19 @@ export async function readWorklist(
   }
   items.sort((one, other) => other.daysLate - one.daysLate);
   return { items: items.slice(0, WORKLIST_SIZE), total };
+}
+
+/** One customer as a worklist would show them, late or not. */
+export async function readStanding(
+  { db, clock }: Context,
+  scope: Scope,
+  id: string,
+): Promise<WorklistRow> {
+  const { branchId } = await customerRow(db, scope, id);
+  const branch = found((await branchesToday(db, [branchId], clock.now()))[0]);
+  const withDeposit = new Set<string>();
+  const where = sql<SqlBool>`customers.id = ${id}`;
+  return found((await worklistRows(db, { branch, where, limit: 1, withDeposit }))[0]);
 }
 
 export async function readReconnections(

@@ -1,16 +1,18 @@
 import {
+  idParams,
   reconnectionsSchema,
   statusChangeRequest,
   statusChangeSchema,
   statusPreviewRequest,
   statusPreviewSchema,
   worklistQuery,
+  worklistRowSchema,
   worklistSchema,
 } from '@portal/contract';
 import { narrow } from '../caller';
 import { type Route, route } from '../route';
 import { changeMany, previewMany } from './change-many';
-import { readReconnections, readWorklist } from './lists';
+import { readReconnections, readStanding, readWorklist } from './lists';
 
 const LONG_BODY = { bodyLimit: 512 * 1024 };
 
@@ -24,6 +26,15 @@ export const worklistRoutes: Route[] = [
     returns: worklistSchema,
     handle: ({ ctx, caller, query }) =>
       readWorklist(ctx, narrow(caller.scope, query.branchId), query.list),
+  }),
+  route({
+    method: 'GET',
+    url: '/customers/:id/standing',
+    summary: "Read a customer's arrears, and any reason not to turn their service off",
+    access: 'staff',
+    params: idParams,
+    returns: worklistRowSchema,
+    handle: ({ ctx, caller, params }) => readStanding(ctx, caller.scope, params.id),
   }),
   route({
     method: 'GET',

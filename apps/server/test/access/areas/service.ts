@@ -17,6 +17,7 @@ export async function serviceSamples({ portal, target }: World): Promise<Samples
     'GET /branch-phones': ['public', OPEN],
     'GET /home/calendar': ['customer', OPEN],
     'GET /worklist': ['staff', OPEN, byBranch],
+    'GET /customers/{id}/standing': ['staff', on(debtor)],
     'GET /reconnections': ['staff', OPEN],
     'POST /customers/status/preview': ['staff', sends(suspension)],
     'POST /customers/status': ['staff', sends(suspension)],
