@@ -23,7 +23,9 @@ import { proofRoutes } from '../modules/proofs/routes';
 import { reportRoutes } from '../modules/reports/routes';
 import type { Route } from '../modules/route';
 import { searchRoutes } from '../modules/search/routes';
-import { serviceRoutes } from '../modules/service/routes';
+import { feedRoutes } from '../modules/feed/routes';
+import { outageRoutes } from '../modules/outages/routes';
+import { worklistRoutes } from '../modules/worklist/routes';
 import { staffRoutes } from '../modules/staff/routes';
 import { depositRoutes } from '../modules/statements/deposit-routes';
 import { statementRoutes } from '../modules/statements/statement-routes';
@@ -46,7 +48,9 @@ export const ROUTES: Record<string, Route[]> = {
   Dashboard: dashboardRoutes,
   Reports: reportRoutes,
   Customers: [...searchRoutes, ...customerRoutes, ...enrolmentRoutes],
-  Service: serviceRoutes,
+  'Cut-off day': worklistRoutes,
+  Outages: outageRoutes,
+  'The service feed': feedRoutes,
   Plans: planRoutes,
   Branches: branchRoutes,
   Staff: staffRoutes,
