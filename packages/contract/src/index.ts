@@ -12,6 +12,7 @@ export * from './schemas/audit';
 export * from './schemas/auth';
 export * from './schemas/branches';
 export * from './schemas/card-alerts';
+export * from './schemas/cards';
 export * from './schemas/counter';
 export * from './schemas/credits';
 export * from './schemas/customers';

@@ -8,6 +8,8 @@ export const catalogues = {
   auth: { en: () => import('./en/auth'), es: () => import('./es/auth') },
   account: { en: () => import('./en/account'), es: () => import('./es/account') },
   pay: { en: () => import('./en/pay'), es: () => import('./es/pay') },
+  card: { en: () => import('./en/card'), es: () => import('./es/card') },
+  cardDesk: { en: () => import('./en/card-desk'), es: () => import('./es/card-desk') },
   proof: { en: () => import('./en/proof'), es: () => import('./es/proof') },
   device: { en: () => import('./en/device'), es: () => import('./es/device') },
   staff: { en: () => import('./en/staff'), es: () => import('./es/staff') },

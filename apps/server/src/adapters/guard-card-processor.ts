@@ -1,49 +1,28 @@
-import { cardFailure, hasHiddenCharacters, LIMITS } from '@portal/contract';
 import { z } from 'zod';
 import type {
   Callback,
   CardProcessor,
-  Checkout,
   CheckoutKey,
   CheckoutRequest,
-  CheckoutState,
+  PayerReturn,
+  RefundRequest,
 } from './card-processor';
+import { type Method, REPLIES, type Reply } from './card-replies';
 
 /** Under the app's 15 seconds, so that the customer hears from the server and not from a timer. */
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 
 /** The processor gave no usable answer, so the state of the checkout is unknown. */
 export class NoAnswer extends Error {}
 
-const plain = (text: string): boolean => !hasHiddenCharacters(text);
-const id = z.string().min(1).max(255).refine(plain);
-const checkout = z.object({
-  processorRef: id,
-  checkoutUrl: z
-    .url({ protocol: /^https?$/ })
-    .max(4000)
-    .refine(plain),
-});
-const capture = z.object({
-  id,
-  amount: z.int().min(0).max(LIMITS.amount),
-  currency: z
-    .string()
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/),
-});
-const state = z.discriminatedUnion('state', [
-  z.object({ state: z.literal('open') }),
-  z.object({ state: z.literal('paid'), captures: z.array(capture).min(1).max(20) }),
-  z.object({ state: z.literal('failed'), reason: cardFailure }),
-]);
-const keys = z.array(z.object({ reference: id, processorRef: id.nullable() })).max(100);
-
 export interface GuardedProcessor {
-  startCheckout(request: CheckoutRequest): Promise<Checkout>;
-  lookUp(key: CheckoutKey): Promise<CheckoutState | null>;
+  startCheckout(request: CheckoutRequest): Promise<Reply<'startCheckout'>>;
+  lookUp(key: CheckoutKey): Promise<Reply<'lookUp'>>;
   cancel(key: CheckoutKey): Promise<unknown>;
-  readCallback(callback: Callback): Promise<CheckoutKey[] | null>;
+  readCallback(callback: Callback): Promise<Reply<'readCallback'>>;
+  confirmReturn(key: CheckoutKey, returned: PayerReturn): Promise<Reply<'confirmReturn'>>;
+  refund(request: RefundRequest): Promise<Reply<'refund'>>;
+  checkAccount(): Promise<unknown>;
 }
 
 /** Only the message is kept, since an HTTP client's error can hold keys and whole replies. */
@@ -54,11 +33,10 @@ function describe(error: unknown): string {
 
 /** An operator's code, with a time limit and checked replies. Every failure is a `NoAnswer`. */
 export function guard(processor: CardProcessor | null, stop?: AbortSignal): GuardedProcessor {
-  async function call<Reply>(
-    method: keyof GuardedProcessor,
-    schema: z.ZodType<Reply>,
-    ask: (processor: CardProcessor, signal: AbortSignal) => Promise<unknown>,
-  ): Promise<Reply> {
+  async function call<Of extends Method>(
+    method: Of,
+    ask: (processor: CardProcessor, signal: AbortSignal) => unknown,
+  ): Promise<Reply<Of>> {
     const waiting = new AbortController();
     const giveUp = (): void => waiting.abort(new Error('no answer in time'));
     const timer = setTimeout(giveUp, TIMEOUT_MS);
@@ -70,7 +48,8 @@ export function guard(processor: CardProcessor | null, stop?: AbortSignal): Guar
     try {
       stop?.throwIfAborted();
       if (!processor) throw new Error('CARD_PROCESSOR is not set');
-      return schema.parse(await Promise.race([ask(processor, waiting.signal), gaveUp]));
+      const reply = await Promise.race([ask(processor, waiting.signal), gaveUp]);
+      return REPLIES[method].parse(reply) as Reply<Of>;
     } catch (error) {
       throw new NoAnswer(`${method}: ${describe(error)}`);
     } finally {
@@ -79,12 +58,21 @@ export function guard(processor: CardProcessor | null, stop?: AbortSignal): Guar
     }
   }
 
+  const findable = (key: CheckoutKey): boolean =>
+    key.processorRef !== null || processor?.findsByReference !== false;
+
   return {
     startCheckout: request =>
-      call('startCheckout', checkout, (it, signal) => it.startCheckout(request, signal)),
-    lookUp: key => call('lookUp', state.nullable(), (it, signal) => it.lookUp(key, signal)),
-    cancel: key => call('cancel', z.unknown(), (it, signal) => it.cancel(key, signal)),
+      call('startCheckout', (it, signal) => it.startCheckout(request, signal)),
+    lookUp: key => call('lookUp', (it, signal) => (findable(key) ? it.lookUp(key, signal) : null)),
+    cancel: key => call('cancel', (it, signal) => findable(key) && it.cancel?.(key, signal)),
     readCallback: callback =>
-      call('readCallback', keys.nullable(), (it, signal) => it.readCallback(callback, signal)),
+      call('readCallback', (it, signal) =>
+        it.readCallback ? it.readCallback(callback, signal) : null,
+      ),
+    confirmReturn: (key, returned) =>
+      call('confirmReturn', (it, signal) => it.confirmReturn?.(key, returned, signal)),
+    refund: request => call('refund', (it, signal) => it.refund?.(request, signal)),
+    checkAccount: () => call('checkAccount', (it, signal) => it.checkAccount?.(signal)),
   };
 }

@@ -1,10 +1,27 @@
 import { pathToFileURL } from 'node:url';
+import { payerDetail } from '@portal/contract';
+import { z } from 'zod';
 import type { Db } from '../db/types';
 import type { Settings } from '../runtime/settings';
 import { StartError } from '../runtime/start-error';
 import type { CardProcessor, CardProcessorModule } from './card-processor';
 
-const METHODS = ['startCheckout', 'lookUp', 'cancel', 'readCallback'] as const;
+const method = z.function();
+
+/** A method that the processor has no use for is null, so that a misspelt one is still caught. */
+const adapter = z.object({
+  name: z.string(),
+  currencies: z.array(z.string().regex(/^[A-Z]{3}$/)).optional(),
+  payerDetails: z.array(payerDetail).optional(),
+  findsByReference: z.boolean().optional(),
+  startCheckout: method,
+  lookUp: method,
+  cancel: method.nullable(),
+  readCallback: method.nullable(),
+  confirmReturn: method.optional(),
+  refund: method.optional(),
+  checkAccount: method.optional(),
+});
 
 export async function importCardProcessor(path: string): Promise<CardProcessorModule> {
   const module: Partial<CardProcessorModule> = await import(pathToFileURL(path).href).catch(
@@ -14,13 +31,13 @@ export async function importCardProcessor(path: string): Promise<CardProcessorMo
     },
   );
   const processor = module.default;
-  const missing = [
-    ...(typeof processor?.name === 'string' ? [] : ['name']),
-    ...METHODS.filter(method => typeof processor?.[method] !== 'function'),
-  ];
-  if (!processor || missing.length > 0) {
+  const issues = adapter.safeParse(processor ?? {}).error?.issues ?? [];
+  const faults = [...new Set(issues.map(({ path }) => path[0] as keyof CardProcessor))].map(part =>
+    processor?.[part] === undefined ? `lacks ${part}` : `has an unusable ${part}`,
+  );
+  if (!processor || faults.length > 0) {
     throw new StartError(
-      `The default export of CARD_PROCESSOR ${path} lacks ${missing.join(', ')}. See docs/card-processor.md.`,
+      `The default export of CARD_PROCESSOR ${path} ${faults.join(', ')}. See docs/card-processor.md.`,
     );
   }
   return { default: processor, testCards: module.testCards };

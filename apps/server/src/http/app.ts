@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import type { Context } from '../runtime/context';
 import type { Settings } from '../runtime/settings';
 import { drainOnClose } from './drain';
+import { closeCheckoutsAfterChanges } from './outdated-checkouts';
 import { sendError } from './errors';
 import { mount } from './mount';
 import { openApiRoute, registerOpenApi } from './openapi';
@@ -51,6 +52,7 @@ export async function buildApp(ctx: Context, settings: Settings): Promise<Fastif
   limitCalls(app, settings.CALLS_PER_MINUTE);
   limitUploads(app);
   drainOnClose(app);
+  closeCheckoutsAfterChanges(app, ctx);
   await registerOpenApi(app);
 
   const routes = Object.entries({ ...ROUTES, Reference: [openApiRoute] })

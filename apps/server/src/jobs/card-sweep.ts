@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { minutesAfter, secondsUntil } from '../adapters/clock';
 import { type CardPayment, findCheckout } from '../modules/cards/checkouts';
 import { reconcile } from '../modules/cards/reconcile';
+import { watchRefunds } from '../modules/cards/refunds/watch';
 import { found } from '../refusal';
 import type { Context } from '../runtime/context';
 
@@ -16,10 +17,18 @@ const PER_SWEEP = 2000;
 const BUDGET_MS = 40_000;
 
 /** A processing payment is due at every sweep, and a decided one at doubling intervals. */
-function nextCheck(payment: CardPayment, heard: boolean, now: Instant): Instant | null {
+async function nextCheck(
+  ctx: Context,
+  payment: CardPayment,
+  heard: boolean,
+): Promise<Instant | null> {
+  const now = ctx.clock.now();
   if (payment.status === 'processing') return now;
-  const age = secondsUntil(now, payment.createdAt) / 60;
-  if (heard && (payment.status === 'approved' || age >= WATCH_DAYS * DAY_MINUTES)) return null;
+  const refundSince = await watchRefunds(ctx.db, now, payment.id);
+  const age = secondsUntil(now, refundSince ?? payment.createdAt) / 60;
+  // Without callbacks, only asking shows a chargeback or a refund made at the processor.
+  const willBeTold = payment.status === 'approved' && Boolean(ctx.cards?.readCallback);
+  if (heard && !refundSince && (willBeTold || age >= WATCH_DAYS * DAY_MINUTES)) return null;
   return minutesAfter(now, Math.min(Math.max(Math.round(age), 1), DAY_MINUTES));
 }
 
@@ -30,7 +39,7 @@ async function check(ctx: Context, paymentId: string, signal?: AbortSignal): Pro
   const after = found(await findCheckout(ctx.db, paymentId));
   await ctx.db
     .updateTable('card_checkouts')
-    .set({ nextCheckAt: nextCheck(after, heard, ctx.clock.now()) })
+    .set({ nextCheckAt: await nextCheck(ctx, after, heard) })
     .where('paymentId', '=', paymentId)
     // A callback that came meanwhile has made it due again, and that stands.
     .where('nextCheckAt', '=', before.nextCheckAt)
@@ -39,10 +48,14 @@ async function check(ctx: Context, paymentId: string, signal?: AbortSignal): Pro
 
 /** Settles the card payments that no callback or poll has, the longest unchecked first. */
 export async function sweepCardPayments(ctx: Context, signal?: AbortSignal): Promise<void> {
+  const now = ctx.clock.now();
+  // No check is ever put off for over a day, so a later one was set by a clock that was wrong.
+  const furthest = minutesAfter(now, DAY_MINUTES + 1);
   const due = await ctx.db
     .selectFrom('card_checkouts')
     .select('paymentId')
-    .where('nextCheckAt', '<=', ctx.clock.now())
+    .where('nextCheckAt', 'is not', null)
+    .where(eb => eb('nextCheckAt', '<=', now).or('nextCheckAt', '>', furthest))
     .orderBy('nextCheckAt')
     .limit(PER_SWEEP)
     .execute();

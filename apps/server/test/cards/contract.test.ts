@@ -6,6 +6,8 @@ import { importCardProcessor } from '../../src/adapters/load-card-processor';
 import { runProcess } from '../support/process';
 import { hurryStandIn, submitTestCard } from '../support/stand-in';
 import { usePortal } from '../support/use-portal';
+import { KINDS } from './support/example';
+import { useExample } from './support/kind';
 import { useMockProcessor } from './support/mock-processor';
 
 const check = (settings: Record<string, string>) =>
@@ -65,9 +67,49 @@ test.each([
   );
 });
 
+test.each(KINDS)('the %s example, as it is shipped, passes the command', async kind => {
+  const { url, key } = await useExample(kind);
+  const CARD_PROCESSOR = `dist/assets/card-examples/${kind}.mjs`;
+  const { code, stdout } = await check({ CARD_PROCESSOR, CARD_API_URL: url, CARD_API_KEY: key });
+  expect(stdout).toMatch(/example: \d\d passed, 0 failed, 0 skipped\./);
+  expect(code).toBe(0);
+});
+
+const withCaptures = (change: string) => `async lookUp(...call) {
+  const state = await processor.lookUp(...call);
+  return state?.captures ? { ...state, captures: state.captures.map(it => ({ ...it, ${change} })) } : state;
+}`;
+
+test.each([
+  ['a capture keeps an id of its own, and survives a cancel', withCaptures(`id: '1213'`)],
+  [
+    'a capture is refunded in two parts, and the total is reported',
+    withCaptures('refunded: it.refunded * 100'),
+  ],
+  [
+    'a refund of more than was paid is refused, not thrown',
+    `refund: async (...call) => ({ ...await processor.refund(...call), state: 'refunded' })`,
+  ],
+  [
+    'a return with no card behind it pays nothing',
+    `confirmReturn: async () => ({ saved: 'back' }),
+    lookUp: async key => key.saved ? { state: 'paid', captures: [{ id: key.reference, amount: 15000, currency: 'CLP' }] } : { state: 'open' },
+    refund: undefined`,
+  ],
+])('the contract catches a confirming adapter that breaks the rule: %s', async (rule, fault) => {
+  const path = (await useExample('confirm-on-return')).adapterPath(`{ ...processor, ${fault} }`);
+  const module = await importCardProcessor(path);
+  expect(await runCardContract(module)).toContainEqual(
+    expect.objectContaining({ rule, outcome: 'failed' }),
+  );
+});
+
 test('a module that is missing or incomplete is refused in one line', async () => {
   await expect(importCardProcessor('/no/such/adapter.js')).rejects.toThrow(/could not be loaded/);
   await expect(loadMock('{ ...processor, cancel: undefined }')).rejects.toThrow(/lacks cancel\./);
+  await expect(loadMock(`{ ...processor, payerDetails: ['mail'] }`)).rejects.toThrow(
+    /has an unusable payerDetails\./,
+  );
 });
 
 test('an adapter that never answers and ignores its signal is given up on', async () => {

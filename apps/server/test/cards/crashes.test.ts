@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { deliver as post } from '../../assets/card-examples/mocks/server.mjs';
 import { openDatabase } from '../../src/db/open';
 import { readSettings } from '../../src/runtime/settings';
 import { client, ok } from '../support/client';
@@ -11,6 +12,8 @@ import { startProcess } from '../support/process';
 import { seeding } from '../support/seeding';
 import { submitTestCard } from '../support/stand-in';
 import { deliver, moneyIn, PAID, useCardDebtor, WAITING } from './support/checkout';
+import { CHILE, KINDS } from './support/example';
+import { comeBack, EMAIL, useExample } from './support/kind';
 import { useMockProcessor } from './support/mock-processor';
 
 const EVENTUALLY = { timeout: 30_000, interval: 200 };
@@ -20,13 +23,13 @@ const dyingAfter = (method: string, word: string) => `{
   ...processor,
   async ${method}(...call) {
     const answer = await processor.${method}(...call);
-    if (JSON.stringify(answer).includes('${word}')) process.kill(process.pid, 'SIGKILL');
+    if (JSON.stringify(answer ?? null).includes('${word}')) process.kill(process.pid, 'SIGKILL');
     return answer;
   },
 }`;
 
 /** A server in a process of its own, on a database that outlives it, with one debtor. */
-async function useInstallation(settings: Record<string, string>) {
+async function useInstallation(settings: Record<string, string>, branch = {}) {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'card-crash-'));
   const database = await testDatabase();
   onTestFinished(async () => {
@@ -50,13 +53,15 @@ async function useInstallation(settings: Record<string, string>) {
   const setup = { token: 'token', publicUrl: 'https://pay.example.com', ...names };
   const owner = client(server.url, ok(await client(server.url).post('/setup', setup)).token);
   const seed = seeding(server.url, owner);
-  const customer = await seed.addCustomer(await seed.addBranch());
+  const customer = await seed.addCustomer(await seed.addBranch(branch));
   const invoiceIds = [(await seed.addInvoice(customer)).id];
   return {
     server,
     another: (changes = {}) => startProcess({ ...base, ...changes }),
     start: async ({ url } = server) =>
-      ok(await client(url, customer.api.token).post('/payments/card', { invoiceIds })),
+      ok(
+        await client(url, customer.api.token).post('/payments/card', { invoiceIds, email: EMAIL }),
+      ),
     money: () => moneyIn(db),
   };
 }
@@ -91,6 +96,26 @@ test('killed after the processor said paid, the server settles when it starts ag
   await expect.poll(money, EVENTUALLY).toEqual(PAID);
   expect(await deliver(restarted.url, paid)).toBe(200);
   expect(await money()).toEqual(PAID);
+});
+
+test.each(KINDS)('%s: killed between confirming and storing, it settles later', async kind => {
+  const mock = await useExample(kind);
+  const fatal =
+    kind === 'confirm-on-return' ? dyingAfter('confirmReturn', '') : dyingAfter('lookUp', 'paid');
+  const { server, another, start, money } = await useInstallation(
+    { CARD_PROCESSOR: mock.adapterPath(fatal) },
+    CHILE,
+  );
+  const { processorRef } = await start();
+  const { callback, returned } = mock.press(mock.orders.get(processorRef), 'approve');
+  const here = (message: any) => ({ ...message, to: server.url + new URL(message.to).pathname });
+  await expect(callback ? post(here(callback)) : comeBack(here(returned))).rejects.toThrow();
+  await server.ended;
+  expect(await money()).toEqual(WAITING);
+
+  await another({ CARD_PROCESSOR: mock.adapterPath() });
+  await expect.poll(money, EVENTUALLY).toEqual(PAID);
+  expect(mock.calls.filter(call => call.startsWith('PUT'))).toHaveLength(callback ? 0 : 1);
 });
 
 test('a failure halfway through the approval leaves none of it behind', async () => {

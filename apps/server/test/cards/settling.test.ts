@@ -105,8 +105,8 @@ describe('a processor in trouble', () => {
     await expect.poll(money, { timeout: 10_000 }).toEqual(PAID);
   });
 
-  test('a capture that was already recorded cannot pay a second checkout', async () => {
-    const { portal, customer, mock, send, start, deliver, money } = await useCardDebtor();
+  test('a capture that was already recorded cannot pay a second checkout, and alerts at once', async () => {
+    const { portal, customer, mock, send, start, deliver, money, alerts } = await useCardDebtor();
     await deliver(mock.charge((await start()).id, { id: 'only' }));
     const second = ok(await send(undefined, [(await portal.addInvoice(customer)).id]));
     await deliver(mock.charge(second.id, { id: 'only' }));
@@ -115,15 +115,19 @@ describe('a processor in trouble', () => {
       payments: ['approved', 'processing'],
       receipts: 1,
     });
+    expect(await alerts()).toMatchObject([
+      { kind: 'capture_reused', paymentId: second.id, reported: { amount: 2500 } },
+    ]);
   });
 });
 
 describe('during a checkout', () => {
-  test('a transfer is approved: the card money becomes credit', async () => {
+  test('a transfer is approved before the charge is heard of: the card money becomes credit', async () => {
     const { portal, customer, mock, start, poll, deliver, money } = await useCardDebtor();
     const { id } = await start();
+    const paid = mock.charge(id);
     await portal.addApprovedTransfer(customer);
-    await deliver(mock.charge(id));
+    await deliver(paid);
     expect(await money()).toEqual({
       balance: -2500,
       payments: ['approved', 'approved'],
@@ -144,11 +148,12 @@ describe('during a checkout', () => {
     });
   });
 
-  test('the invoice is voided: the money becomes credit and pays the next one', async () => {
+  test('the invoice is voided before the charge is heard of: the money becomes credit and pays the next one', async () => {
     const { portal, owner, customer, invoice, mock, start, deliver, money } = await useCardDebtor();
     const { id } = await start();
+    const paid = mock.charge(id);
     ok(await owner.post(`/invoices/${invoice.id}/void`, { reason: 'Issued twice' }));
-    await deliver(mock.charge(id));
+    await deliver(paid);
     expect(await money()).toEqual({ ...PAID, balance: -2500 });
     await portal.addInvoice(customer, { amount: 3000 });
     expect(await money()).toEqual({ ...PAID, balance: 500 });

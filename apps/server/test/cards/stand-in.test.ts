@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { FAILING_AMOUNT } from '../../src/adapters/stand-in';
+import { FAILING_AMOUNT } from '../../src/adapters/stand-in-state';
 import { ok } from '../support/client';
 import { hurryStandIn, payByCard, submitTestCard } from '../support/stand-in';
 import { useDebtor } from '../support/use-portal';

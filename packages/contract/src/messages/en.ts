@@ -58,6 +58,10 @@ export const problemsEn = {
   firstDueBilled: 'The first due date has been billed, so it cannot change.',
   noMonthsAhead: 'There are no months to pay ahead.',
   refundOverCredit: 'A refund cannot be more than the unspent credit.',
+  refundOverPayment: 'Only {{left}} of this payment is left to refund.',
+  creditCoversMonths: 'Your credit already covers these months.',
+  emailFormat: 'Enter an e-mail address, such as name@example.com.',
+  standInCannot: 'The test processor cannot do that to this payment.',
   currencyLosesPrice: 'The price of {{name}} cannot be written in this currency. Change it first.',
   ownPriceOtherCurrency:
     'The new branch has another currency. Enter the own price again, or clear it.',

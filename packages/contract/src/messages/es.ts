@@ -62,6 +62,10 @@ export const problemsEs: Record<ProblemKey, string> = {
   firstDueBilled: 'El primer vencimiento ya se facturó, así que no puede cambiar.',
   noMonthsAhead: 'No hay meses para pagar por adelantado.',
   refundOverCredit: 'Un reembolso no puede superar el saldo a favor.',
+  refundOverPayment: 'De este pago solo quedan {{left}} por reembolsar.',
+  creditCoversMonths: 'Tu saldo a favor ya cubre estos meses.',
+  emailFormat: 'Escribe un correo electrónico, como nombre@ejemplo.com.',
+  standInCannot: 'El procesador de prueba no puede hacer eso con este pago.',
   currencyLosesPrice:
     'El precio de {{name}} no se puede expresar en esta moneda. Cámbialo primero.',
   ownPriceOtherCurrency:

@@ -138,11 +138,6 @@ export const transferRequest = z.object({
   invoiceIds,
 });
 
-export const cardPaymentRequest = z.object({
-  invoiceIds: invoiceIds.min(1, named('invoiceRequired')),
-});
-export type CardPaymentRequest = z.input<typeof cardPaymentRequest>;
-
 export const approveRequest = z.object({
   receivedAmount: amount.nullish(),
   /** Required when `receivedAmount` differs from the claim. */

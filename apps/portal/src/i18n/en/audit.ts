@@ -1,4 +1,5 @@
 import billing from './audit/billing';
+import cards from './audit/cards';
 import core from './audit/core';
 import service from './audit/service';
 
@@ -22,6 +23,7 @@ export default {
   /** Each is an `AuditArea`. */
   areas: {
     billing,
+    cards,
     core,
     service,
   },

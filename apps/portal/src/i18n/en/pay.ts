@@ -109,7 +109,8 @@ export default {
   waiting: {
     pending: 'Our staff will check it with the bank. You will get a notice when they have.',
     processing: 'We are waiting for the card processor. This page updates by itself.',
-    cancelling: 'We are waiting for the card processor to confirm that nothing was charged.',
+    cancelling:
+      'We asked the card processor to cancel. If your card was already charged, the payment will be approved instead.',
   },
   failure: {
     declined: 'Your bank declined the card. Nothing was charged.',

@@ -1,5 +1,6 @@
 import type en from '../en/audit';
 import billing from './audit/billing';
+import cards from './audit/cards';
 import core from './audit/core';
 import service from './audit/service';
 
@@ -23,6 +24,7 @@ export default {
   noMatchHint: 'Prueba con otra persona, otro día u otro cliente.',
   areas: {
     billing,
+    cards,
     core,
     service,
   },

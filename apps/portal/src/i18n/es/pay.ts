@@ -112,7 +112,8 @@ export default {
   waiting: {
     pending: 'Nuestro personal la comprobará con el banco. Te avisaremos cuando termine.',
     processing: 'Estamos esperando al procesador de pagos. Esta página se actualiza sola.',
-    cancelling: 'Estamos esperando a que el procesador confirme que no se cobró nada.',
+    cancelling:
+      'Pedimos al procesador que lo cancele. Si ya se cobró a tu tarjeta, el pago se aprobará.',
   },
   failure: {
     declined: 'Tu banco rechazó la tarjeta. No se cobró nada.',

@@ -1,15 +1,16 @@
-import type { CardAlert, cardAlertListQuery, Instant, Page } from '@portal/contract';
-import type { z } from 'zod';
+import type { CardAlertKind, Instant } from '@portal/contract';
+import { sql, type SqlBool } from 'kysely';
 import type { Capture } from '../../adapters/card-processor';
-import { currencyDigits } from '../../billing/currencies';
 import { newId } from '../../db/ids';
 import type { CardAlertRow } from '../../db/tables/cards';
 import type { Db } from '../../db/types';
-import { found } from '../../refusal';
-import { inScope, narrow, type Scope } from '../caller';
-import { fetchPage } from '../paging';
+
+/** Reversing a payment answers the alerts that its money went back. It needs `payments` joined. */
+export const UNRESOLVED = sql<SqlBool>`"resolvedAt" is null
+  and ("reversedAt" is null or kind not in ('chargeback', 'outside_refund'))`;
 
 interface AlertDraft extends Pick<CardAlertRow, 'kind' | 'paymentId' | 'processorRef'> {
+  /** The money that it is about, or else a payment's id. */
   about: Capture | string;
 }
 
@@ -30,46 +31,18 @@ export async function raiseAlert(
     .execute();
 }
 
-/** An alert with no payment has no branch, so only owners see it. */
-function alertsIn(db: Db, scope: Scope) {
-  return db
-    .selectFrom('card_alerts')
-    .leftJoin('payments', 'payments.id', 'card_alerts.paymentId')
-    .leftJoin('customers', 'customers.id', 'payments.customerId')
-    .selectAll('card_alerts')
-    .select(['amount', 'currency', 'currencyDigits', 'customers.name as customerName'])
-    .where(inScope(scope, 'payments.branchId'));
-}
-
-type DetailedAlert = Awaited<ReturnType<ReturnType<typeof alertsIn>['execute']>>[number];
-
-function present(row: DetailedAlert): CardAlert {
-  const money = (amount: number | null, currency: string | null, digits: number | null) =>
-    amount === null || currency === null
-      ? null
-      : { amount, currency, currencyDigits: digits ?? currencyDigits(currency) ?? 2 };
-  return {
-    ...row,
-    expected: money(row.amount, row.currency, row.currencyDigits),
-    reported: money(row.reportedAmount, row.reportedCurrency, null),
-  };
-}
-
-export async function findAlert(db: Db, scope: Scope, id: string): Promise<CardAlert> {
-  const alert = alertsIn(db, scope).where('card_alerts.id', '=', id);
-  return present(found(await alert.executeTakeFirst()));
-}
-
-/** The unresolved ones, oldest first. */
-export function listAlerts(
+/** Closes a payment's alerts of one kind, whose question has been answered. */
+export async function withdrawAlerts(
   db: Db,
-  scope: Scope,
-  query: z.output<typeof cardAlertListQuery>,
-): Promise<Page<CardAlert>> {
-  return fetchPage(
-    alertsIn(db, narrow(scope, query.branchId)).where('resolvedAt', 'is', null),
-    { table: 'card_alerts', by: 'createdAt', direction: 'asc' },
-    query,
-    present,
-  );
+  now: Instant,
+  kind: CardAlertKind,
+  paymentId: string,
+): Promise<void> {
+  await db
+    .updateTable('card_alerts')
+    .set({ resolvedAt: now })
+    .where('kind', '=', kind)
+    .where('paymentId', '=', paymentId)
+    .where('resolvedAt', 'is', null)
+    .execute();
 }

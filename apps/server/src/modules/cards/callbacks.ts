@@ -3,7 +3,7 @@ import { guard } from '../../adapters/guard-card-processor';
 import { notFound } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { raiseAlert } from './alerts';
-import { findCheckout } from './checkouts';
+import { findCheckout, markDue } from './checkouts';
 import { answered, reconcile } from './reconcile';
 import { badSignature, processorDown } from './refusals';
 
@@ -21,20 +21,16 @@ async function reportStrayMoney(ctx: Context, key: CheckoutKey): Promise<void> {
 }
 
 /** News only prompts a look-up, so news that is repeated, late or out of order cannot mislead. */
-async function followUp(ctx: Context, key: CheckoutKey): Promise<boolean> {
+export async function followUp(ctx: Context, key: CheckoutKey): Promise<boolean> {
   // Due for the sweep first, in case this look-up fails and the news is never sent again.
-  await ctx.db
-    .updateTable('card_checkouts')
-    .set({ nextCheckAt: ctx.clock.now() })
-    .where('paymentId', '=', key.reference)
-    .execute();
+  await markDue(ctx.db, ctx.clock.now(), key.reference);
   const payment = await findCheckout(ctx.db, key.reference);
   return payment ? reconcile(ctx, payment) : answered(ctx, null, reportStrayMoney(ctx, key));
 }
 
 /** Succeeds only once the news is recorded. A refusal makes the processor send it again. */
 export async function receiveCallback(ctx: Context, callback: Callback): Promise<void> {
-  if (!ctx.cards) throw notFound();
+  if (!ctx.cards?.readCallback) throw notFound();
   const reading = guard(ctx.cards).readCallback(callback);
   if (!(await answered(ctx, null, reading))) throw processorDown();
   const keys = await reading;

@@ -1,5 +1,6 @@
 import type { Db } from '../../db/types';
 import { inScope, type Scope } from '../caller';
+import { UNRESOLVED } from './alerts';
 
 export async function countCardAlerts(db: Db, scope: Scope): Promise<number> {
   const { count } = await db
@@ -7,7 +8,7 @@ export async function countCardAlerts(db: Db, scope: Scope): Promise<number> {
     .leftJoin('payments', 'payments.id', 'card_alerts.paymentId')
     .select(eb => eb.fn.countAll<number>().as('count'))
     .where(inScope(scope, 'payments.branchId'))
-    .where('resolvedAt', 'is', null)
+    .where(UNRESOLVED)
     .executeTakeFirstOrThrow();
   return count;
 }

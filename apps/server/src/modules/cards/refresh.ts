@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { Context } from '../../runtime/context';
 import { findCheckout } from './checkouts';
+import { outdatedCheckouts } from './outdated';
 import { reconcile } from './reconcile';
 
 const PATIENCE_MS = 1000;
@@ -33,4 +34,10 @@ export function refreshCardPayment(ctx: Context, paymentId: string): Promise<voi
 /** For a caller who has just changed the payment, which a question under way would not know. */
 export function refreshAfterChange(ctx: Context, paymentId: string): Promise<void> {
   return reconcileBriefly(ctx, paymentId);
+}
+
+/** Closes at the processor each checkout that would now charge for more than is owed. */
+export async function closeOutdatedCheckouts(ctx: Context): Promise<void> {
+  const outdated = await outdatedCheckouts(ctx.db).execute();
+  await Promise.all(outdated.map(({ id }) => refreshAfterChange(ctx, id)));
 }

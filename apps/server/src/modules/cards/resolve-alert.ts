@@ -1,11 +1,11 @@
-import type { CardAlert, Instant } from '@portal/contract';
+import type { Instant } from '@portal/contract';
 import type { Trx } from '../../db/types';
-import { alreadyDecided } from '../../refusal';
+import { alreadyDecided, Refusal } from '../../refusal';
 import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
 import { lockPayment } from '../payments/queries';
-import { findAlert } from './alerts';
 import { failPayment } from './checkouts';
+import { findAlert } from './list-alerts';
 
 /**
  * Staff have dealt with the alert at the processor. A payment that it kept in processing fails, so
@@ -17,7 +17,7 @@ export async function resolveAlert(
   staff: StaffCaller,
   id: string,
   reason: string,
-): Promise<CardAlert> {
+): Promise<void> {
   const { kind, paymentId } = await findAlert(trx, staff.scope, id);
   const payment = paymentId ? (await lockPayment(trx, staff, paymentId)).payment : null;
   const resolved = await trx
@@ -27,12 +27,9 @@ export async function resolveAlert(
     .where('resolvedAt', 'is', null)
     .returning('id')
     .executeTakeFirst();
-  if (!resolved) {
-    throw alreadyDecided({
-      en: 'This alert is already resolved.',
-      es: 'Esta alerta ya está resuelta.',
-    });
-  }
+  if (!resolved) throw alreadyDecided(words => words.cards.alertResolved);
+  if (kind === 'refund_unknown')
+    throw new Refusal('conflict', 'refund_undecided', words => words.cards.settleRefundFirst);
   const stuck = payment?.status === 'processing';
   if (stuck) await failPayment(trx, now, payment.id, 'processor_error');
   await audit(trx, now, {
@@ -43,5 +40,4 @@ export async function resolveAlert(
     after: { kind, paymentId, status: stuck ? 'failed' : payment?.status },
     reason,
   });
-  return findAlert(trx, staff.scope, id);
 }

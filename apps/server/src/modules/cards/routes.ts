@@ -1,7 +1,11 @@
 import {
   cardAlertListQuery,
   cardAlertSchema,
+  cardDetailSchema,
+  cardPayerSchema,
   cardPaymentRequest,
+  cardReadinessQuery,
+  cardReadinessSchema,
   doneSchema,
   idParams,
   pageOf,
@@ -14,9 +18,14 @@ import { transact } from '../../db/transact';
 import { paymentDetail } from '../payment-detail/payment-detail';
 import { attemptOf } from '../payments/idempotency';
 import { DONE, type Route, route } from '../route';
-import { listAlerts } from './alerts';
 import { receiveCallback } from './callbacks';
 import { cancelCardPayment } from './cancel-payment';
+import { cardDetail } from './card-detail';
+import { findAlert, listAlerts } from './list-alerts';
+import { knownPayer } from './payer';
+import { payerPages, rawBody, rawQuery } from './payer-pages';
+import { cardReadiness } from './readiness';
+import { cardRefundRoutes } from './refunds/routes';
 import { resolveAlert } from './resolve-alert';
 import { sheetRoutes } from './sheet/routes';
 import { startCardPayment } from './start-payment';
@@ -33,16 +42,19 @@ export const cardRoutes: Route[] = [
     method: 'POST',
     url: '/payments/card',
     retry: 'repeat',
-    summary: 'Start paying what remains on some invoices by card. Takes an Idempotency-Key header',
+    summary: 'Start paying by card what remains on some invoices, and any months ahead',
     access: 'customer',
     body: cardPaymentRequest,
     returns: paymentDetailSchema,
     async handle({ ctx, caller, body, request, reader }) {
-      const invoiceIds = [...new Set(body.invoiceIds)].sort();
+      const { monthsAhead, invoiceIds: chosen, ...payer } = body;
+      const invoiceIds = [...new Set(chosen)].sort();
       const id = await startCardPayment(ctx, {
         customerId: caller.id,
         invoiceIds,
-        attempt: attemptOf(request, ['card', invoiceIds]),
+        monthsAhead,
+        payer,
+        attempt: attemptOf(request, ['card', invoiceIds, ...(monthsAhead ? [monthsAhead] : [])]),
         language: reader.locale,
         addressUsed: ctx.sandbox ? addressUsed(request) : undefined,
       });
@@ -70,8 +82,8 @@ export const cardRoutes: Route[] = [
     rawBody: true,
     returns: doneSchema,
     async handle({ ctx, request }) {
-      const body = (request.body as Buffer | undefined) ?? Buffer.alloc(0);
-      await receiveCallback(ctx, { headers: request.headers, body });
+      const { headers } = request;
+      await receiveCallback(ctx, { headers, body: rawBody(request), query: rawQuery(request) });
       return DONE;
     },
   }),
@@ -82,7 +94,7 @@ export const cardRoutes: Route[] = [
     access: 'staff',
     query: cardAlertListQuery,
     returns: pageOf(cardAlertSchema),
-    handle: ({ ctx, caller, query }) => listAlerts(ctx.db, caller.scope, query),
+    handle: ({ ctx, caller, query }) => listAlerts(ctx, caller.scope, query),
   }),
   route({
     method: 'POST',
@@ -92,8 +104,38 @@ export const cardRoutes: Route[] = [
     params: idParams,
     body: reasonRequest,
     returns: cardAlertSchema,
-    handle: ({ ctx, caller, params, body }) =>
-      transact(ctx.db, trx => resolveAlert(trx, ctx.clock.now(), caller, params.id, body.reason)),
+    async handle({ ctx, caller, params: { id }, body }) {
+      await transact(ctx.db, trx => resolveAlert(trx, ctx.clock.now(), caller, id, body.reason));
+      return findAlert(ctx.db, caller.scope, id);
+    },
   }),
+  route({
+    method: 'GET',
+    url: '/card-payer',
+    summary: 'Read which details the card processor needs from the customer',
+    access: 'customer',
+    returns: cardPayerSchema,
+    handle: ({ ctx, caller }) => knownPayer(ctx.db, ctx.cards, caller.id),
+  }),
+  route({
+    method: 'GET',
+    url: '/payments/:id/card',
+    summary: "Read a card payment's refunds. For staff, this also asks the card processor",
+    access: 'signedIn',
+    params: idParams,
+    returns: cardDetailSchema,
+    handle: ({ ctx, caller, params }) => cardDetail(ctx, caller, params.id),
+  }),
+  route({
+    method: 'GET',
+    url: '/card-processor',
+    summary: 'Try the card processor, and say what is missing for card payments in a currency',
+    access: 'owner',
+    query: cardReadinessQuery,
+    returns: cardReadinessSchema,
+    handle: ({ ctx, query }) => cardReadiness(ctx, query.currency),
+  }),
+  ...cardRefundRoutes,
+  ...payerPages,
   ...sheetRoutes,
 ];

@@ -8,29 +8,27 @@ import { completePayment } from '../payments/complete-payment';
 import { insertPayment } from '../payments/insert-payment';
 import { chosenInvoiceIds } from '../payments/invoices-of-payment';
 import { raiseAlert } from './alerts';
-import {
-  type CardPayment,
-  failPayment,
-  holdersOf,
-  lockCheckout,
-  release,
-  requestCancel,
-  withdrawSheet,
-} from './checkouts';
+import { type CardPayment, failPayment, lockCheckout, release, withdrawSheet } from './checkouts';
+import { noteMoneyBack } from './money-back';
+import { cancelOutdatedOf } from './outdated';
 
 async function approve(
   trx: Trx,
   now: Instant,
   customer: CustomerRow,
   payment: PaymentRow,
-  capture: Capture,
+  { checkoutId, capture }: { checkoutId: string; capture: Capture },
 ): Promise<void> {
+  const untouched = { refunded: 0, chargedBack: 0 };
   await trx
     .insertInto('card_captures')
-    .values({ captureId: capture.id, paymentId: payment.id })
+    .values({ captureId: capture.id, paymentId: payment.id, checkoutId, ...untouched })
     .execute();
   await completePayment(trx, now, customer, payment);
   await release(trx, now, payment.id);
+  // A customer who was told that it failed may be paying the same invoices again right now.
+  await cancelOutdatedOf(trx, now, customer.id);
+  await noteMoneyBack(trx, now, capture);
 }
 
 /** Money taken after the payment was decided becomes a payment of its own. History stays as it was. */
@@ -45,17 +43,25 @@ async function recordLateMoney(
   const invoiceIds = await chosenInvoiceIds(trx, decided.id);
   const draft = { customerId, method: 'card', amount, processorRef } as const;
   const late = await insertPayment(trx, now, await branchOf(trx, decided), draft, invoiceIds);
-  await approve(trx, now, customer, late, capture);
+  await approve(trx, now, customer, late, { checkoutId: decided.id, capture });
   await raiseAlert(trx, now, {
     kind: 'late_capture',
     about: capture,
     paymentId: late.id,
     processorRef,
   });
-  // A customer who was told that it failed may be paying the same invoices again right now.
-  for (const retry of await holdersOf(trx, customerId, invoiceIds)) {
-    await requestCancel(trx, now, retry, 'cancelled');
-  }
+}
+
+/** Money did move, so the invoices stay held until staff have looked. */
+async function holdForStaff(
+  trx: Trx,
+  now: Instant,
+  { id: paymentId, processorRef }: CardPayment,
+  kind: 'amount_mismatch' | 'capture_reused',
+  about: Capture,
+): Promise<void> {
+  await withdrawSheet(trx, paymentId);
+  await raiseAlert(trx, now, { kind, about, paymentId, processorRef });
 }
 
 async function recordCapture(
@@ -67,22 +73,19 @@ async function recordCapture(
   const { customer, payment } = await lockCheckout(trx, checkout);
   const recorded = await trx
     .selectFrom('card_captures')
-    .select('paymentId')
+    .select('checkoutId')
     .where('captureId', '=', capture.id)
     .executeTakeFirst();
-  if (recorded) return;
-  if (capture.amount !== payment.amount || capture.currency !== payment.currency) {
-    // Money did move, so the invoices stay held until staff have looked.
-    const { id: paymentId, processorRef } = payment;
-    await withdrawSheet(trx, paymentId);
-    await raiseAlert(trx, now, {
-      kind: 'amount_mismatch',
-      about: capture,
-      paymentId,
-      processorRef,
-    });
+  if (recorded && (recorded.checkoutId ?? payment.id) === payment.id) {
+    await noteMoneyBack(trx, now, capture);
+  } else if (recorded) {
+    // Each checkout that reports the id gets an alert of its own.
+    const about = { ...capture, id: `${payment.id} ${capture.id}` };
+    await holdForStaff(trx, now, payment, 'capture_reused', about);
+  } else if (capture.amount !== payment.amount || capture.currency !== payment.currency) {
+    await holdForStaff(trx, now, payment, 'amount_mismatch', capture);
   } else if (payment.status === 'processing') {
-    await approve(trx, now, customer, payment, capture);
+    await approve(trx, now, customer, payment, { checkoutId: payment.id, capture });
   } else {
     await recordLateMoney(trx, now, customer, payment, capture);
   }

@@ -7,6 +7,7 @@ import { literal } from '../../db/literal';
 import { prepared } from '../../db/prepared';
 import { found } from '../../refusal';
 import type { Context } from '../../runtime/context';
+import { offersCards } from '../cards/readiness';
 import { INVOICE_SUMMARY } from '../invoices/queries';
 import { unreadOf } from '../notifications/inbox';
 import { mostPressing, reaches } from '../outages/reach';
@@ -103,7 +104,7 @@ export async function readHome({ db, clock, cards }: Context, customerId: string
     nextDueDate: due,
     daysUntilDue: due && daysBetween(today, due),
     overdue: isOverdue(row, today),
-    cardAvailable: cards !== null && row.cardEnabled === 1,
+    cardAvailable: offersCards(cards, row),
     openInvoices,
     recentPayments: parseRows(row.recent),
     unsettledPayments: parseRows(row.unsettled),

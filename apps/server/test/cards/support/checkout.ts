@@ -3,7 +3,7 @@ import { minutesAfter } from '../../../src/adapters/clock';
 import type { Db } from '../../../src/db/types';
 import { sweepCardPayments } from '../../../src/jobs/card-sweep';
 import { checkBooks } from '../../../src/operations/check-books';
-import { ok, START } from '../../support/portal';
+import { ok, START, type TestPortal } from '../../support/portal';
 import { useDebtor } from '../../support/use-portal';
 import { type SignedCallback, useMockProcessor } from './mock-processor';
 
@@ -40,6 +40,22 @@ export function usePatientPolls() {
   return restore;
 }
 
+/** What a test does to a customer's card payments, whatever the processor. */
+export function cardSteps(portal: TestPortal, customer: any) {
+  return {
+    limitPolls: usePatientPolls(),
+    poll: (id: string) => customer.api.read(`/payments/${id}`),
+    cancel: async (id: string) => ok(await customer.api.post(`/payments/${id}/cancel`)),
+    money: () => moneyIn(portal.ctx.db),
+    alerts: async () => (await portal.owner.read('/card-alerts')).items,
+    /** Runs the sweep this many minutes after the test began. */
+    async sweepAt(minutes: number) {
+      await portal.setClock(minutesAfter(START as never, minutes));
+      await sweepCardPayments(portal.ctx);
+    },
+  };
+}
+
 /** A customer who owes 25.00, in a portal whose CARD_PROCESSOR talks to a mock. */
 export async function useCardDebtor(exported?: string) {
   const mock = await useMockProcessor();
@@ -49,19 +65,10 @@ export async function useCardDebtor(exported?: string) {
     api.post('/payments/card', { invoiceIds }, key && { 'idempotency-key': key });
   return {
     ...debtor,
+    ...cardSteps(portal, customer),
     mock,
-    limitPolls: usePatientPolls(),
     send,
     start: async (key?: string) => ok(await send(key)),
-    poll: (id: string) => customer.api.read(`/payments/${id}`),
-    cancel: async (id: string) => ok(await customer.api.post(`/payments/${id}/cancel`)),
     deliver: (callback: SignedCallback) => deliver(portal.url, callback),
-    money: () => moneyIn(portal.ctx.db),
-    alerts: async () => (await portal.owner.read('/card-alerts')).items,
-    /** Runs the sweep this many minutes after the test began. */
-    async sweepAt(minutes: number) {
-      await portal.setClock(minutesAfter(START as never, minutes));
-      await sweepCardPayments(portal.ctx);
-    },
   };
 }

@@ -25,8 +25,6 @@ export default {
     timezoneHint: 'Due dates and reminders follow it. Search by a large city nearby.',
     payments: 'How customers pay',
     paymentsHint: 'Customers see these bank details when they record a transfer.',
-    noProcessor:
-      'Customers cannot pay by card yet, whatever is chosen here: the server has no card processor. Whoever runs it connects one with the CARD_PROCESSOR setting.',
     documents: 'On invoices and receipts',
     documentsHint: 'Optional. Documents keep the details that they were issued with.',
     activeHint: 'A branch can be deactivated once all its customers are cut off.',

@@ -29,32 +29,5 @@ export default {
     none: 'Nothing collected yet today',
     noneHint: 'Payments appear here once they are approved.',
   },
-  alerts: {
-    title: 'Card alerts',
-    none: 'No card alerts',
-    noneHint: "A card payment that disagrees with the processor's records would appear here.",
-    expected: 'Asked for',
-    reported: 'Processor took',
-    raised: 'Raised',
-    openPayment: 'Open payment',
-    resolve: 'Resolve',
-    resolveTitle: 'Resolve this alert',
-    resolveEffect:
-      "Check the processor's dashboard first, and refund there if needed. Resolving never approves or refunds: a payment that is still processing fails, and its invoices can be paid again.",
-    kind: {
-      amount_mismatch: 'The processor took another amount',
-      unknown_reference: 'A charge that this portal did not start',
-      unconfirmed: 'No final answer from the processor',
-      late_capture: 'Money arrived after the payment failed',
-    },
-    advice: {
-      amount_mismatch:
-        'The payment was not approved. Find the charge at the processor and refund it there.',
-      unknown_reference: 'No customer was credited. Look the reference up at the processor.',
-      unconfirmed:
-        'The payment is still processing. Check at the processor whether the card was charged.',
-      late_capture:
-        'It was recorded as a new approved payment. Check whether the customer paid twice.',
-    },
-  },
+  alerts: { title: 'Card alerts' },
 };

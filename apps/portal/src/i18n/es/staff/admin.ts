@@ -28,8 +28,6 @@ export default {
     timezoneHint: 'Rige los vencimientos y recordatorios. Busca una ciudad grande cercana.',
     payments: 'Cómo pagan los clientes',
     paymentsHint: 'Los clientes ven estos datos bancarios al registrar una transferencia.',
-    noProcessor:
-      'Los clientes aún no pueden pagar con tarjeta, se elija lo que se elija aquí: el servidor no tiene procesador de tarjetas. Quien lo administra puede conectar uno con el ajuste CARD_PROCESSOR.',
     documents: 'En facturas y recibos',
     documentsHint: 'Opcional. Los documentos conservan los datos con los que se emitieron.',
     activeHint: 'Una sucursal se puede desactivar cuando todos sus clientes están cortados.',

@@ -32,31 +32,5 @@ export default {
     none: 'Aún no hay cobros hoy',
     noneHint: 'Los pagos aparecen aquí cuando se aprueban.',
   },
-  alerts: {
-    title: 'Alertas de tarjeta',
-    none: 'No hay alertas de tarjeta',
-    noneHint:
-      'Aquí aparecerán los pagos con tarjeta que no coincidan con los registros del procesador.',
-    expected: 'Solicitado',
-    reported: 'Cobrado por el procesador',
-    raised: 'Fecha de la alerta',
-    openPayment: 'Abrir pago',
-    resolve: 'Resolver',
-    resolveTitle: 'Resolver esta alerta',
-    resolveEffect:
-      'Revisa primero el panel del procesador y reembolsa allí si hace falta. Resolver no aprueba ni reembolsa: un pago que siga en proceso queda fallido y sus facturas pueden pagarse de nuevo.',
-    kind: {
-      amount_mismatch: 'El procesador cobró otro importe',
-      unknown_reference: 'Un cobro que este portal no inició',
-      unconfirmed: 'Sin respuesta final del procesador',
-      late_capture: 'El dinero llegó después de fallar el pago',
-    },
-    advice: {
-      amount_mismatch: 'El pago no se aprobó. Busca el cobro en el procesador y reembólsalo allí.',
-      unknown_reference: 'No se abonó a ningún cliente. Busca la referencia en el procesador.',
-      unconfirmed: 'El pago sigue en proceso. Comprueba en el procesador si se cobró a la tarjeta.',
-      late_capture:
-        'Se registró como un nuevo pago aprobado. Comprueba si el cliente pagó dos veces.',
-    },
-  },
+  alerts: { title: 'Alertas de tarjeta' },
 } satisfies typeof en;

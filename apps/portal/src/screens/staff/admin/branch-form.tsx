@@ -8,9 +8,9 @@ import { Divider } from '../../../components/layout';
 import { Select } from '../../../components/select';
 import { Text } from '../../../components/text';
 import { Switch } from '../../../components/toggles';
-import { usePortal } from '../../../hooks/use-portal';
 import { useRead } from '../../../hooks/use-read';
 import { adminApi } from '../../../store/staff-admin-api';
+import { CardReadiness } from '../cards/card-readiness';
 import { useRecordForm } from '../parts/use-record-form';
 import { RecordForm, useRecordSaved } from './record-directory';
 
@@ -38,7 +38,6 @@ function Section({ title, hint }: { title: string; hint: string }): ReactNode {
 export function BranchForm({ branch }: { branch: Branch | undefined }): ReactNode {
   const { t } = useTranslation('staff');
   const choices = useRead(adminApi.endpoints.branchChoices, undefined);
-  const processorMissing = usePortal()?.cardProcessorReady === false;
   const [create] = adminApi.useCreateBranchMutation();
   const [edit] = adminApi.useEditBranchMutation();
   const form = useRecordForm({
@@ -94,7 +93,7 @@ export function BranchForm({ branch }: { branch: Branch | undefined }): ReactNod
       <Field label={t('field.bankAccount')} {...form.field('bankAccount')} />
       <Field label={t('field.bankHolder')} {...form.field('bankHolder')} />
       <Switch label={t('field.cardEnabled')} {...form.field('cardEnabled')} />
-      {processorMissing && <Banner tone="warning" message={t('branches.noProcessor')} />}
+      <CardReadiness currency={form.values.currency} cardEnabled={form.values.cardEnabled} />
 
       <Section title={t('branches.documents')} hint={t('branches.documentsHint')} />
       <Field label={t('field.legalName')} {...form.field('legalName')} />

@@ -9,6 +9,7 @@ import { PaymentTimeline } from '../../../components/payment-timeline';
 import { InvoicePill, PaymentPill } from '../../../components/status-pills';
 import { useFormat } from '../../../i18n/format';
 import { useInvoiceTitle } from '../../../i18n/invoice-title';
+import { CardAftermath } from '../cards/card-aftermath';
 import { useStaffNavigation } from '../routes';
 import { StatementEvidence } from '../statements/statement-evidence';
 import { CustomerLink } from './customer-link';
@@ -63,6 +64,7 @@ export function PaymentView({ payment }: { payment: PaymentDetail }): ReactNode 
       {payment.receiptPhotoKey && <TransferPhoto photo={photo} />}
       <CustomerLink id={payment.customerId} name={payment.customerName ?? ''} />
       {receipt && <ReceiptCard receipt={receipt} />}
+      {payment.method === 'card' && <CardAftermath payment={payment} />}
       {invoices.length > 0 && (
         <Card title={t('customer.invoices')}>
           {invoices.map(invoice => (

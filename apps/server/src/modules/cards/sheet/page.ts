@@ -1,35 +1,14 @@
-import { FAILING_AMOUNT } from '../../../adapters/stand-in';
+import { FAILING_AMOUNT } from '../../../adapters/stand-in-state';
 import type { StandInRow } from '../../../db/tables/cards';
+import type { Catalogue } from '../../../i18n/catalogue';
 import { Reader } from '../../../i18n/reader';
 import type { Context } from '../../../runtime/context';
 import { disc, html, type Html, htmlPage } from '../../pages/html-page';
 
-const en = {
-  title: 'Pay by card',
-  warning: 'This is a test payment. No real card is asked for and no money moves.',
-  choose: 'Choose a test card',
-  approve: 'Approve',
-  failingHint: 'This test amount always fails, for lack of funds.',
-  decline: 'Decline',
-  cancel: 'Cancel',
-  closed: 'This checkout is closed.',
-  back: 'See the payment',
-};
-
-const es: typeof en = {
-  title: 'Pagar con tarjeta',
-  warning: 'Este es un pago de prueba. No se pide una tarjeta real ni se mueve dinero.',
-  choose: 'Elige una tarjeta de prueba',
-  approve: 'Aprobar',
-  failingHint: 'Este monto de prueba siempre falla, por falta de fondos.',
-  decline: 'Rechazar',
-  cancel: 'Cancelar',
-  closed: 'Este pago ya está cerrado.',
-  back: 'Ver el pago',
-};
+type Words = Catalogue['cards']['sheet'];
 
 /** The form has no action, so it posts back to whatever address showed it. */
-function cardsForm({ amount }: StandInRow, words: typeof en): Html {
+function cardsForm({ amount }: StandInRow, words: Words): Html {
   return html`<form class="card" method="post">
     <h2>${words.choose}</h2>
     ${amount === FAILING_AMOUNT && html`<p class="quiet small">${words.failingHint}</p>`}
@@ -39,7 +18,7 @@ function cardsForm({ amount }: StandInRow, words: typeof en): Html {
   </form>`;
 }
 
-function wayBack({ returnUrl }: StandInRow, words: typeof en): Html {
+function wayBack({ returnUrl }: StandInRow, words: Words): Html {
   return html`<form class="card" action="${new URL(returnUrl).pathname}">
     <h2>${words.closed}</h2>
     <button>${words.back}</button>
@@ -49,7 +28,7 @@ function wayBack({ returnUrl }: StandInRow, words: typeof en): Html {
 /** In the language that the customer chose in the app, which the browser may not share. */
 export function sheetPage(ctx: Context, checkout: StandInRow): Promise<string> {
   const reader = new Reader(checkout.language);
-  const words = reader.say({ en, es });
+  const words = reader.words.cards.sheet;
   const content = html`<div class="hero">
       ${disc('card', 'brand')}
       <h1>${words.title}</h1>

@@ -1,11 +1,12 @@
-import { check } from '@portal/contract';
+import { check, doneSchema, idParams, standInEventRequest } from '@portal/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { StandIn, TestCard } from '../../../adapters/stand-in';
+import { isStandIn, type StandIn, type TestCard } from '../../../adapters/stand-in';
 import { found, invalidFields, notFound, unreadable } from '../../../refusal';
 import type { Context } from '../../../runtime/context';
 import { readMultipart } from '../../multipart';
-import { type Route, route } from '../../route';
+import { DONE, type Route, route } from '../../route';
+import { playStandIn } from './play';
 
 const sheetForm = z.object({ card: z.enum(['approve', 'decline', 'cancel']) });
 
@@ -20,8 +21,8 @@ const sheet = {
 
 /** A sandbox that has an operator's adapter has no sheet of its own. */
 function sheetOf({ cards }: Context): StandIn['sheet'] {
-  if (!cards || !('sheet' in cards)) throw notFound();
-  return (cards as StandIn).sheet;
+  if (!isStandIn(cards)) throw notFound();
+  return cards.sheet;
 }
 
 async function chosenCard(request: FastifyRequest): Promise<TestCard> {
@@ -53,6 +54,21 @@ export const sheetRoutes: Route[] = [
       const { returnUrl } = found(await sheetOf(ctx).submit(params.processorRef, card));
       // Only the path, so that the browser stays under the name where it is signed in.
       return reply.redirect(new URL(returnUrl).pathname, 303);
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/sandbox/card-payments/:id',
+    summary:
+      'Make the stand-in charge a card payment again, reuse a capture id, or take money back',
+    access: 'owner',
+    sandboxOnly: true,
+    params: idParams,
+    body: standInEventRequest,
+    returns: doneSchema,
+    async handle({ ctx, caller, params, body }) {
+      await playStandIn(ctx, caller, params.id, body.event);
+      return DONE;
     },
   }),
 ];
