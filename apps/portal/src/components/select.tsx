@@ -12,7 +12,7 @@ import { Touchable } from './touchable';
 const SEARCH_FROM = 9;
 const MOST_SHOWN = 60;
 
-const fold = (text: string): string =>
+export const fold = (text: string): string =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -14,6 +14,7 @@ export const catalogues = {
   device: { en: () => import('./en/device'), es: () => import('./es/device') },
   staff: { en: () => import('./en/staff'), es: () => import('./es/staff') },
   spreadsheets: { en: () => import('./en/spreadsheets'), es: () => import('./es/spreadsheets') },
+  service: { en: () => import('./en/service'), es: () => import('./es/service') },
   audit: { en: () => import('./en/audit'), es: () => import('./es/audit') },
   problems: {
     en: async () => ({ default: (await import('@portal/contract/messages/en')).problemsEn }),

@@ -5,6 +5,7 @@ import { POLL_MS, useRead } from '../hooks/use-read';
 import { useAppDispatch, useAppSelector } from '../hooks/use-store';
 import { BranchChoice } from '../screens/staff/branch-choice';
 import type { StaffScreens, StaffTab } from '../screens/staff/routes';
+import { PaidUpNotice } from '../screens/staff/service/paid-up-notice';
 import { billingApi } from '../store/staff-billing-api';
 import { staffChose } from '../store/staff-choices';
 import { staffScreens } from './staff-screens';
@@ -12,7 +13,7 @@ import { TabbedArea, type TabTable } from './tabbed-area';
 
 export default function StaffArea(): ReactNode {
   // The text of dialogs and of the photo viewer loads now, so that opening one never blanks a page.
-  const { t } = useTranslation(['staff', 'problems', 'device']);
+  const { t } = useTranslation(['staff', 'problems', 'device', 'service']);
   useAccountSync();
   const dispatch = useAppDispatch();
   const branchId = useAppSelector(state => state.staffChoices?.branchId);
@@ -30,12 +31,19 @@ export default function StaffArea(): ReactNode {
   const tabs: TabTable<StaffScreens, StaffTab> = {
     DashboardTab: { first: 'Dashboard', icon: 'grid', label: t('dashboard.title') },
     ReviewTab: { first: 'Review', icon: 'check-square', label: t('review.title'), badge },
+    ServiceTab: {
+      first: 'Service',
+      icon: 'power',
+      label: t('service:title'),
+      badge: dashboard.data?.awaitingReconnection,
+    },
     CustomersTab: { first: 'Customers', icon: 'users', label: t('customers.title') },
     MoreTab: { first: 'More', icon: 'menu', label: t('more.title') },
   };
   return (
     <BranchChoice value={branchChoice}>
       <TabbedArea screens={staffScreens} tabs={tabs} />
+      <PaidUpNotice />
     </BranchChoice>
   );
 }

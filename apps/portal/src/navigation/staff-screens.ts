@@ -28,6 +28,26 @@ export const staffScreens: ScreenTable<StaffScreens, StaffTab> = {
     tab: 'ReviewTab',
     component: lazy(() => import('../screens/staff/review/review-item-screen')),
   },
+  Service: {
+    path: 'staff/service',
+    tab: 'ServiceTab',
+    component: lazy(() => import('../screens/staff/service/worklist-screen')),
+  },
+  Outages: {
+    path: 'staff/outages',
+    tab: 'ServiceTab',
+    component: lazy(() => import('../screens/staff/service/outages-screen')),
+  },
+  Outage: {
+    path: 'staff/outages/:id',
+    tab: 'ServiceTab',
+    component: lazy(() => import('../screens/staff/service/outage-screen')),
+  },
+  Routers: {
+    path: 'staff/routers',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/service/routers-screen')),
+  },
   Customers: {
     path: 'staff/customers',
     tab: 'CustomersTab',

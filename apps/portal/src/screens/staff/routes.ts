@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { WithTabs } from '../route-types';
 
-export type StaffTab = 'DashboardTab' | 'ReviewTab' | 'CustomersTab' | 'MoreTab';
+export type StaffTab = 'DashboardTab' | 'ReviewTab' | 'ServiceTab' | 'CustomersTab' | 'MoreTab';
 
 /** A list, with the record that is open beside it or in its place. */
 type Listed = { id?: string } | undefined;
@@ -14,6 +14,11 @@ export type StaffScreens = {
   CardAlerts: undefined;
   Review: undefined;
   ReviewItem: { id: string };
+  /** `list` comes from the query string, so it may hold any text. */
+  Service: { list?: string } | undefined;
+  Outages: undefined;
+  Outage: { id: string };
+  Routers: undefined;
   Customers: { id?: string; filter?: CustomerFilter } | undefined;
   Customer: { id: string; filter?: CustomerFilter };
   NewCustomer: undefined;

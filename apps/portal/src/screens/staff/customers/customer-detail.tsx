@@ -14,6 +14,7 @@ import { useFormat } from '../../../i18n/format';
 import { customersApi } from '../../../store/staff-customers-api';
 import { useBalanceText } from '../parts/use-balance-text';
 import { useStaffNavigation } from '../routes';
+import { StandingCard } from '../service/standing-card';
 import { CustomerLedger } from './customer-ledger';
 import { SignInDetails } from './sign-in-details';
 import { StatusDialog } from './status-dialog';
@@ -106,6 +107,7 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
         ]}
       />
       <Banner tone="bad" message={pin.error?.message} />
+      <StandingCard customer={customer} />
       <CustomerLedger customerId={id} />
       {changingStatus && (
         <StatusDialog customer={customer} onClose={() => setChangingStatus(false)} />

@@ -7,6 +7,7 @@ import {
   type NewCustomer,
   serviceStatus,
   type ServiceStatus,
+  type StatusCause,
 } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,7 @@ import { typedNumber } from '../parts/typed-values';
 import { useEveryPage } from '../parts/use-every-page';
 import { useRecordForm } from '../parts/use-record-form';
 import { useStaffNavigation } from '../routes';
+import { CauseSelect } from '../service/cause-select';
 
 interface PlanSelectProps extends FieldBinding<string | null> {
   branchId: string | null;
@@ -78,6 +80,7 @@ export function CustomerForm(props: CustomerFormProps): ReactNode {
       dueDay: customer ? String(customer.dueDay) : '',
       firstDueDate: '' as Day | '',
       serviceStatus: 'active' as ServiceStatus,
+      statusCause: 'not_installed' as StatusCause,
     },
     toInput: values => ({
       ...values,
@@ -136,6 +139,7 @@ export function CustomerForm(props: CustomerFormProps): ReactNode {
             }))}
             {...form.field('serviceStatus')}
           />
+          <CauseSelect status={form.values.serviceStatus} {...form.field('statusCause')} />
         </>
       )}
     </FormScreen>

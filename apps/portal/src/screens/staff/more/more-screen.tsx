@@ -22,12 +22,13 @@ const TILES = [
   { screen: 'CardAlerts', icon: 'credit-card', label: 'alerts.title', owners: false },
   { screen: 'Branches', icon: 'map-pin', label: 'branches.title', owners: true },
   { screen: 'Staff', icon: 'user-check', label: 'members.title', owners: true },
+  { screen: 'Routers', icon: 'share-2', label: 'service:routers.title', owners: true },
   { screen: 'Provider', icon: 'briefcase', label: 'provider.title', owners: true },
   { screen: 'Audit', icon: 'list', label: 'audit.title', owners: true },
 ] as const;
 
 export default function MoreScreen({ navigation }: StaffScreenProps<'More'>): ReactNode {
-  const { t } = useTranslation(['staff', 'common', 'credits']);
+  const { t } = useTranslation(['staff', 'common', 'service', 'credits']);
   const name = useAccount()?.name;
   const owner = useIsOwner();
   const signOut = useSignOut();
