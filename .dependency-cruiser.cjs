@@ -11,6 +11,7 @@ const layered = (root, layers) =>
 
 /** Each module may use only those after it, so no circle of folders can form. */
 const modules = [
+  'operations',
   ...['home', 'dashboard', 'reports', 'exports', 'search', 'history', 'documents'],
   ...['worklist', 'feed', 'outages', 'imports', 'statements', 'counter', 'transfers', 'cards'],
   ...['payment-detail', 'proofs', 'deposits'],

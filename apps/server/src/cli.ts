@@ -45,7 +45,7 @@ const maintenance = () => import('./commands/maintenance');
 
 program
   .command('check')
-  .description('verify the books and every photo, and name each record that fails')
+  .description('verify the database, the books and every photo, and name each record that fails')
   .option('--books-only', 'do not read the photos', false)
   .action(async ({ booksOnly }: { booksOnly: boolean }) =>
     (await maintenance()).check(readSettings(process.env), booksOnly),
@@ -81,10 +81,36 @@ program
 program
   .command('stray-photos')
   .description('list photos over a day old that belong to no payment')
-  .option('--delete', 'delete them', false)
+  .option('--set-aside, --delete', 'move them to DATA_DIR/stray-photos', false)
   .action(async (options: { delete: boolean }) =>
     (await maintenance()).strayPhotos(readSettings(process.env), options.delete),
   );
+
+const mend = () => import('./commands/mend');
+
+program
+  .command('confirm-date')
+  .description("confirm that this machine's date is right, so that billing goes on")
+  .action(async () => (await mend()).confirmToday(readSettings(process.env)));
+
+program
+  .command('resume-numbers [numbers...]')
+  .description('after a restore, go on past the highest invoice and receipt numbers issued')
+  .option('--nothing-lost', 'none was issued after the backup', false)
+  .action(async (numbers: string[], { nothingLost }: { nothingLost: boolean }) =>
+    (await mend()).resumeAfter(readSettings(process.env), numbers, nothingLost),
+  );
+
+program
+  .command('rebuild-balances')
+  .description('work out every stored balance again from the rows; safe while serving')
+  .action(async () => (await mend()).rebuild(readSettings(process.env)));
+
+// The server runs this one itself.
+program.command('nightly', { hidden: true }).action(async () => {
+  const { nightly } = await import('./commands/nightly');
+  await nightly(readSettings(process.env));
+});
 
 // Whatever a command writes holds customers' records.
 process.umask(0o077);

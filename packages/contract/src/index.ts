@@ -21,6 +21,7 @@ export * from './schemas/feed';
 export * from './schemas/home';
 export * from './schemas/invoices';
 export * from './schemas/notifications';
+export * from './schemas/operations';
 export * from './schemas/outages';
 export * from './schemas/payment-states';
 export * from './schemas/payments';

@@ -1,7 +1,9 @@
 import cluster from 'node:cluster';
+import { scheduleBackups } from '../jobs/schedule';
 import { type RunningPortal, startPortal, startServer } from '../main';
 import type { Settings } from '../runtime/settings';
 import { workerCount, type WorkerReport } from '../runtime/workers';
+import { inOwnProcess } from './nightly';
 
 function stopOnSignal(stop: () => Promise<void>): void {
   let stopping: Promise<void> | undefined;
@@ -11,7 +13,8 @@ function stopOnSignal(stop: () => Promise<void>): void {
 /** Starts the portal, says where it is, and stops it cleanly on a signal. */
 export async function serve(settings: Settings, workers = 1): Promise<RunningPortal> {
   const portal = await startPortal(settings, workers);
-  stopOnSignal(portal.stop);
+  const stopBackups = scheduleBackups(portal.ctx, inOwnProcess);
+  stopOnSignal(() => stopBackups().then(portal.stop));
   console.log(`The portal (${settings.PORTAL_MODE}) is at ${portal.url}`);
   if (portal.setupToken) {
     // After the #, the token is not sent with the page request, so it reaches no proxy's log.

@@ -52,7 +52,7 @@ export async function schemaVersion(db: Db): Promise<{ applied: string[]; pendin
   return { applied, pending: Object.keys(MIGRATIONS).filter(name => !applied.includes(name)) };
 }
 
-async function runStep(trx: Trx, step: Step): Promise<void> {
+export async function runStep(trx: Trx, step: Step): Promise<void> {
   if (typeof step === 'function') return step(trx);
   const engine = engineOf(trx);
   for (const statement of typeof step === 'string' ? [step] : (step[engine] ?? []))

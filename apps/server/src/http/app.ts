@@ -2,12 +2,13 @@ import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import type { Context } from '../runtime/context';
-import type { Settings } from '../runtime/settings';
+import { type Settings, trustedProxies } from '../runtime/settings';
 import { drainOnClose } from './drain';
 import { closeCheckoutsAfterChanges } from './outdated-checkouts';
 import { sendError } from './errors';
 import { mount } from './mount';
 import { openApiRoute, registerOpenApi } from './openapi';
+import { reportIgnoredProxy } from './proxy';
 import { limitCalls } from './rate-limit';
 import { ROUTES } from './routes';
 import { addSecurityHeaders } from './security-headers';
@@ -35,7 +36,7 @@ export async function buildApp(ctx: Context, settings: Settings): Promise<Fastif
     // Addresses hold verification codes and searched names.
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: log => log,
-    trustProxy: settings.TRUST_PROXY ?? false,
+    trustProxy: trustedProxies(settings),
     bodyLimit: BODY_BYTES,
     requestTimeout: REQUEST_MS,
     http: { headersTimeout: HEADERS_MS, connectionsCheckingInterval: 5000 },
@@ -48,8 +49,9 @@ export async function buildApp(ctx: Context, settings: Settings): Promise<Fastif
   acceptEmptyJson(app);
   await app.register(formbody);
   await app.register(multipart);
-  addSecurityHeaders(app, settings.WEB_DIR);
-  limitCalls(app, settings.CALLS_PER_MINUTE);
+  await addSecurityHeaders(app, settings.WEB_DIR);
+  reportIgnoredProxy(app);
+  await limitCalls(app, settings.CALLS_PER_MINUTE);
   limitUploads(app);
   drainOnClose(app);
   closeCheckoutsAfterChanges(app, ctx);

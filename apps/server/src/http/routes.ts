@@ -17,6 +17,7 @@ import { importRoutes } from '../modules/imports/routes';
 import { installationRoutes } from '../modules/installation/routes';
 import { invoiceRoutes } from '../modules/invoices/routes';
 import { notificationRoutes } from '../modules/notifications/routes';
+import { operationsRoutes } from '../modules/operations/routes';
 import { receiptRoutes } from '../modules/payments/receipt-routes';
 import { planRoutes } from '../modules/plans/routes';
 import { proofRoutes } from '../modules/proofs/routes';
@@ -57,5 +58,6 @@ export const ROUTES: Record<string, Route[]> = {
   Audit: auditRoutes,
   Statements: [...statementRoutes, ...depositRoutes],
   'Import and export': [...importRoutes, ...exportRoutes],
+  Operations: operationsRoutes,
   Sandbox: sandboxRoutes,
 };

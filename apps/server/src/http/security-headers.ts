@@ -1,13 +1,9 @@
-import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
-import { Socket } from 'node:net';
+import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 import { inlineScriptHashes } from './web-app';
 
-/** Helmet writes to a response, so it is given a blank one, once, and its headers are kept. */
-function securityHeaders(webDir: string): OutgoingHttpHeaders {
-  const blank = new ServerResponse(new IncomingMessage(new Socket()));
-  helmet({
+export async function addSecurityHeaders(app: FastifyInstance, webDir: string): Promise<void> {
+  await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -35,14 +31,5 @@ function securityHeaders(webDir: string): OutgoingHttpHeaders {
     xDownloadOptions: false,
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
-  })(blank.req, blank, () => {});
-  return { ...blank.getHeaders() };
-}
-
-export function addSecurityHeaders(app: FastifyInstance, webDir: string): void {
-  const headers = securityHeaders(webDir);
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
-    done();
   });
 }

@@ -2,14 +2,16 @@ import { announceOutages } from '../modules/outages/announce';
 import { tidyProofs } from '../modules/proofs/tidy';
 import type { Context } from '../runtime/context';
 import { sweepCardPayments } from './card-sweep';
+import { openGate } from './gate';
 import { issueMonthlyInvoices } from './monthly-invoices';
 import { sendReminders } from './reminders';
-import { forgetExpired } from './tidy';
+import { forgetExpired, mendFutureTimes } from './tidy';
 
 type Job = (ctx: Context, signal?: AbortSignal) => Promise<void>;
 
 /** Invoices come before reminders, so that one issued late is still reminded of. */
 const JOBS: Job[] = [
+  mendFutureTimes,
   issueMonthlyInvoices,
   sendReminders,
   announceOutages,
@@ -20,6 +22,7 @@ const JOBS: Job[] = [
 
 /** Every job can be run again, or by several servers at once. One that fails does not stop the rest. */
 export async function runJobs(ctx: Context, signal?: AbortSignal): Promise<void> {
+  if (!(await openGate(ctx))) return;
   const failures: unknown[] = [];
   for (const job of JOBS) {
     if (!signal?.aborted) await job(ctx, signal).catch((error: unknown) => failures.push(error));

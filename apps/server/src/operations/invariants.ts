@@ -104,7 +104,7 @@ const validReceipts = `
   select ${PAYMENT} || 'it has ' || held || ' valid receipts, but should have ' || due as problem
   from figures p where held <> due`;
 
-/** The counter stands in for the number after the last, so a lost last document is a gap too. */
+/** The counter stands in for the number after the last, so a lost last document is a gap too. Gaps that a restore recorded are allowed. */
 function gaplessNumbers(kind: 'invoice' | 'receipt'): string {
   return `
   with numbers as (
@@ -118,7 +118,11 @@ function gaplessNumbers(kind: 'invoice' | 'receipt'): string {
       when sequence = previous then '${kind} number ' || sequence || ' is ahead of the counter'
       else '${kind} numbers ' || (previous + 1) || ' to ' || (sequence - 1) || ' are missing'
     end as problem
-  from steps join branches b on b.id = "branchId" where sequence <> previous + 1`;
+  from steps join branches b on b.id = "branchId"
+  where sequence <> previous + 1 + (
+    select coalesce(sum(g."lastNumber" - g."firstNumber" + 1), 0) from number_gaps g
+    where g."branchId" = steps."branchId" and g.kind = '${kind}'
+      and g."firstNumber" > previous and g."lastNumber" < sequence)`;
 }
 
 /** Days from `creditedFrom` on were given back, and may be billed again. */

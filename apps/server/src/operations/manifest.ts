@@ -14,9 +14,14 @@ const manifestSchema = z.object({
   engine: z.enum(['sqlite', 'postgres']),
   migrations: z.array(z.string()),
   databaseSha256: z.string(),
+  /** The photos' folder, as a path from the backup's. */
+  photos: z.enum(['photos', '../photos']).default('photos'),
+  /** Tells which installation this is. The first release wrote neither this nor `booksSound`. */
+  ownerId: z.string().optional(),
+  booksSound: z.boolean().optional(),
 });
 
-type Manifest = z.output<typeof manifestSchema>;
+export type Manifest = z.output<typeof manifestSchema>;
 
 export function databaseCopy(folder: string, engine: Engine): string {
   return join(folder, engine === 'sqlite' ? 'portal.db' : 'portal.dump');
@@ -38,13 +43,18 @@ export async function writeManifest(
   await syncPath(folder);
 }
 
+/** Null for a backup that is unfinished. */
+export function peekManifest(folder: string): Promise<Manifest | null> {
+  return readFile(join(folder, NAME), 'utf8')
+    .then(text => manifestSchema.parse(JSON.parse(text)))
+    .catch(() => null);
+}
+
 /** Refuses a backup that is unfinished, or whose database has changed since. */
 export async function readManifest(folder: string): Promise<Manifest> {
-  const manifest = await readFile(join(folder, NAME), 'utf8')
-    .then(text => manifestSchema.parse(JSON.parse(text)))
-    .catch(() => {
-      throw new StartError(`${folder} is not a finished backup: it has no readable ${NAME}.`);
-    });
+  const manifest = await peekManifest(folder);
+  if (!manifest)
+    throw new StartError(`${folder} is not a finished backup: it has no readable ${NAME}.`);
   const copy = databaseCopy(folder, manifest.engine);
   if ((await hashFile(copy)) !== manifest.databaseSha256)
     throw new StartError(`${copy} is damaged: it differs from what was backed up.`);

@@ -1,6 +1,7 @@
 import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { writeMarker } from '../db/belonging';
 import { migrate, schemaVersion } from '../db/migrate';
 import {
   cannotOpen,
@@ -61,10 +62,11 @@ export async function moveToPostgres(
       await migrate(target).catch((error: unknown) => {
         throw cannotOpen(settings, error);
       });
-      return { rows: await copyTables(source, target), problems: await checkBooks(target) };
+      const rows = await copyTables(source, target);
+      await writeMarker(settings, target);
+      return { rows, problems: await checkBooks(target) };
     }),
   );
-  // Left in place, it would be served again by any start that forgot DATABASE_URL.
   const setAside = join(settings.DATA_DIR, `moved-${fileStamp()}.db`);
   await rename(file, setAside);
   return { ...result, setAside };

@@ -50,7 +50,7 @@ async function readPhoto(
 
 async function eachPhoto(
   db: Db,
-  visit: (photo: Photo) => Promise<Buffer | string>,
+  visit: (photo: Photo) => Promise<Buffer | string | null>,
 ): Promise<PhotoReport> {
   const report: PhotoReport = { photos: 0, problems: [] };
   for await (const page of photoPages(db, PAGE)) {
@@ -68,8 +68,14 @@ export function checkPhotos(db: Db, store: FileStore): Promise<PhotoReport> {
 }
 
 /** Gives `to` each photo that it lacks intact. A damaged copy never replaces anything. */
-export function copyPhotos(db: Db, from: FileStore, to: FileStore): Promise<PhotoReport> {
+export function copyPhotos(
+  db: Db,
+  from: FileStore,
+  to: FileStore,
+  isCopied?: (key: string) => Promise<boolean>,
+): Promise<PhotoReport> {
   return eachPhoto(db, async photo => {
+    if (await isCopied?.(photo.key)) return null;
     const present = await readPhoto(to, photo);
     if (typeof present !== 'string') return present;
     const bytes = await readPhoto(from, photo);

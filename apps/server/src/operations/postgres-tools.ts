@@ -2,19 +2,25 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { StartError } from '../runtime/start-error';
 
-/** Runs one of PostgreSQL's own programs. The password stays out of its arguments, which `ps` shows. */
-export async function runPostgresTool(
-  tool: 'pg_dump' | 'pg_restore',
-  databaseUrl: string,
-  options: string[],
-): Promise<void> {
+/** The password stays out of the arguments, which `ps` shows. */
+function connection(databaseUrl: string): { args: string[]; env: NodeJS.ProcessEnv } {
   const url = new URL(databaseUrl);
   const password = url.searchParams.get('password') ?? decodeURIComponent(url.password);
   url.password = '';
   if (url.searchParams.has('password')) url.searchParams.delete('password');
-  const env = { ...process.env, ...(password && { PGPASSWORD: password }) };
+  const args = ['--no-password', `--dbname=${url.href}`];
+  return { args, env: password ? { PGPASSWORD: password } : {} };
+}
+
+/** Runs one of PostgreSQL's own programs, on a database or on a file alone. */
+export async function runPostgresTool(
+  tool: 'pg_dump' | 'pg_restore',
+  databaseUrl: string | null,
+  options: string[],
+): Promise<void> {
+  const { args, env } = databaseUrl ? connection(databaseUrl) : { args: [], env: {} };
   try {
-    await promisify(execFile)(tool, ['--no-password', `--dbname=${url.href}`, ...options], { env });
+    await promisify(execFile)(tool, [...args, ...options], { env: { ...process.env, ...env } });
   } catch (error) {
     const { code, stderr = '' } = error as { code?: string; stderr?: string };
     throw new StartError(

@@ -1,16 +1,19 @@
 import { existsSync } from 'node:fs';
-import { chmod, copyFile, rename } from 'node:fs/promises';
+import { chmod, copyFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { folderStore } from '../adapters/folder-store';
 import { openFileStore } from '../adapters/open-file-store';
+import { readMarker } from '../db/belonging';
 import { refuseIfNewer } from '../db/migrate';
-import { closing, connectPostgres, fileStamp, postgresUrl, withDatabase } from '../db/open';
-import { databaseFile, lockFile } from '../db/sqlite-file';
+import { closing, connectPostgres, fileStamp, openRestored, postgresUrl } from '../db/open';
+import { databaseFile, lockFile, openFile } from '../db/sqlite-file';
 import { claimDataFolder } from '../runtime/data-folder';
 import type { Settings } from '../runtime/settings';
 import { StartError } from '../runtime/start-error';
 import { syncPath } from '../runtime/sync-path';
 import { checkBooks } from './check-books';
+import { checkIntegrity } from './integrity';
+import { carryNumbers, describeNumbers } from './lost-numbers';
 import { databaseCopy, readManifest } from './manifest';
 import { copyPhotos, type PhotoReport } from './photos';
 import { runPostgresTool } from './postgres-tools';
@@ -37,12 +40,22 @@ async function restoreSqlite(
       `${file} already exists. Restore into an empty DATA_DIR, or add --replace to set it aside.`,
     );
   }
+  if (!replace && readMarker(folder)?.engine === 'postgres') {
+    throw new StartError(
+      `${folder} belongs to an installation on PostgreSQL. Add --replace to go back to SQLite.`,
+    );
+  }
   if (occupied) refuseIfServing(file);
   claimDataFolder(folder);
   const incoming = `${file}.restoring`;
   await copyFile(copy, incoming);
   await chmod(incoming, 0o600);
   await syncPath(incoming);
+  const [fault] = await closing(openFile(incoming), checkIntegrity);
+  if (fault) {
+    await rm(incoming);
+    throw new StartError(`${fault}. This backup cannot be restored. Try an earlier one.`);
+  }
 
   // A write-ahead log that stayed behind would be replayed into the restored database.
   const aside = join(folder, `replaced-${fileStamp()}.db`);
@@ -62,13 +75,21 @@ async function restorePostgres(copy: string, url: string): Promise<null> {
   return null;
 }
 
-/** Restores a backup and checks the result. It deletes nothing, even with `replace`. */
+export interface Restored extends PhotoReport {
+  createdAt: string;
+  setAside: string | null;
+  lastNumbers: string[];
+  /** Billing waits until someone says which numbers were issued after the backup. */
+  asks: boolean;
+}
+
+/** Restores a backup, upgrades it and checks the result. It deletes nothing, even with `replace`. */
 export async function restore(
   settings: Settings,
   folder: string,
   replace: boolean,
-): Promise<PhotoReport & { createdAt: string; setAside: string | null }> {
-  const { engine, migrations, createdAt } = await readManifest(folder);
+): Promise<Restored> {
+  const { engine, migrations, createdAt, photos: photoPath } = await readManifest(folder);
   refuseIfNewer(migrations);
   const url = postgresUrl(settings);
   if (engine === 'postgres' && !url)
@@ -83,9 +104,12 @@ export async function restore(
     ? restorePostgres(copy, url)
     : restoreSqlite(copy, settings.DATA_DIR, replace));
 
-  return withDatabase(settings, async db => {
-    const saved = folderStore(join(folder, 'photos'));
+  claimDataFolder(settings.DATA_DIR);
+  return closing(await openRestored(settings), async db => {
+    const { asks } = await carryNumbers(db, setAside);
+    const saved = folderStore(join(folder, photoPath));
     const { photos, problems } = await copyPhotos(db, saved, await openFileStore(settings));
-    return { photos, problems: [...(await checkBooks(db)), ...problems], createdAt, setAside };
+    problems.unshift(...(await checkBooks(db)));
+    return { photos, problems, createdAt, setAside, asks, lastNumbers: await describeNumbers(db) };
   });
 }

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { besideCode } from '../paths';
 import { StartError } from './start-error';
@@ -10,11 +10,12 @@ function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
   return z.coerce.number(hint).int(hint).min(min, hint).max(max, hint);
 }
 
-const proxyHint = 'must be addresses or ranges, such as 127.0.0.1,10.0.0.0/24, or loopback';
+const proxyHint =
+  'must be addresses or ranges, such as 127.0.0.1,10.0.0.0/24, or loopback, or none';
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
 const proxies = z
   .string()
-  .transform(text => text.split(',').map(part => part.trim()))
+  .transform(text => (text === 'none' ? [] : text.split(',').map(part => part.trim())))
   .refine(list => list.every(part => proxy.safeParse(part).success), proxyHint);
 
 const environment = z
@@ -32,6 +33,8 @@ const environment = z
       .optional(),
     DATABASE_POOL: wholeNumber(2, 500).default(10),
     PHOTO_DIR: path.optional(),
+    BACKUP_DIR: path.optional(),
+    BACKUPS_KEPT: wholeNumber(0, 1000).default(7),
     S3_URL: z
       .string()
       .regex(/^https?:\/\/[^/@?#\s]+\/[\w.-]+\/?$/, 'must look like https://host/bucket')
@@ -60,9 +63,16 @@ const environment = z
   .refine(env => !env.S3_URL || !env.PHOTO_DIR, {
     path: ['S3_URL'],
     error: 'and PHOTO_DIR cannot both be set',
-  });
+  })
+  .transform(env => ({ ...env, BACKUP_DIR: env.BACKUP_DIR ?? join(env.DATA_DIR, 'backups') }));
 
 export type Settings = z.output<typeof environment>;
+
+/** Only a program on this machine can reach a portal on loopback, so that one is its proxy. */
+export function trustedProxies({ TRUST_PROXY, HOST }: Settings): string[] | false {
+  const trusted = TRUST_PROXY ?? (/^(localhost|127\.[\d.]+|::1)$/.test(HOST) ? ['loopback'] : []);
+  return trusted.length > 0 && trusted;
+}
 
 /** An empty variable counts as unset. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {

@@ -89,7 +89,7 @@ describe('customers', () => {
   test('a wrong current PIN answers 422 and counts towards the lock', async () => {
     const { customer } = await useDebtor();
     const replies = await times(5, () =>
-      customer.api.post('/auth/pin', { currentPin: '9999', newPin: '1234' }),
+      customer.api.post('/auth/pin', { currentPin: '9999', newPin: '1357' }),
     );
     expect(statuses(replies)).toEqual([422, 422, 422, 422, 423]);
   });
@@ -97,7 +97,7 @@ describe('customers', () => {
   test('a changed PIN ends the other sign-ins, and a reset ends them all and lifts the lock', async () => {
     const { portal, owner, customer } = await useDebtor();
     const other = await portal.signIn(customer.code);
-    await customer.api.post('/auth/pin', { currentPin: PIN, newPin: '1234' });
+    await customer.api.post('/auth/pin', { currentPin: PIN, newPin: '1357' });
     expect([(await customer.api.get('/home')).status, (await other.get('/home')).status]).toEqual([
       200, 401,
     ]);

@@ -1,6 +1,6 @@
 import { groupCode } from '@portal/contract';
 import { expect, test } from 'vitest';
-import { CHECKS_PER_MINUTE } from '../../src/modules/documents/verify-limit';
+import { PUBLIC_CALLS_PER_MINUTE } from '../../src/http/rate-limit';
 import { maskName } from '../../src/modules/documents/verify-receipt';
 import { ok } from '../support/client';
 import { useDebtor, usePortal } from '../support/use-portal';
@@ -84,7 +84,7 @@ test('a live page is small, unindexed and has no script or TEST mark', async () 
 
 test('the page and the API share one limit, which spares signed-in calls', async () => {
   const { portal, customer, receipt, code } = await useReceipt();
-  for (let count = 0; count < CHECKS_PER_MINUTE; count++)
+  for (let count = 0; count < PUBLIC_CALLS_PER_MINUTE; count++)
     await portal.stranger.read(`/verify/${code}`);
 
   const refused = await portal.stranger.get(`/verify/${code}`);

@@ -37,7 +37,7 @@ test('check makes no database where there is none', async () => {
   expect(stderr).toContain('There is no database');
 });
 
-test('stray-photos deletes only old photos of no payment, and only when told to', async () => {
+test('stray-photos sets aside only old photos of no payment, and only when told to', async () => {
   const settings = await useSettings();
   const { photoPath } = await usePaidServer(settings);
   const [stray, young, foreign] = [
@@ -58,6 +58,8 @@ test('stray-photos deletes only old photos of no payment, and only when told to'
   expect(left()).toHaveLength(4);
   await runCli(env, 'stray-photos', '--delete');
   expect(left()).toEqual([photoPath, young, foreign]);
+  expect(existsSync(stray!.replace('photos/aa', 'stray-photos/aa'))).toBe(true);
+  expect((await runCli(env, 'stray-photos', '--set-aside')).stdout).toMatch(/moved to .*: 0/);
 });
 
 test('a start that fails says why in one line, with no password', async () => {

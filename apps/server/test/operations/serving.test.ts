@@ -3,7 +3,7 @@ import { rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { networkOf } from '../../src/adapters/network';
 import { outageOf } from '../../src/db/outage';
 import { describeError } from '../../src/runtime/log';
@@ -37,10 +37,11 @@ test('the rate limit stops one account and spares its neighbours at the same add
 });
 
 test.each([
-  ['a trusted proxy', 'loopback', 200],
-  ['anyone else', '', 429],
+  ['loopback, by default', '', 200],
+  ['anyone else', 'none', 429],
 ])('X-Forwarded-For from %s', async (_, TRUST_PROXY, status) => {
-  const { stranger } = await usePortal({ env: { TRUST_PROXY } });
+  const { stranger, ctx } = await usePortal({ env: { TRUST_PROXY } });
+  const warned = vi.spyOn(ctx.log, 'warn');
   const from = (address: string) => ({ 'x-forwarded-for': address });
   for (let attempt = 0; attempt < 10; attempt++)
     await stranger.post('/auth/staff', { ...OWNER, password: 'wrong-guess' }, from('192.0.2.1'));
@@ -49,6 +50,8 @@ test.each([
     429,
   );
   expect((await stranger.post('/auth/staff', OWNER, from('192.0.2.2'))).status).toBe(status);
+  const ignored = warned.mock.calls.filter(([, line]) => line?.includes('Ignored X-Forwarded-For'));
+  expect(ignored).toHaveLength(status === 200 ? 0 : 1);
 });
 
 test.each([

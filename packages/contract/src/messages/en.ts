@@ -31,6 +31,7 @@ export const problemsEn = {
   codeFormat: 'A customer code has 6 to 10 letters and digits.',
   pinFormat: 'A PIN has 4 to 6 digits.',
   pinWrong: 'That is not your current PIN.',
+  pinTooSimple: 'Choose a PIN that is harder to guess than 0000 or 1234.',
   pinUnchanged: 'Choose a PIN that differs from the current one.',
   passwordWrong: 'That is not your current password.',
   usernameFormat: 'Use letters, digits and . _ - @ only.',

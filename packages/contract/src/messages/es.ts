@@ -34,6 +34,7 @@ export const problemsEs: Record<ProblemKey, string> = {
   codeFormat: 'Un código de cliente tiene de 6 a 10 letras y números.',
   pinFormat: 'Un PIN tiene de 4 a 6 dígitos.',
   pinWrong: 'Ese no es tu PIN actual.',
+  pinTooSimple: 'Elige un PIN más difícil de adivinar que 0000 o 1234.',
   pinUnchanged: 'Elige un PIN distinto del actual.',
   passwordWrong: 'Esa no es tu contraseña actual.',
   usernameFormat: 'Usa solo letras, números y . _ - @',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { normalizeCode } from '../codes';
+import type { Instant } from '../days';
 import { LIMITS } from '../limits';
 import { named } from '../problems';
 import { instant, line, name } from './fields';
@@ -75,7 +76,18 @@ export const staffSignInRequest = z.object({
 });
 export type StaffSignInRequest = z.input<typeof staffSignInRequest>;
 
-export const changePinRequest = z.object({ currentPin: pin, newPin: pin });
+/** One repeated digit, or a straight run up or down. */
+function isEasilyGuessed(digits: string): boolean {
+  return /^(\d)\1+$/.test(digits) || '0123456789 9876543210'.includes(digits);
+}
+
+/** The `lockedUntil` of a lock that only a new PIN from staff lifts. */
+export const LOCKED_UNTIL_RESET = '9999-12-31T00:00:00.000Z' as Instant;
+
+export const changePinRequest = z.object({
+  currentPin: pin,
+  newPin: pin.refine(digits => !isEasilyGuessed(digits), named('pinTooSimple')),
+});
 export type ChangePinRequest = z.input<typeof changePinRequest>;
 
 export const changePasswordRequest = z.object({

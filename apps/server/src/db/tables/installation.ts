@@ -1,4 +1,6 @@
 import type { Instant } from '@portal/contract';
+import type { Generated } from 'kysely';
+import type { Flag } from './flag';
 
 export interface InstallationRow {
   id: 1;
@@ -7,6 +9,10 @@ export interface InstallationRow {
   publicUrl: string | null;
   setupTokenHash: string | null;
   clockHeldAt: Instant | null;
+  /** The last time that was trusted: the jobs ran at it, or an owner confirmed it. */
+  jobsRanAt: Instant | null;
+  /** A backup was restored, and nobody has yet said which numbers were issued after it. */
+  numbersInDoubt: Flag;
 }
 
 export interface SessionRow {
@@ -41,9 +47,34 @@ export interface CallStepRow {
   at: Instant;
 }
 
+/** Numbers that were issued after a backup, and lost when it was restored. */
+export interface NumberGapRow extends CounterRow {
+  firstNumber: number;
+  recordedAt: Instant;
+}
+
+/** The nightly backup and check. */
+export interface NightlyRow {
+  id: 1;
+  since: Instant;
+  dueAt: Instant;
+  /** Null unless one is under way. */
+  startedAt: Instant | null;
+  lastGoodAt: Instant | null;
+  lastGoodPlace: string | null;
+  failure: string | null;
+  problemCount: number;
+  /** The first few, one on each line. */
+  problems: string | null;
+}
+
 export interface InstallationTables {
+  number_gaps: NumberGapRow;
+  nightly: NightlyRow;
+  /** A customer's locks since they last gave the right PIN. */
+  pin_locks: { customerId: string; inARow: number; lastAt: Instant };
   call_steps: CallStepRow;
-  installation: InstallationRow;
+  installation: Omit<InstallationRow, 'numbersInDoubt'> & { numbersInDoubt: Generated<Flag> };
   sessions: SessionRow;
   throttles: ThrottleRow;
   counters: CounterRow;

@@ -20,7 +20,28 @@ export default {
   wrongCredentials: 'That code and PIN do not match.',
   noStaffAccess: 'No staff access',
   locked: (minutes: number) => `Too many wrong PINs. Try again in ${minutes} min.`,
+  lockedOut: 'Too many wrong PINs. Ask your provider for a new PIN.',
+  lockNotices: {
+    locked: [
+      'Wrong PINs on your account',
+      'Someone typed a wrong PIN five times, so signing in was paused. If it was not you, tell your provider.',
+    ],
+    locked_out: [
+      'Signing in is locked',
+      'Someone kept typing wrong PINs for your account. Ask your provider for a new PIN.',
+    ],
+  },
+  busy: 'Many people are signing in. Try again in a moment.',
   alreadySetUp: 'This portal is already set up. Sign in as staff.',
   setupTokenWrong:
     'This set-up link is not valid. Use the one that the server printed when it last started.',
+
+  paused: {
+    date: 'Invoices and receipts are paused until the owner confirms the date. Nothing was saved.',
+    numbers:
+      'Invoices and receipts are paused until the owner confirms their numbers. Nothing was saved.',
+  },
+  dateChanged: "The server's date has changed since you read it. Refresh, and look again.",
+  numbersSettled: 'The numbers have already been confirmed.',
+  numberTooFar: 'One of those numbers is a million or more past the last known one. Check it.',
 };

@@ -7,6 +7,7 @@ import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
 import { endSessions } from './sessions';
 import { lockStaff } from './staff-accounts';
+import { liftStaffThrottles } from './throttle';
 
 /** Ends the account's sign-ins, except the actor's own. A null actor is a command on the server. */
 export async function storePassword(
@@ -30,7 +31,8 @@ export async function resetPassword(
 ): Promise<void> {
   const passwordHash = await hashSecret(password);
   await transact(ctx.db, async trx => {
-    await lockStaff(trx, id);
+    const { signInSubject } = await lockStaff(trx, id);
+    await liftStaffThrottles(trx, actor ? signInSubject : undefined);
     await storePassword(trx, ctx.clock.now(), actor, id, passwordHash);
   });
 }

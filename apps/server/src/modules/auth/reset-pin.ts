@@ -7,6 +7,7 @@ import type { Context } from '../../runtime/context';
 import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
 import { lockCustomer } from '../customers/lock';
+import { forgetLocks } from './pin-attempts';
 import { endSessions } from './sessions';
 
 /** Gives a locked customer a one-time PIN, lifts any lock and ends their sign-ins. */
@@ -22,6 +23,7 @@ export async function storeOneTimePin(
     .set({ pinHash, mustChangePin: 1, failedAttempts: 0, lockedUntil: null })
     .where('id', '=', id)
     .execute();
+  await forgetLocks(trx, id);
   await endSessions(trx, id);
   await audit(trx, now, { actorId: staff.id, action: 'customer.reset_pin', entityId: id });
 }

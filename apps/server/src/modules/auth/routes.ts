@@ -17,6 +17,7 @@ import { reissuePin, resetPin } from './reset-pin';
 import { setUp } from './set-up';
 import { signInCustomer } from './sign-in-customer';
 import { signInStaff } from './sign-in-staff';
+import { visitorOf } from './visitor';
 
 export const authRoutes: Route[] = [
   route({
@@ -35,7 +36,7 @@ export const authRoutes: Route[] = [
     access: 'public',
     body: customerSignInRequest,
     returns: signInSchema,
-    handle: ({ ctx, body, request }) => signInCustomer(ctx, body, request.ip),
+    handle: ({ ctx, body, request }) => signInCustomer(ctx, body, visitorOf(request)),
   }),
   route({
     method: 'POST',
@@ -44,7 +45,7 @@ export const authRoutes: Route[] = [
     access: 'public',
     body: staffSignInRequest,
     returns: signInSchema,
-    handle: ({ ctx, body, request }) => signInStaff(ctx, body, request.ip),
+    handle: ({ ctx, body, request }) => signInStaff(ctx, body, visitorOf(request)),
   }),
   route({
     method: 'POST',

@@ -1,6 +1,7 @@
 import type { SignIn, setupRequest } from '@portal/contract';
 import type { z } from 'zod';
 import { hashSecret, randomToken, sha256 } from '../../adapters/secrets';
+import { adoptFolder } from '../../db/belonging';
 import { newId } from '../../db/ids';
 import type { InstallationRow } from '../../db/tables/installation';
 import { transact } from '../../db/transact';
@@ -38,13 +39,13 @@ export async function setUp(ctx: Context, request: z.output<typeof setupRequest>
   const { token, providerName, publicUrl, username, displayName } = request;
   checkToken(ctx, await readInstallation(ctx.db), token);
   const passwordHash = await hashSecret(request.password);
-  return transact(ctx.db, async trx => {
+  const signIn = await transact(ctx.db, async trx => {
     checkToken(ctx, await lockInstallation(trx), token);
     const id = newId();
     const now = ctx.clock.now();
     await trx
       .updateTable('installation')
-      .set({ providerName, publicUrl, setupTokenHash: null })
+      .set({ providerName, publicUrl, setupTokenHash: null, jobsRanAt: now })
       .execute();
     await trx
       .insertInto('staff')
@@ -58,4 +59,6 @@ export async function setUp(ctx: Context, request: z.output<typeof setupRequest>
     });
     return startSession(trx, now, { id, name: displayName, role: 'owner' });
   });
+  await adoptFolder(ctx.settings, ctx.db);
+  return signIn;
 }

@@ -7,6 +7,7 @@ import { commitThenRefuse } from './commit-then-refuse';
 import { countPinAttempt, lockRefusal } from './pin-attempts';
 import { startSession } from './sessions';
 import { countAttempt, customerThrottles, refuseIfThrottled } from './throttle';
+import type { Visitor } from './visitor';
 
 function wrongCredentials(): Refusal {
   return new Refusal(
@@ -19,10 +20,10 @@ function wrongCredentials(): Refusal {
 export async function signInCustomer(
   ctx: Context,
   { code, pin }: CustomerSignInRequest,
-  address: string,
+  visitor: Visitor,
 ): Promise<SignIn> {
   const now = ctx.clock.now();
-  const throttles = customerThrottles(address);
+  const throttles = customerThrottles(visitor.address);
   await refuseIfThrottled(ctx.db, now, throttles);
   const known = await ctx.db
     .selectFrom('customers')
@@ -31,14 +32,14 @@ export async function signInCustomer(
     .executeTakeFirst();
   const locked = lockRefusal(known?.lockedUntil ?? null, now);
   if (locked) throw locked;
-  const matches = await secretMatches(known?.pinHash, pin);
+  const matches = await secretMatches(known?.pinHash, pin, visitor);
 
   return commitThenRefuse(ctx.db, async trx => {
     const customer = known && (await lockCustomer(trx, known.id, 'all'));
     // The PIN may have been changed while it was being checked.
     const right = matches && customer?.pinHash === known?.pinHash;
     const refusal =
-      (await countAttempt(trx, now, throttles, !right)) ??
+      (await countAttempt(trx, now, throttles, !right, ctx.log)) ??
       (customer && (await countPinAttempt(trx, now, customer, right)));
     if (refusal) return refusal;
     if (!customer || !right) return wrongCredentials();

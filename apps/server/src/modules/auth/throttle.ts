@@ -1,6 +1,7 @@
 import type { Instant } from '@portal/contract';
+import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
-import { minutesAfter, secondsUntil } from '../../adapters/clock';
+import { latestEnd, minutesAfter, secondsUntil } from '../../adapters/clock';
 import { networkOf } from '../../adapters/network';
 import { sha256 } from '../../adapters/secrets';
 import type { Db, Trx } from '../../db/types';
@@ -11,25 +12,35 @@ const WINDOW_MINUTES = 15;
 export interface Throttle {
   subject: string;
   allowed: number;
+  /** Set when everyone at this address is refused, which the operator should be able to find out. */
+  network?: string;
 }
 
-/** Subjects are hashed, since people type passwords into username fields. */
-function throttle(allowed: number, ...parts: string[]): Throttle {
-  return { subject: sha256(JSON.stringify(parts)), allowed };
+/** Usernames are hashed, since people type passwords into that field. */
+function staffSubject(username = ''): string {
+  return `staff ${username && sha256(username)} `;
 }
 
 /** Generous, because many subscribers share one public address. */
 export function customerThrottles(address: string): Throttle[] {
-  return [throttle(100, 'customer', networkOf(address))];
+  const network = networkOf(address);
+  return [{ subject: `customer ${sha256(network)}`, allowed: 100, network }];
 }
 
 /** The tight limit is per address, so that a stranger cannot cheaply lock an owner out. */
 export function staffThrottles(address: string, username: string): Throttle[] {
+  const network = networkOf(address);
   return [
-    throttle(10, 'staff', networkOf(address), username),
-    throttle(50, 'staff', networkOf(address)),
-    throttle(100, 'username', username),
+    { subject: staffSubject(username) + sha256(network), allowed: 10 },
+    { subject: staffSubject() + sha256(network), allowed: 50, network },
+    { subject: staffSubject(username), allowed: 100 },
   ];
+}
+
+/** Forgets the failed sign-ins of one username, or of all staff. */
+export async function liftStaffThrottles(trx: Trx, username?: string): Promise<void> {
+  const start = username ? staffSubject(username) : 'staff ';
+  await trx.deleteFrom('throttles').where('subject', 'like', `${start}%`).execute();
 }
 
 /** Tells early, before any hashing, that a limit has been reached. */
@@ -42,6 +53,7 @@ export async function refuseIfThrottled(
     .selectFrom('throttles')
     .select('resetAt')
     .where('resetAt', '>', now)
+    .where('resetAt', '<=', latestEnd(now, WINDOW_MINUTES))
     .where(eb =>
       eb.or(
         throttles.map(({ subject, allowed }) =>
@@ -63,11 +75,13 @@ export async function countAttempt(
   now: Instant,
   throttles: Throttle[],
   failed: boolean,
+  log?: FastifyBaseLogger,
 ): Promise<Refusal | null> {
   const added = Number(failed);
   const resetAt = minutesAfter(now, WINDOW_MINUTES);
-  const fresh = sql`throttles."resetAt" <= ${now} or throttles.failures = 0`;
-  for (const { subject, allowed } of throttles) {
+  const fresh = sql`throttles."resetAt" <= ${now} or throttles.failures = 0
+    or throttles."resetAt" > ${latestEnd(now, WINDOW_MINUTES)}`;
+  for (const { subject, allowed, network } of throttles) {
     const row = await trx
       .insertInto('throttles')
       .values({ subject, failures: added, resetAt })
@@ -79,6 +93,12 @@ export async function countAttempt(
       )
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (network && failed && row.failures === allowed) {
+      log?.warn(
+        { address: network, until: row.resetAt },
+        'Too many failed sign-ins, so this address is refused for a while. If it is your proxy, make it send X-Forwarded-For and list it in TRUST_PROXY.',
+      );
+    }
     if (row.failures - added >= allowed) return tooMany(secondsUntil(row.resetAt, now));
   }
   return null;

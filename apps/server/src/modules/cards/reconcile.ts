@@ -5,6 +5,7 @@ import { guard, type GuardedProcessor, NoAnswer } from '../../adapters/guard-car
 import { transact } from '../../db/transact';
 import { found } from '../../refusal';
 import type { Context } from '../../runtime/context';
+import { IssuingPaused } from '../installation/issuing';
 import { raiseAlert } from './alerts';
 import {
   type CardPayment,
@@ -34,6 +35,8 @@ export async function answered(
     await work;
     return true;
   } catch (error) {
+    // The capture waits at the processor, and the sweep records it when billing goes on.
+    if (error instanceof IssuingPaused) return false;
     if (!(error instanceof NoAnswer)) throw error;
     ctx.log.warn({ paymentId, reason: error.message }, 'no answer from the card processor');
     return false;

@@ -7,6 +7,7 @@ import type { CustomerRow } from '../../db/tables/customers';
 import type { Db, Tables } from '../../db/types';
 import { found } from '../../refusal';
 import { inScope, type Scope } from '../caller';
+import { runningLock } from './running-lock';
 
 type Joined = Omit<CustomerRow, 'pinHash' | 'failedAttempts' | 'imported' | 'searchWords'> &
   Pick<BranchRow, 'currency' | 'currencyDigits' | 'timezone'> &
@@ -57,7 +58,7 @@ export function presentCustomer(row: Joined, now: Instant): Customer {
     firstDueDate: row.billFrom === row.firstDueDate ? row.firstDueDate : null,
     remindersOn: row.remindersOn === 1,
     mustChangePin: row.mustChangePin === 1,
-    lockedUntil: row.lockedUntil && row.lockedUntil > now ? row.lockedUntil : null,
+    lockedUntil: runningLock(row.lockedUntil, now),
     nextDueDate: nextDueDate(row),
     overdue: isOverdue(row, branchTime(now, row.timezone).today),
   };

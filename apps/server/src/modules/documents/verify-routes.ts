@@ -5,7 +5,6 @@ import type { Reader } from '../../i18n/reader';
 import { found, tooMany } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { type Route, route } from '../route';
-import { secondsToWait } from './verify-limit';
 import { type Outcome, verifyPage } from './verify-page';
 import { verifyReceipt } from './verify-receipt';
 
@@ -18,7 +17,7 @@ interface Visit {
 
 async function lookUp({ ctx, request, reply }: Visit, typed: string): Promise<Outcome> {
   if (!typed.trim()) return { state: 'blank', typed: '' };
-  const wait = secondsToWait(request);
+  const wait = await request.server.countByAddress(request);
   if (wait) {
     reply.code(429).header('retry-after', wait);
     return { state: 'throttled', typed };
@@ -45,7 +44,7 @@ export const verifyRoutes: Route[] = [
     params: z.object({ code: z.string() }),
     returns: verificationSchema,
     async handle({ ctx, params, request }) {
-      const wait = secondsToWait(request);
+      const wait = await request.server.countByAddress(request);
       if (wait) throw tooMany(wait);
       return found(await verifyReceipt(ctx, params.code));
     },

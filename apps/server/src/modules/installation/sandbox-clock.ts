@@ -1,10 +1,11 @@
-import type { Instant } from '@portal/contract';
+import { type Instant, toInstant } from '@portal/contract';
 import type { Context } from '../../runtime/context';
 import { readInstallation } from './queries';
 
 /** Sets a sandbox's clock and holds it there, across restarts too. Null lets it run again. */
 export async function holdClock(ctx: Context, clockHeldAt: Instant | null): Promise<void> {
-  await ctx.db.updateTable('installation').set({ clockHeldAt }).execute();
+  const jobsRanAt = clockHeldAt ?? toInstant(Date.now());
+  await ctx.db.updateTable('installation').set({ clockHeldAt, jobsRanAt }).execute();
   ctx.clock.heldAt = clockHeldAt;
 }
 

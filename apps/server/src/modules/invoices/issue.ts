@@ -37,7 +37,7 @@ export async function issueInvoices(
   { quiet }: IssueOptions = {},
 ): Promise<string[]> {
   if (drafts.length === 0) return [];
-  const first = await takeNumbers(trx, branchId, 'invoice', drafts.length);
+  const first = await takeNumbers(trx, now, branchId, 'invoice', drafts.length);
   const branch = await branchOf(trx, { branchId });
   const issuer = await issuerJson(trx, branch);
   const { today } = branchTime(now, branch.timezone);

@@ -23,7 +23,7 @@ export async function issuerJson(db: Db, branch: BranchRow): Promise<string> {
 
 /** `N-001042` for an invoice and `N-R001042` for a receipt. */
 export function documentNumber(
-  branch: BranchRow,
+  branch: Pick<BranchRow, 'numberPrefix'>,
   kind: 'invoice' | 'receipt',
   sequence: number,
 ): string {

@@ -40,6 +40,8 @@ export type NoticeFacts =
   | ({ event: 'reminder'; dueDate: Day; underReview: boolean; arrears?: number } & Money)
   | ({ event: 'overdue'; dueDate: Day; underReview: boolean } & Money)
   | { event: 'status'; serviceStatus: ServiceStatus; cause?: StatusCause | null; arrears?: Money }
+  | { event: 'locked' }
+  | { event: 'locked_out' }
   | OutageFacts;
 
 export const NOTICE_KINDS: Record<NoticeFacts['event'], NoticeKind> = {
@@ -58,6 +60,8 @@ export const NOTICE_KINDS: Record<NoticeFacts['event'], NoticeKind> = {
   reminder: 'reminder',
   overdue: 'overdue',
   outage: 'outage',
+  locked: 'account_changed',
+  locked_out: 'account_changed',
   status: 'status_changed',
 };
 

@@ -32,6 +32,8 @@ function wordStatus(facts: Extract<NoticeFacts, { event: 'status' }>, reader: Re
 function word(facts: NoticeFacts, reader: Reader): string[] {
   const { notices } = reader.words;
   if (facts.event === 'status') return wordStatus(facts, reader);
+  if (facts.event === 'locked' || facts.event === 'locked_out')
+    return reader.words.operations.lockNotices[facts.event];
   if (facts.event === 'outage') return wordOutage(facts, reader);
   const money = (amount: number): string => reader.money(amount, facts);
   const amount = money(facts.amount);

@@ -38,7 +38,7 @@ export async function issueReceipt(
       appliedAmount,
     }));
   const issuer = await issuerJson(trx, branch);
-  const sequence = await takeNumbers(trx, branch.id, 'receipt', 1);
+  const sequence = await takeNumbers(trx, now, branch.id, 'receipt', 1);
   await trx
     .insertInto('receipts')
     .values({

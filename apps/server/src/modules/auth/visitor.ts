@@ -1,0 +1,11 @@
+import type { FastifyRequest } from 'fastify';
+import type { Waiter } from '../../adapters/secrets';
+
+/** Someone who is signing in. */
+export interface Visitor extends Waiter {
+  address: string;
+}
+
+export function visitorOf({ ip, socket }: FastifyRequest): Visitor {
+  return { address: ip, hasLeft: () => socket.destroyed };
+}
