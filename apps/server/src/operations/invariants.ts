@@ -149,6 +149,19 @@ const moves = `
   from payments p left join payments was on was.id = p."movedFrom"
   where p."movedFrom" is not null and (was."reversedAt" is null or was.amount <> p.amount)`;
 
+const deposits = `
+  with figures as (
+    select d.id, d.amount, d.remaining, coalesce(s.total, 0) as backing
+    from deposits d left join (select "depositId" as id, sum(amount) as total
+      from deposit_shares where "freedAt" is null group by "depositId") s on s.id = d.id)
+  select 'Deposit ' || id || ': it brought ' || amount || ', but backs ' || backing || ' and has '
+      || remaining || ' left' as problem
+    from figures where amount <> backing + remaining
+  union all
+  select ${PAYMENT} || 'its share of a bank line does not fit it'
+    from deposit_shares s join payments p on p.id = s."paymentId"
+    where method <> 'transfer' or s.amount > p.amount or (s."freedAt" is null) <> ${COUNTS}`;
+
 const cards = `
   select ${PAYMENT} || 'it is an approved card payment with no capture' as problem
     from payments p where method = 'card' and status = 'approved'
@@ -171,5 +184,6 @@ export const INVARIANTS: string[] = [
   daysBilledOnce,
   transferPhotos,
   moves,
+  deposits,
   cards,
 ];

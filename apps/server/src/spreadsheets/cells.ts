@@ -1,6 +1,6 @@
 import { fold } from '../fold';
 
-/** Only xlsx has number cells. They mean one thing whatever the decimal mark. */
+/** Only a workbook has number cells. They mean one thing whatever the decimal mark. */
 export type Cell = string | number;
 
 export interface SpreadsheetRow {

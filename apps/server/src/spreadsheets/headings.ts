@@ -51,6 +51,11 @@ interface Found {
   score: number;
 }
 
+const isFigure = (cell: Cell): boolean => /^\W*\d/.test(String(cell));
+const isData = ({ cells }: SpreadsheetRow): boolean =>
+  cells.filter(cell => /^\W*\d[^a-z]*$/i.test(String(cell))).length >= 2 &&
+  cells.some(cell => /\d[-/.]\d+[-/.]\d|\d[.,]\d\d$/.test(String(cell)));
+
 /** The row with the most known headings or, in a language that we don't know, the first widest one. */
 export function findHeadings(rows: SpreadsheetRow[], vocabulary: Vocabulary): Found {
   let best: Found = { index: 0, hasHeadings: true, score: 0 };
@@ -58,11 +63,14 @@ export function findHeadings(rows: SpreadsheetRow[], vocabulary: Vocabulary): Fo
     const cells = row.cells
       .slice(0, SPREADSHEET_LIMITS.columns)
       .filter(cell => String(cell).trim() !== '');
-    const known = Object.keys(suggestColumns(cells, vocabulary)).length;
-    const words = cells.every(cell => !/^\W*\d/.test(String(cell)));
+    // A line of data can read "Deposit" and "Name" too.
+    const known = isData(row) ? 0 : Object.keys(suggestColumns(cells, vocabulary)).length;
+    const words = !cells.some(isFigure);
     // One known word is no row of headings: a title block often has "Date" beside a date.
     const score = known >= 2 ? 1000 * known + cells.length : cells.length * (words ? 2 : 1);
     if (score > best.score) best = { index, hasHeadings: known >= 2 || words, score };
   }
-  return best;
+  // With no headings, the widest row need not be the first of the data.
+  const firstData = rows.slice(0, best.index).findIndex(isData);
+  return best.hasHeadings || firstData < 0 ? best : { ...best, index: firstData };
 }

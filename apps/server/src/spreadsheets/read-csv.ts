@@ -3,13 +3,10 @@ import { setImmediate } from 'node:timers/promises';
 import { SPREADSHEET_LIMITS } from '@portal/contract';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import type { SpreadsheetRow } from './cells';
 import { findHeadings, TITLE_ROWS, type Vocabulary } from './headings';
-import { brokenQuotes, notASpreadsheet, tooManyColumns } from './refusals';
+import { brokenQuotes, tooManyColumns } from './refusals';
 
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const DELIMITERS = ['\t', ';', ',', '|'];
 const CHUNK_BYTES = 32 * 1024;
 
@@ -19,15 +16,6 @@ const LENIENT: Options = {
   relax_quotes: true,
   ltrim: true,
 };
-
-function decode(bytes: Buffer): string {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
-    maxBytes: bytes.length,
-  });
-  if (!encoding || !iconv.encodingExists(encoding)) throw notASpreadsheet();
-  return iconv.decode(bytes, encoding);
-}
 
 /** The delimiter that brings out the headings. Counting characters would mistake decimal commas. */
 function delimiterOf(start: Buffer, vocabulary: Vocabulary): string {
@@ -46,13 +34,12 @@ async function* chunksOf(bytes: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
-/** The filled rows, or null as soon as there are more than `maxRows`. */
+/** The filled rows of UTF-8 text, or null as soon as there are more than `maxRows`. */
 export async function readCsv(
-  bytes: Buffer,
+  text: Buffer,
   maxRows: number,
   vocabulary: Vocabulary,
 ): Promise<SpreadsheetRow[] | null> {
-  const text = Buffer.from(decode(bytes));
   const delimiter = delimiterOf(text.subarray(0, CHUNK_BYTES), vocabulary);
   const parser = parse({ ...LENIENT, delimiter });
   const rows: SpreadsheetRow[] = [];

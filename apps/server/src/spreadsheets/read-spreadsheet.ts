@@ -1,7 +1,7 @@
 import { eachPaced } from '../runtime/pace';
 import { columnLetters, type SpreadsheetRow, tidy } from './cells';
 import { findHeadings, TITLE_ROWS, type Vocabulary } from './headings';
-import { isZip, readXlsx } from './read-xlsx';
+import { readWorkbook } from './read-workbook';
 import { noRows, tooManyRows } from './refusals';
 
 export interface Spreadsheet {
@@ -9,6 +9,8 @@ export interface Spreadsheet {
   headings: string[];
   /** How many columns the row of headings spans. */
   headedWidth: number;
+  /** The filled rows above the table. */
+  titles: SpreadsheetRow[];
   /** The filled rows below the headings. */
   rows: SpreadsheetRow[];
 }
@@ -20,13 +22,15 @@ async function readRows(
   maxRows: number,
   vocabulary: Vocabulary,
 ): Promise<SpreadsheetRow[] | null> {
-  if (isZip(bytes)) return readXlsx(bytes, maxRows);
+  const signature = bytes.toString('hex', 0, 4);
+  if (signature === '504b0304') return readWorkbook(bytes, 'zip', maxRows);
+  if (signature === 'd0cf11e0') return readWorkbook(bytes, 'xls', maxRows);
   // Loaded on first use: the encoding models are large, and most processes never need them.
-  const { readCsv } = await import('./read-csv');
-  return readCsv(bytes, maxRows, vocabulary);
+  const { readText } = await import('./read-text');
+  return readText(bytes, maxRows, vocabulary);
 }
 
-/** Reads a CSV or xlsx file, told apart by content, and finds the table below any titles. */
+/** Reads a file in any of the formats, told apart by content, and finds the table below any titles. */
 export async function readSpreadsheet(
   bytes: Buffer,
   maxRows: number,
@@ -50,5 +54,5 @@ export async function readSpreadsheet(
     { length: width },
     (_, at) => String(titles[at] ?? '').slice(0, HEADING_CHARACTERS) || columnLetters(at),
   );
-  return { headings, headedWidth: titles.length || width, rows };
+  return { headings, headedWidth: titles.length || width, titles: all.slice(0, index), rows };
 }

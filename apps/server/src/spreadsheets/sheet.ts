@@ -14,15 +14,12 @@ import type { Reader, Text } from '../i18n/reader';
 import { eachPaced } from '../runtime/pace';
 import { markShownBy, readAmount } from './amounts';
 import { type Cell, columnLetters, type SpreadsheetRow, textOf } from './cells';
-import { type DayReadings, readDay } from './days';
+import { type DayReadings, readDay, type YearHint } from './days';
 import type { Spreadsheet } from './read-spreadsheet';
 
 const VALUE_CHARACTERS = 60;
 
-const EXTRA_CELLS: Text = {
-  en: 'This row has more cells than there are headings. A separator inside a value needs quotes.',
-  es: 'Esta fila tiene más celdas que encabezados. Un separador dentro de un valor necesita comillas.',
-};
+type Fault = Problem | Message | Text;
 
 /** The one thing that a set holds, if it holds just one. */
 const sole = <Value>(values: Set<Value>): Value | undefined =>
@@ -33,6 +30,8 @@ const sole = <Value>(values: Set<Value>): Value | undefined =>
  * A cell that reads two ways follows the rest of its file; where that is silent or mixed, staff are asked.
  */
 export class Sheet<Field extends string> {
+  /** Set it before `survey` to read days that have no year. */
+  yearHint: YearHint | undefined;
   private readonly days = new Map<Cell, DayReadings>();
   private readonly orders = new Set<DateOrder>();
   private readonly marks = new Set<DecimalMark>();
@@ -78,6 +77,10 @@ export class Sheet<Field extends string> {
     return this.columns[field] !== undefined;
   }
 
+  heading(field: Field): string {
+    return this.table.headings[this.columns[field] ?? -1] ?? '';
+  }
+
   text(row: SpreadsheetRow, field: Field): string {
     return textOf(this.cell(row, field));
   }
@@ -110,8 +113,7 @@ export class Sheet<Field extends string> {
 
   /** Signed minor units. Null for a problem, and for a cell that waits for an answer. */
   amount(row: SpreadsheetRow, field: Field): number | null {
-    const raw = this.cell(row, field);
-    const cell = typeof raw === 'number' ? raw : textOf(raw);
+    const cell = this.amountCell(row, field);
     let parsed = readAmount(cell, this.digits, sole(this.marks));
     if (!parsed.ok && parsed.problem.key === 'amountAmbiguous') {
       const { first, second } = parsed.problem.params ?? {};
@@ -126,6 +128,14 @@ export class Sheet<Field extends string> {
     return parsed.ok ? parsed.amount : this.fault(row, field, parsed.problem);
   }
 
+  /** As `amount`, for a cell that only checks others: it raises no problem and no question. */
+  figure(row: SpreadsheetRow, field: Field): number | null {
+    const cell = this.amountCell(row, field);
+    if (cell === '') return null;
+    const parsed = readAmount(cell, this.digits, sole(this.marks) ?? this.answers.decimalMark);
+    return parsed.ok ? parsed.amount : null;
+  }
+
   /** False, with a problem, for a row whose cells have slipped out from under their headings. */
   isAligned(row: SpreadsheetRow): boolean {
     const { headedWidth } = this.table;
@@ -134,11 +144,11 @@ export class Sheet<Field extends string> {
       ...Object.values<number | undefined>(this.columns).map(at => (at ?? 0) + 1),
     );
     if (row.cells.length <= used) return true;
-    this.report(row, used, EXTRA_CELLS);
+    this.report(row, used, words => words.statements.extraCells);
     return false;
   }
 
-  fault(row: SpreadsheetRow, field: Field, problem: Problem | Text | Message): null {
+  fault(row: SpreadsheetRow, field: Field, problem: Fault): null {
     this.report(row, this.columns[field], problem);
     return null;
   }
@@ -148,7 +158,7 @@ export class Sheet<Field extends string> {
       this.ignoredRows.push(row.number);
   }
 
-  preview(missingColumns: Text | null): SpreadsheetPreview {
+  preview(missingColumns: Fault | null): SpreadsheetPreview {
     const { headings, rows } = this.table;
     const firstRows = rows.slice(0, 20);
     return {
@@ -157,7 +167,7 @@ export class Sheet<Field extends string> {
         example: this.shown(firstRows.find(row => row.cells[at])?.cells[at]),
       })),
       columns: this.columns as Record<string, number>,
-      missingColumns: missingColumns && this.reader.say(missingColumns),
+      missingColumns: missingColumns && this.worded(missingColumns),
       questions: [...this.questions.values()],
       problems: this.problems,
       problemRows: this.problemRows.size,
@@ -169,9 +179,14 @@ export class Sheet<Field extends string> {
     return row.cells[this.columns[field] ?? -1] ?? '';
   }
 
+  private amountCell(row: SpreadsheetRow, field: Field): Cell {
+    const cell = this.cell(row, field);
+    return typeof cell === 'number' ? cell : textOf(cell);
+  }
+
   private readingsOf(row: SpreadsheetRow, field: Field): DayReadings {
     const cell = this.cell(row, field);
-    const readings = this.days.get(cell) ?? readDay(cell);
+    const readings = this.days.get(cell) ?? readDay(cell, this.yearHint);
     this.days.set(cell, readings);
     return readings;
   }
@@ -193,24 +208,19 @@ export class Sheet<Field extends string> {
     return { row: row.number, column, value: this.shown(row.cells[at ?? -1]) };
   }
 
-  private report(
-    row: SpreadsheetRow,
-    at: number | undefined,
-    problem: Problem | Text | Message,
-  ): void {
+  private report(row: SpreadsheetRow, at: number | undefined, problem: Fault): void {
     this.problemRows.add(row.number);
     if (this.problems.length >= SPREADSHEET_LIMITS.problemsShown) return;
-    const message =
-      typeof problem === 'function'
-        ? problem(this.reader.words)
-        : 'key' in problem
-          ? this.reader.problem(problem)
-          : this.reader.say(problem);
-    this.problems.push({ ...this.place(row, at), message });
+    this.problems.push({ ...this.place(row, at), message: this.worded(problem) });
+  }
+
+  private worded(problem: Fault): string {
+    if (typeof problem === 'function') return problem(this.reader.words);
+    return 'key' in problem ? this.reader.problem(problem) : this.reader.say(problem);
   }
 
   /** Notes the first cell that raises a question, and gives the answer if there is one. */
-  private ask<About extends SpreadsheetQuestion['about']>(
+  private ask<About extends 'dateOrder' | 'decimalMark'>(
     row: SpreadsheetRow,
     field: Field,
     about: About,

@@ -141,9 +141,12 @@ test('asks about a day or an amount that reads two ways, and remembers the answe
 test.each([
   ['unknown headings', 'Päivä;Viesti;Määrä\n2027-01-04;TRX-1;25,00'],
   ['no headings', '2027-01-04,TRX-1,25.00'],
-])('with %s, the columns are chosen once', async (_name, file) => {
+])('with %s, the columns are proposed, and confirmed once', async (_name, file) => {
   const { preview, send, upload } = await newBranch();
-  expect((await preview(file)).missingColumns).toMatch(/^Choose the columns/);
+  expect(await preview(file)).toMatchObject({
+    columns: { date: 0, description: 1, amount: 2 },
+    questions: [{ about: 'direction', answer: null }],
+  });
   expect((await send('/statements', file)).status).toBe(422);
   await upload(file, { layout: { columns: { date: 0, description: 1, amount: 2 } } });
   expect(await preview(file)).toMatchObject({ remembered: true, total: 2500, known: 1 });

@@ -21,7 +21,10 @@ function claim(bankReference: string, fields: Partial<Claim> = {}): Claim {
 }
 
 function deposit(text: string, fields: Partial<Deposit> = {}): Deposit {
-  return { id: `d${ids++}`, day: DAY, amount: 2500, text, paymentId: null, ...fields };
+  const { amount = 2500, paymentId = null } = fields;
+  const line = { id: `d${ids++}`, day: DAY, amount, text, paymentId } as const;
+  const remaining = paymentId ? 0 : amount;
+  return { ...line, remaining, returnedOn: null, creditedElsewhere: false, ...fields };
 }
 
 /** What the first claim gets: `exact`, `used`, its first doubt, or `none`. */
@@ -69,7 +72,7 @@ test('a second candidate on either side leaves only a suggestion', async () => {
   expect(await verdict([first, claim('4821', { status: 'approved' })], [line()])).toBe(
     'two_candidates',
   );
-  expect(await verdict([first], [line(), { ...line(), paymentId: 'earlier' }])).toBe('used');
+  expect(await verdict([first], [line(), { ...line(), remaining: 0 }])).toBe('used');
 });
 
 test('money approved under a mistyped reference is not matched when its customer claims it again', async () => {

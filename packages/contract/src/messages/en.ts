@@ -71,6 +71,8 @@ export const problemsEn = {
   invoiceNotOpen: 'Invoice {{number}} is no longer open.',
   partsTooFew: 'Add at least one more customer.',
   partsRepeat: 'A customer is listed twice.',
+  accountCurrency: 'Every branch of this account must use {{currency}}.',
+  accountNumberTaken: 'The account {{name}} has this number. Share that one with the branch.',
   partsPayer: 'One of the parts must be for the customer who paid.',
   partsSum: 'The parts add up to {{sum}}, but the payment is {{total}}.',
   otherCurrency: '{{name}} is billed in another currency.',

@@ -76,6 +76,8 @@ export const problemsEs: Record<ProblemKey, string> = {
   invoiceNotOpen: 'La factura {{number}} ya no está pendiente.',
   partsTooFew: 'Añade al menos otro cliente.',
   partsRepeat: 'Un cliente aparece dos veces.',
+  accountCurrency: 'Todas las sucursales de esta cuenta deben usar {{currency}}.',
+  accountNumberTaken: 'La cuenta {{name}} tiene este número. Comparte esa con la sucursal.',
   partsPayer: 'Una de las partes debe ser del cliente que pagó.',
   partsSum: 'Las partes suman {{sum}}, pero el pago es de {{total}}.',
   otherCurrency: 'A {{name}} se le factura en otra moneda.',

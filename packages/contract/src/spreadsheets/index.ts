@@ -1,3 +1,4 @@
+export * from './bank-accounts';
 export * from './customer-import';
 export * from './deposits';
 export * from './exports';

@@ -1,7 +1,7 @@
 /** What an uploaded table may hold, and how much of a long job one call does. */
 export const SPREADSHEET_LIMITS = {
   fileBytes: 10 * 1024 * 1024,
-  /** An xlsx file is a zip archive. This is its size once unpacked. */
+  /** An xlsx or ods file is a zip archive. This is its size once unpacked. */
   unpackedBytes: 50 * 1024 * 1024,
   columns: 100,
   statementRows: 50_000,
@@ -20,6 +20,10 @@ export const MATCHING = {
   /** The deposit's date, against the transfer's. Banks post late more often than early. */
   daysBefore: 2,
   daysAfter: 5,
+  /** This many days apart, a customer's transfer and deposit may still be the same money. */
+  doubtDays: 15,
+  /** The bank's return of a deposit is looked for this many days after it. */
+  returnDays: 60,
   /** A reference with fewer letters and digits, or with no digit, gives only a suggestion. */
   referenceLength: 5,
 } as const;

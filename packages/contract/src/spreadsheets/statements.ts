@@ -11,13 +11,32 @@ export const STATEMENT_FIELDS = [
   'direction',
   'credit',
   'debit',
+  'balance',
+  'status',
+  'currency',
+  'time',
+  'bankId',
 ] as const;
 export type StatementField = (typeof STATEMENT_FIELDS)[number];
 
-export const statementUploadParts = spreadsheetUploadParts.extend({
+export const statementPreviewParts = spreadsheetUploadParts.extend({
+  /** Needed only in a branch with several bank accounts. */
+  accountId: id.optional(),
+});
+
+export const statementUploadParts = statementPreviewParts.extend({
   /** Without it, a file with any problem is refused whole. */
   skipProblems: z.literal('true').optional(),
 });
+
+const lineSchema = z.object({ row: z.int(), day, amount: z.int(), text: z.string() });
+
+/** Money in that is no deposit. `value` is the status or the currency as the file writes it. */
+export const leftOutLineSchema = lineSchema.extend({
+  reason: z.enum(['status', 'currency', 'returned']),
+  value: z.string(),
+});
+export type LeftOutLine = z.output<typeof leftOutLineSchema>;
 
 export const statementPreviewSchema = spreadsheetPreviewSchema.extend({
   /** The columns are those confirmed for an earlier statement with the same headings. */
@@ -32,13 +51,22 @@ export const statementPreviewSchema = spreadsheetPreviewSchema.extend({
   lookalikes: z.int(),
   firstDay: day.nullable(),
   lastDay: day.nullable(),
-  sample: z.array(z.object({ row: z.int(), day, amount: z.int(), text: z.string() })),
+  sample: z.array(lineSchema),
+  /** The first of the lines that are left out. */
+  leftOut: z.array(leftOutLineSchema),
+  leftOutLines: z.int(),
+  /**
+   * `balance`: the running balance bears the reading out. `marks`: signs, marks or columns give each
+   * line's direction. `none`: nothing does, and the file is read as a list of deposits.
+   */
+  proof: z.enum(['balance', 'marks', 'none']),
 });
 export type StatementPreview = z.output<typeof statementPreviewSchema>;
 
 export const statementSchema = z.object({
   id: z.string(),
   branchId: z.string(),
+  accountId: z.string(),
   firstDay: day,
   lastDay: day,
   deposits: z.int(),

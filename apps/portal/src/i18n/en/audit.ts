@@ -2,6 +2,7 @@ import billing from './audit/billing';
 import cards from './audit/cards';
 import core from './audit/core';
 import service from './audit/service';
+import statements from './audit/statements';
 
 export default {
   none: 'Nothing has been done yet',
@@ -26,5 +27,6 @@ export default {
     cards,
     core,
     service,
+    statements,
   },
 };

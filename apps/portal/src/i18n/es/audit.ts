@@ -3,6 +3,7 @@ import billing from './audit/billing';
 import cards from './audit/cards';
 import core from './audit/core';
 import service from './audit/service';
+import statements from './audit/statements';
 
 /** Model-translated. */
 export default {
@@ -27,5 +28,6 @@ export default {
     cards,
     core,
     service,
+    statements,
   },
 } satisfies typeof en;

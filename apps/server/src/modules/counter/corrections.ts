@@ -4,7 +4,7 @@ import type { Trx } from '../../db/types';
 import { alreadyDecided, found, invalid, Refusal } from '../../refusal';
 import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
-import { takeOwnDeposit } from '../deposits/link';
+import { followPayment } from '../deposits/link';
 import { moneyOf } from '../notifications/facts';
 import { findPayment, lockPayment } from '../payments/queries';
 import { reversePayment } from '../payments/reverse-payment';
@@ -58,7 +58,7 @@ export async function movePayment(
   const wrong = await reverse(trx, now, owner, id, reason);
   const money = { ...moneyFrom(wrong), movedFrom: id, ...(await takePhoto(trx, wrong)) };
   const moved = await takePart(trx, now, owner, { ...right, amount: wrong.amount }, money);
-  await takeOwnDeposit(trx, now, moved);
+  await followPayment(trx, now, owner.id, id, moved);
   return moved.id;
 }
 

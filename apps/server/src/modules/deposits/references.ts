@@ -5,7 +5,7 @@ const RUN = /\p{L}+|\p{N}+/gu;
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 
 /** The text's runs of letters and runs of digits, without case. */
-export function runsOf(text: string): string[] {
+function runsOf(text: string): string[] {
   return text.normalize('NFKC').toUpperCase().match(RUN) ?? [];
 }
 
@@ -44,4 +44,32 @@ export function appearsWhole(reference: string, text: string): boolean {
     if (opens && !continues(line[last], line[last + 1], line[last + 2])) return true;
   }
   return false;
+}
+
+/** Many references, looked for in a line at once. */
+export class ReferenceSet {
+  private readonly keys = new Set<string>();
+  private readonly lengths = new Set<number>();
+  private longest = 0;
+
+  add(reference: string): void {
+    const key = textKeyOf(reference);
+    this.keys.add(key);
+    this.lengths.add(key.length);
+    this.longest = Math.max(this.longest, key.length);
+  }
+
+  /** The keys of those that the text spells out in whole runs. */
+  spelledIn(text: string): string[] {
+    const runs = runsOf(text);
+    const found: string[] = [];
+    for (let start = 0; start < runs.length; start++) {
+      let key = '';
+      for (let end = start; end < runs.length && key.length < this.longest; end++) {
+        key += runs[end];
+        if (this.lengths.has(key.length) && this.keys.has(key)) found.push(key);
+      }
+    }
+    return found;
+  }
 }

@@ -8,6 +8,7 @@ import { cancelCredit } from '../ledger/credits';
 import { moneyOf } from '../notifications/facts';
 import { notify } from '../notifications/notify';
 import { addEvent } from './events';
+import { freeDeposit } from './free-deposit';
 import { voidValidReceipt } from './issue-receipt';
 
 /**
@@ -25,6 +26,7 @@ export async function reversePayment(
   await voidValidReceipt(trx, now, id, reason);
   await cancelCredit(trx, now, payment, reason);
   await releaseAhead(trx, now, payment);
+  await freeDeposit(trx, now, id);
   await trx
     .updateTable('payments')
     .set({ reversedAt: now, reversedOn: today, reversalReason: reason })

@@ -1,37 +1,47 @@
 import {
   assignDepositRequest,
-  claimSchema,
   depositClaimsQuery,
+  depositClaimsSchema,
   depositListQuery,
   doneSchema,
   idParams,
   pageOf,
   paymentDetailSchema,
   recordDepositRequest,
+  returnedRequest,
   setAsideRequest,
+  splitDepositRequest,
   unclaimedDepositSchema,
 } from '@portal/contract';
 import { transact } from '../../db/transact';
 import { findBranch } from '../branches/queries';
+import { covers } from '../caller';
+import { findDeposit } from '../deposits/queries';
 import { paymentDetail } from '../payment-detail/payment-detail';
 import { DONE, type Route, route } from '../route';
+import { accountRoutes } from './account-routes';
 import { assignDeposit } from './assign-deposit';
-import { listUnclaimed } from './lists';
-import { findDeposit } from './queries';
-import { claimsLike, recordDeposit } from './record-deposit';
+import { listDeposits } from './lists';
+import { ruleOnReturn } from './mark-returns';
+import { recordDeposit, splitDeposit } from './record-deposit';
+import { claimsLike } from './same-money';
 import { setAside } from './set-aside';
 
+const CLAIMS_SHOWN = 10;
+
 export const depositRoutes: Route[] = [
+  ...accountRoutes,
   route({
     method: 'GET',
     url: '/deposits',
-    summary: 'List the deposits that nobody claimed, or those that staff set aside',
+    summary:
+      'List the deposits that nobody claimed, each with its likely customer, or those set aside or returned',
     access: 'staff',
     query: depositListQuery,
     returns: pageOf(unclaimedDepositSchema),
     async handle({ ctx: { db }, caller, query }) {
       await findBranch(db, caller.scope, query.branchId);
-      return listUnclaimed(db, query);
+      return listDeposits(db, query);
     },
   }),
   route({
@@ -41,16 +51,19 @@ export const depositRoutes: Route[] = [
     access: 'staff',
     params: idParams,
     query: depositClaimsQuery,
-    returns: pageOf(claimSchema),
+    returns: depositClaimsSchema,
     async handle({ ctx: { db }, caller, params, query }) {
       const deposit = await findDeposit(db, caller.scope, params.id);
-      return { items: await claimsLike(db, deposit, query.customerId), nextCursor: null };
+      const claims = await claimsLike(db, deposit, [query.customerId ?? []].flat());
+      const own = claims.filter(claim => covers(caller.scope, claim.branchId));
+      const inOtherBranch = own.length < claims.length;
+      return { items: own.slice(0, CLAIMS_SHOWN), nextCursor: null, inOtherBranch };
     },
   }),
   route({
     method: 'POST',
     url: '/deposits/:id/assign',
-    summary: 'Match a deposit to a transfer of the same amount, and approve that if it is pending',
+    summary: 'Make a deposit back a transfer, and approve that if it is pending',
     access: 'staff',
     params: idParams,
     body: assignDepositRequest,
@@ -75,6 +88,36 @@ export const depositRoutes: Route[] = [
         recordDeposit(trx, ctx.clock.now(), caller, params.id, body),
       );
       return paymentDetail(ctx, caller, paymentId);
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/deposits/:id/split',
+    summary: "Share a deposit between several customers. It gives one part's payment",
+    access: 'staff',
+    params: idParams,
+    body: splitDepositRequest,
+    returns: paymentDetailSchema,
+    async handle({ ctx, caller, params, body, reader }) {
+      const paymentId = await transact(ctx.db, trx =>
+        splitDeposit(trx, ctx.clock.now(), caller, params.id, body, reader),
+      );
+      return paymentDetail(ctx, caller, paymentId);
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/deposits/:id/returned',
+    summary: 'Say that the bank took a deposit back, or that it did not',
+    access: 'staff',
+    params: idParams,
+    body: returnedRequest,
+    returns: doneSchema,
+    async handle({ ctx, caller, params, body }) {
+      await transact(ctx.db, trx =>
+        ruleOnReturn(trx, ctx.clock.now(), caller, params.id, body.returned),
+      );
+      return DONE;
     },
   }),
   route({

@@ -1,61 +1,48 @@
-import type { StatementPreview } from '@portal/contract';
+import { SPREADSHEET_LIMITS, type StatementPreview } from '@portal/contract';
 import type { Db } from '../../db/types';
-import { eachPaced } from '../../runtime/pace';
-import { scan } from '../scan';
-import { BY_DAY, depositsOf } from './queries';
-import { identityOf } from './read-lines';
+import { type Comparison, compareWithAccount } from './known-lines';
 import type { ReadStatement } from './read-statement';
 
 const SAMPLE_LINES = 3;
 
-/**
- * Counts the deposits that are already stored, and the new ones that have the day and amount of a
- * stored one which the file lacks. Those may be the same money, read through other columns.
- */
-async function compare(
-  db: Db,
-  branchId: string,
-  { deposits, firstDay, lastDay }: ReadStatement,
-): Promise<Pick<StatementPreview, 'known' | 'lookalikes'>> {
-  if (!firstDay || !lastDay) return { known: 0, lookalikes: 0 };
-  const fresh = new Map<string, string>();
-  await eachPaced(deposits, line => fresh.set(identityOf(line), `${line.day} ${line.amount}`));
-
-  const stored = depositsOf(db, branchId)
-    .select(['textKey', 'twin'])
-    .where('day', '>=', firstDay)
-    .where('day', '<=', lastDay);
-  const absent = new Map<string, number>();
-  for await (const page of scan(stored, BY_DAY)) {
-    for (const deposit of page) {
-      const key = `${deposit.day} ${deposit.amount}`;
-      if (!fresh.delete(identityOf(deposit))) absent.set(key, (absent.get(key) ?? 0) + 1);
-    }
+/** New deposits with the day and amount of a stored one that the file lacks, under other wording. */
+function countLookalikes({ fresh, absent }: Comparison): number {
+  const wordings = new Map<string, string[]>();
+  for (const { day, amount, textKey } of absent) {
+    const stored = wordings.get(`${day} ${amount}`);
+    if (stored) stored.push(textKey);
+    else wordings.set(`${day} ${amount}`, [textKey]);
   }
-  let lookalikes = 0;
-  for (const key of fresh.values()) {
-    const left = absent.get(key) ?? 0;
-    absent.set(key, left - 1);
-    if (left > 0) lookalikes++;
-  }
-  return { known: deposits.length - fresh.size, lookalikes };
+  return fresh.filter(({ day, amount, textKey }) => {
+    const stored = wordings.get(`${day} ${amount}`)?.pop();
+    return stored !== undefined && stored !== textKey;
+  }).length;
 }
 
 export async function previewStatement(
   db: Db,
-  branchId: string,
   statement: ReadStatement,
 ): Promise<StatementPreview> {
-  const { preview, deposits, otherDays, remembered, firstDay, lastDay } = statement;
+  const { preview, returned, remembered, otherLines, proof, firstDay, lastDay } = statement;
+  const comparison = await compareWithAccount(db, statement.accountId, statement);
+  const deposits = statement.deposits.filter(line => !returned.has(line));
+  const leftOut = [
+    ...statement.leftOut,
+    ...[...returned].map(line => ({ ...line, reason: 'returned' as const, value: '' })),
+  ].sort((one, other) => one.row - other.row);
+  const known = deposits.filter(line => {
+    const stored = comparison.known.get(line);
+    return stored && (stored.state !== 'withdrawn' || stored.remaining === 0);
+  });
   return {
     ...preview,
-    ...(await compare(db, branchId, statement)),
-    remembered,
+    ...{ remembered, otherLines, proof, firstDay, lastDay },
+    known: known.length,
+    lookalikes: countLookalikes(comparison),
     deposits: deposits.length,
     total: deposits.reduce((sum, line) => sum + line.amount, 0),
-    otherLines: otherDays.length,
-    firstDay,
-    lastDay,
     sample: deposits.slice(0, SAMPLE_LINES),
+    leftOut: leftOut.slice(0, SPREADSHEET_LIMITS.problemsShown),
+    leftOutLines: leftOut.length,
   };
 }

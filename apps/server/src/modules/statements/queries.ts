@@ -1,72 +1,37 @@
-import { addDays, type Claim, type Day, type Deposit, MATCHING } from '@portal/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { addDays, type Day, MATCHING } from '@portal/contract';
 import { literal } from '../../db/literal';
-import type { DepositRow } from '../../db/tables/statements';
-import type { Db, Tables } from '../../db/types';
-import { found } from '../../refusal';
-import { inScope, type Scope } from '../caller';
+import type { Db } from '../../db/types';
+import { accountIdsIn, branchesSharingWith } from '../deposits/accounts';
+import {
+  BY_TRANSFER_DATE,
+  claimsOf,
+  depositsOf,
+  readDeposits,
+  type StoredClaim,
+  type StoredDeposit,
+} from '../deposits/queries';
 import { scanAll } from '../scan';
-import type { Books } from './reconcile';
 
-export type StoredDeposit = Deposit & Pick<DepositRow, 'state'>;
-
-export interface StoredBooks extends Books {
+/** The claims include those of branches that share an account. Show only the branch's own. */
+export interface StoredBooks {
+  claims: StoredClaim[];
   deposits: StoredDeposit[];
 }
 
-export const BY_DAY = { table: 'deposits', by: 'day' } as const;
-export const BY_TRANSFER_DATE = { table: 'payments', by: 'transferDate' } as const;
-
-export function depositsOf(
-  db: Db,
-  branchId: string,
-): SelectQueryBuilder<Tables, 'deposits', StoredDeposit> {
-  return db
-    .selectFrom('deposits')
-    .select(['deposits.id', 'day', 'deposits.amount', 'text', 'paymentId', 'state'])
-    .where('deposits.branchId', '=', branchId)
-    .where('state', '<>', 'withdrawn');
-}
-
-export async function findDeposit(db: Db, scope: Scope, id: string): Promise<DepositRow> {
-  return found(
-    await db
-      .selectFrom('deposits')
-      .selectAll()
-      .where('id', '=', id)
-      .where('state', '<>', 'withdrawn')
-      .where(inScope(scope, 'branchId'))
-      .executeTakeFirst(),
-  );
-}
-
-/** A branch's pending and approved transfers that no deposit backs. A reversed one still had its deposit. */
-export function claimsOf(
-  db: Db,
-  branchId: string,
-): SelectQueryBuilder<Tables, 'payments' | 'customers', Claim> {
-  return db
-    .selectFrom('payments')
-    .innerJoin('customers', 'customers.id', 'payments.customerId')
-    .select(['payments.id', 'customerId', 'customers.name as customerName', 'status'])
-    .select(['amount', 'transferDate', 'bankReference'])
-    .where('payments.branchId', '=', branchId)
-    .where('transferDate', 'is not', null)
-    .where('status', 'in', ['pending', 'approved'])
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('deposits').select('id').whereRef('paymentId', '=', 'payments.id'))),
-    )
-    .$castTo<Claim>();
+/** The last day in the statements of each of a branch's accounts, the earliest first. */
+export async function statementEnds(db: Db, branchId: string): Promise<Day[]> {
+  const ends = await db
+    .selectFrom('statements')
+    .select(eb => eb.fn.max<Day>('lastDay').as('last'))
+    .where('accountId', 'in', accountIdsIn(db, [branchId]))
+    .where('withdrawnAt', 'is', null)
+    .groupBy('accountId')
+    .execute();
+  return ends.map(({ last }) => last).sort();
 }
 
 export async function statementsThrough(db: Db, branchId: string): Promise<Day | null> {
-  const { last } = await db
-    .selectFrom('statements')
-    .select(eb => eb.fn.max<Day | null>('lastDay').as('last'))
-    .where('branchId', '=', branchId)
-    .where('withdrawnAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return last;
+  return (await statementEnds(db, branchId)).at(-1) ?? null;
 }
 
 /** The deposits that could be those of transfers made from `first` to `last`, with every rival claim. */
@@ -78,19 +43,19 @@ export async function booksAround(
 ): Promise<StoredBooks> {
   const { daysBefore, daysAfter } = MATCHING;
   const reach = daysBefore + daysAfter;
-  const deposits = depositsOf(db, branchId)
+  const deposits = depositsOf(db, [branchId])
     .where('day', '>=', addDays(first, -daysBefore - reach))
     .where('day', '<=', addDays(last, daysAfter + reach));
-  const claims = claimsOf(db, branchId)
+  const claims = claimsOf(db, await branchesSharingWith(db, branchId))
     .where('transferDate', '>=', addDays(first, -reach))
     .where('transferDate', '<=', addDays(last, reach));
   return {
-    deposits: await scanAll(deposits, BY_DAY),
+    deposits: await readDeposits(deposits),
     claims: await scanAll(claims, BY_TRANSFER_DATE),
   };
 }
 
-/** The books around a branch's pending transfers, or around those of them in `only`. */
+/** The books around the transfers pending against a branch's accounts, or around those in `only`. */
 export async function pendingBooks(
   db: Db,
   branchId: string,
@@ -102,7 +67,7 @@ export async function pendingBooks(
       fn.min<Day | null>('transferDate').as('first'),
       fn.max<Day | null>('transferDate').as('last'),
     ])
-    .where('branchId', '=', branchId)
+    .where('branchId', 'in', await branchesSharingWith(db, branchId))
     .where('status', '=', literal('pending'))
     .$if(only !== undefined, query => query.where('id', 'in', only ?? []))
     .executeTakeFirstOrThrow();

@@ -1,117 +1,143 @@
-import {
-  addDays,
-  type Day,
-  LIMITS,
-  type StatementField,
-  SPREADSHEET_LIMITS,
-} from '@portal/contract';
-import type { DepositRow } from '../../db/tables/statements';
-import type { Text } from '../../i18n/reader';
+import type { Currency, Day, LeftOutLine, SpreadsheetLayout } from '@portal/contract';
 import { eachPaced } from '../../runtime/pace';
-import { hasTotalLabel, type SpreadsheetRow } from '../../spreadsheets/cells';
-import type { Sheet } from '../../spreadsheets/sheet';
-import { textKeyOf } from '../deposits/references';
-import { isCarriedBalance, saysOutgoing } from './vocabulary';
+import { readDirections } from './directions';
+import { type Lines, noLines } from './lines';
+import {
+  currencyReader,
+  isCurrencyCode,
+  type Meaning,
+  saysUndone,
+  statusInText,
+  statusMeaning,
+} from './marks';
+import { isMovement, moneyField, type Movement, readSteps, type StatementSheet } from './movements';
+import type { Step } from './running-balance';
+import { ValueMeanings } from './value-question';
 
-export interface Line extends Pick<
-  DepositRow,
-  'day' | 'amount' | 'text' | 'reference' | 'textKey' | 'twin'
-> {
-  row: number;
+export interface Reading {
+  today: Day;
+  unit: Currency;
+  answers: SpreadsheetLayout;
+  /** The amount's column was proposed from its contents. */
+  proposed: boolean;
 }
 
-export interface Lines {
-  deposits: Line[];
-  /** The days of the lines that bring no money in. */
-  otherDays: Day[];
+export interface ReadLines extends Lines {
+  meanings: Record<'direction' | 'status' | 'currency', ValueMeanings>;
+  signed: boolean;
 }
 
-type StatementSheet = Sheet<StatementField>;
-
-/** Banks date a weekend's transfers on the next working day, and some run a day ahead of the branch. */
-const DAYS_AHEAD = 7;
-const YEARS_BACK = 5;
-
-const OUT_OF_RANGE: Text = {
-  en: `This date is in the future or over ${YEARS_BACK} years ago. Check the order of day and month.`,
-  es: `Esta fecha es futura o de hace más de ${YEARS_BACK} años. Revisa el orden del día y el mes.`,
-};
-
-export function missingColumns(sheet: StatementSheet): Text | null {
-  const complete =
-    sheet.has('date') &&
-    (sheet.has('amount') || sheet.has('credit')) &&
-    (sheet.has('description') || sheet.has('reference'));
-  if (complete) return null;
-  return {
-    en: 'Choose the columns that hold the date, the amount or the money in, and the description or the reference.',
-    es: 'Elige las columnas de la fecha, del importe o los abonos, y de la descripción o la referencia.',
-  };
+/** The currency that the amount's heading, or a title above the table, gives for every line. */
+function fileCurrency(sheet: StatementSheet): string {
+  const titles = sheet.table.titles.map(({ cells }) => cells.join(' ')).join('\n');
+  const codes = [
+    /[\s([]([A-Z]{3})[)\]]?$/.exec(sheet.heading(moneyField(sheet)))?.[1],
+    /(?:currency|moneda|divisa)\W+(\w{3})\b/i.exec(titles)?.[1],
+  ];
+  return codes.find(code => code && isCurrencyCode(code)) ?? '';
 }
 
-/** What makes two lines, in any two files, the same deposit. */
-export function identityOf({
-  day,
-  amount,
-  textKey,
-  twin,
-}: Pick<Line, 'day' | 'amount' | 'textKey' | 'twin'>): string {
-  return `${day} ${amount} ${textKey} ${twin}`;
+/** A test that a line must pass to have moved the account's money at all. */
+interface Gate {
+  reason: LeftOutLine['reason'];
+  meanings: ValueMeanings;
+  valueOf: (line: Movement) => string;
+  read: (value: string) => Meaning;
 }
 
-function cut(text: string, characters: number): string {
-  return text.length <= characters ? text : [...text].slice(0, characters).join('').trim();
+function gatesOf(
+  sheet: StatementSheet,
+  lines: Movement[],
+  { unit, answers }: Reading,
+): [Gate, Gate] {
+  const money = moneyField(sheet);
+  const everywhere = fileCurrency(sheet);
+  const statusOf = (line: Movement): string => sheet.text(line.cells, 'status');
+  // Some banks write a status only on the lines that are not through yet.
+  const blankIsDone = ![...new Set(lines.map(statusOf))].some(one => statusMeaning(one) === 'in');
+  return [
+    {
+      reason: 'status',
+      meanings: new ValueMeanings('status', sheet.heading('status'), answers.status),
+      valueOf: line => statusInText(sheet.text(line.cells, 'description')) || statusOf(line),
+      read: value => (value === '' && blankIsDone ? 'in' : statusMeaning(value)),
+    },
+    {
+      reason: 'currency',
+      meanings: new ValueMeanings(
+        'currency',
+        sheet.heading('currency') || sheet.heading(money),
+        answers.currency,
+      ),
+      valueOf: ({ cells }) =>
+        sheet.text(cells, 'currency') ||
+        (/[A-Za-z]{0,3}\p{Sc}|[A-Z]{3}/u.exec(sheet.text(cells, money))?.[0] ?? everywhere),
+      read: currencyReader(unit),
+    },
+  ];
 }
 
-/** A total, a carried balance or a note: no movement of money. */
-function isRemark(sheet: StatementSheet, row: SpreadsheetRow, money: StatementField): boolean {
-  if (isCarriedBalance(sheet.text(row, 'description')) && !sheet.text(row, 'reference'))
-    return true;
-  if (sheet.looksLikeDay(row, 'date')) return false;
-  const onlyFigures =
-    !sheet.text(row, 'date') && !row.cells.some(cell => /\p{L}/u.test(String(cell)));
-  return (
-    !/\d/.test(sheet.text(row, money)) ||
-    hasTotalLabel(row) ||
-    isCarriedBalance(sheet.text(row, 'date')) ||
-    (onlyFigures && row === sheet.table.rows.at(-1))
-  );
-}
+/** Sorts a statement's rows. A line is a deposit only when nothing in the file says otherwise. */
+export async function readLines(sheet: StatementSheet, reading: Reading): Promise<ReadLines> {
+  const steps = await readSteps(sheet, reading.today);
+  const movements = steps.filter(isMovement);
+  const gates = gatesOf(sheet, movements, reading);
+  const lines = noLines();
+  const undone: Movement[] = [];
+  const known = new Map<string, Meaning>();
 
-/** Above zero when money came in. */
-function moneyIn(sheet: StatementSheet, row: SpreadsheetRow, money: StatementField): number | null {
-  if (sheet.isBlank(row, money) && (money === 'credit' || sheet.text(row, 'debit'))) return 0;
-  if (saysOutgoing(sheet.text(row, 'direction'))) return 0;
-  return sheet.amount(row, money);
-}
-
-export async function readLines(sheet: StatementSheet, today: Day): Promise<Lines> {
-  const money = sheet.has('credit') ? 'credit' : 'amount';
-  await sheet.survey(['date'], [money, 'debit']);
-  const [earliest, latest] = [addDays(today, -365 * YEARS_BACK), addDays(today, DAYS_AHEAD)];
-  const lines: Lines = { deposits: [], otherDays: [] };
-  const twins = new Map<string, number>();
-
-  await eachPaced(sheet.table.rows, row => {
-    if (isRemark(sheet, row, money)) return sheet.ignore(row);
-    if (!sheet.isAligned(row)) return;
-    const day = sheet.day(row, 'date');
-    const amount = moneyIn(sheet, row, money);
-    if (day && (day < earliest || day > latest)) return void sheet.fault(row, 'date', OUT_OF_RANGE);
-    if (!day || amount === null) return;
-    if (amount <= 0) return void lines.otherDays.push(day);
-
-    // The reference goes first, so that cutting a long line never loses it.
-    const parts = (['reference', 'description', 'details'] as const)
-      .map(field => sheet.text(row, field))
-      .filter(Boolean);
-    const text = cut(parts.join(' · '), SPREADSHEET_LIMITS.lineCharacters);
-    const textKey = cut(textKeyOf(text), SPREADSHEET_LIMITS.lineCharacters);
-    const first = identityOf({ day, amount, textKey, twin: 0 });
-    const twin = twins.get(first) ?? 0;
-    twins.set(first, twin + 1);
-    const reference = cut(parts[0] ?? day, LIMITS.bankReference);
-    lines.deposits.push({ row: row.number, day, amount, text, reference, textKey, twin });
+  function passes(line: Movement, { reason, meanings, valueOf, read }: Gate): boolean {
+    const value = valueOf(line);
+    const key = `${reason} ${value}`;
+    if (!known.has(key)) known.set(key, read(value));
+    if (line.amount <= 0 && known.get(key) !== 'out') return true;
+    const meaning = line.amount > 0 ? meanings.of(value, known.get(key), line) : 'out';
+    if (meaning !== 'out') return meaning === 'in';
+    if (line.amount <= 0) lines.otherLines++;
+    else lines.leftOut.push({ ...line, reason, value });
+    if (line.amount > 0 && (reason === 'currency' || saysUndone(value))) undone.push(line);
+    return false;
+  }
+  const counted: Step[] = [];
+  await eachPaced(steps, step => {
+    if (!isMovement(step) || gates.every(gate => passes(step, gate))) counted.push(step);
   });
-  return lines;
+
+  const { ways, meanings, signed, proof } = await readDirections(
+    sheet,
+    counted,
+    reading.answers,
+    reading.proposed,
+  );
+  const twins = new Map<string, number>();
+  const wording = ({ day, amount, textKey }: Movement): string => `${day} ${amount} ${textKey}`;
+  function withdraw(line: Movement, kind: 'outgoing' | 'undone'): void {
+    const twin = twins.get(kind + wording(line)) ?? 0;
+    twins.set(kind + wording(line), twin + 1);
+    const { day, amount, text } = line;
+    lines.withdrawals.push({ day, amount: Math.abs(amount), text, twin, kind });
+  }
+  const arrived = new Set<string>();
+  await eachPaced(ways, ([line, way]) => {
+    const { cells, ...deposit } = line;
+    const change = Math.abs(line.amount) * (way === 'in' ? 1 : -1);
+    if (line.balance !== null)
+      lines.balances.push({ day: line.day, before: line.balance - change, after: line.balance });
+    if (way === 'in') {
+      arrived.add(wording(line));
+      return void lines.deposits.push(deposit);
+    }
+    lines.otherLines++;
+    if (line.amount !== 0) withdraw(line, 'outgoing');
+    if (line.amount > 0) undone.push(line);
+  });
+  // An earlier file, or an earlier reading of this one, may have taken these for deposits.
+  for (const line of undone) if (!arrived.has(wording(line))) withdraw(line, 'undone');
+
+  const days = [...new Set(movements.map(line => line.day))].sort();
+  return {
+    ...lines,
+    ...{ proof, signed, firstDay: days[0] ?? null, lastDay: days.at(-1) ?? null },
+    meanings: { direction: meanings, status: gates[0].meanings, currency: gates[1].meanings },
+  };
 }

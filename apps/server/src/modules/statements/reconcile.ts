@@ -15,11 +15,11 @@ export interface Books {
 }
 
 /** What one claim's reference points at, among the deposits of its amount and days. */
-interface Lead {
+interface Lead<Line = Deposit> {
   claim: Claim;
   key: string;
-  whole: Deposit[];
-  partial: Deposit[];
+  whole: Line[];
+  partial: Line[];
   telling: boolean;
 }
 
@@ -34,9 +34,9 @@ export interface Reconciled {
 const payerOn = ({ customerId, amount }: Claim, day: Day): string =>
   `${customerId} ${amount} ${day}`;
 
-const isFree = (deposit: Deposit): boolean => deposit.paymentId === null;
+const isFree = (deposit: Deposit): boolean => deposit.remaining > 0 && !deposit.creditedElsewhere;
 
-function leadOf(claim: Claim, shelf: DepositShelf): Lead {
+function leadOf<Line extends Deposit>(claim: Claim, shelf: DepositShelf<Line>): Lead<Line> {
   const key = textKeyOf(claim.bankReference);
   const near = shelf.near(`${key} ${claim.amount}`, claim.transferDate, COMMON_FROM);
   const whole = near.filter(deposit => appearsWhole(claim.bankReference, deposit.text));
@@ -55,7 +55,12 @@ function contended({ whole, partial, telling }: Lead): Deposit[] {
  * Matches claims to deposits, with no I/O. A match is exact only when it is the sole candidate
  * from both sides. Used deposits and approved claims count as candidates, so neither is paid twice.
  */
-export async function reconcile({ claims, deposits }: Books): Promise<Reconciled> {
+export async function reconcile({ claims, deposits: all }: Books): Promise<Reconciled> {
+  const deposits = all.filter(deposit => !deposit.returnedOn);
+  const takenBack = await shelveByReference(
+    claims,
+    all.filter(deposit => deposit.returnedOn),
+  );
   const byReference = await shelveByReference(claims, deposits);
   const leads = new Map<string, Lead>();
   const claimants = new Map<string, number>();
@@ -73,7 +78,8 @@ export async function reconcile({ claims, deposits }: Books): Promise<Reconciled
   const matched = new Set<Deposit>();
   await eachPaced(leads.values(), ({ claim, whole: [deposit, second], partial, telling }) => {
     if (claim.status !== 'pending' || !telling || !deposit || second || partial.length > 0) return;
-    if (!isFree(deposit) || claimants.get(deposit.id) !== 1) return;
+    if (!isFree(deposit) || deposit.remaining < deposit.amount) return;
+    if (claimants.get(deposit.id) !== 1) return;
     if (credited.has(payerOn(claim, deposit.day))) return;
     exact.set(claim.id, deposit);
     matched.add(deposit);
@@ -82,18 +88,18 @@ export async function reconcile({ claims, deposits }: Books): Promise<Reconciled
   const isSpare = (deposit: Deposit): boolean => isFree(deposit) && !matched.has(deposit);
   const byAmount = new DepositShelf();
   await eachPaced(deposits, deposit => {
-    if (isSpare(deposit)) byAmount.add(String(deposit.amount), deposit);
+    if (isSpare(deposit)) byAmount.add(String(deposit.remaining), deposit);
   });
 
   function findingsOf(claim: Claim): Findings {
     const match = exact.get(claim.id);
-    if (match) return { exact: match, suggestions: [], used: [] };
+    if (match) return { exact: match, suggestions: [], used: [], returned: [] };
     const lead = leads.get(claim.id) ?? leadOf(claim, byReference);
     const named = lead.telling ? byReference.near(lead.key, claim.transferDate, COMMON_FROM) : [];
     const ranked: [Doubt, Deposit[]][] = [
       [lead.telling ? 'two_candidates' : 'short_reference', lead.whole],
       ['partial_reference', lead.partial],
-      ['other_amount', named.filter(deposit => deposit.amount !== claim.amount)],
+      ['other_amount', named.filter(deposit => deposit.remaining !== claim.amount)],
     ];
     const byName = ranked.flatMap(([doubt, found]) =>
       found.filter(isSpare).map(deposit => ({ deposit, doubt })),
@@ -108,21 +114,24 @@ export async function reconcile({ claims, deposits }: Books): Promise<Reconciled
       exact: null,
       suggestions: suggestions.slice(0, SUGGESTIONS),
       used: used.slice(0, SUGGESTIONS),
+      returned: lead.telling ? takenBack.near(lead.key, claim.transferDate, SUGGESTIONS) : [],
     };
   }
 
   return { exact, mentioned: new Set(claimants.keys()), findingsOf };
 }
 
-/** Gives each approved claim the closest free deposit that holds its reference. */
-export async function pairApproved({ claims, deposits }: Books): Promise<Map<Deposit, Claim>> {
-  const approved = claims.filter(claim => claim.status === 'approved');
-  const pairs = new Map<Deposit, Claim>();
-  if (approved.length === 0) return pairs;
+/** Gives each approved claim the closest free deposit that holds its reference, or else a returned one. */
+export async function pairApproved<Approved extends Claim, Line extends Deposit>(
+  approved: Approved[],
+  deposits: Line[],
+): Promise<Map<Line, Approved>> {
+  const pairs = new Map<Line, Approved>();
   const shelf = await shelveByReference(approved, deposits.filter(isFree));
   await eachPaced(approved, claim => {
     const { whole, telling } = leadOf(claim, shelf);
-    const deposit = telling && whole.find(candidate => !pairs.has(candidate));
+    const spare = telling ? whole.filter(candidate => !pairs.has(candidate)) : [];
+    const deposit = spare.find(candidate => !candidate.returnedOn) ?? spare[0];
     if (deposit) pairs.set(deposit, claim);
   });
   return pairs;

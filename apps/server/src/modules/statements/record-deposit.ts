@@ -1,64 +1,88 @@
-import type { Claim, Instant, RecordDepositRequest } from '@portal/contract';
-import type { DepositRow } from '../../db/tables/statements';
-import type { Db, Trx } from '../../db/types';
-import { notFound, Refusal } from '../../refusal';
-import { branchOf } from '../branches/queries';
+import {
+  type Instant,
+  partsProblem,
+  type RecordDepositRequest,
+  type SplitDepositRequest,
+} from '@portal/contract';
+import { newId } from '../../db/ids';
+import type { Trx } from '../../db/types';
+import type { Reader } from '../../i18n/reader';
+import { found, invalidFields, Refusal } from '../../refusal';
 import type { StaffCaller } from '../caller';
-import { lockCustomer } from '../customers/lock';
-import { transferDays } from '../deposits/closeness';
-import { lockDeposits } from '../deposits/link';
-import { textKeyOf } from '../deposits/references';
-import { insertPayment } from '../payments/insert-payment';
-import { assignDeposit, depositTaken } from './assign-deposit';
-import { claimsOf, findDeposit } from './queries';
+import { type LockedPart, lockParts, reconnect, takePart } from '../counter/parts';
+import { linkDeposit } from '../deposits/link';
+import { findDeposit, type FoundDeposit } from '../deposits/queries';
+import { depositTaken, findFreeDeposit } from './assign-deposit';
+import { claimsLike } from './same-money';
 
-const CLAIMS_SHOWN = 10;
-/** Shorter references turn up in any line by chance. */
-const SHORTEST_REFERENCE = 3;
+/** Gives each part an approved transfer that the deposit backs, and gives the first one's id. */
+async function takeParts(
+  trx: Trx,
+  now: Instant,
+  staff: StaffCaller,
+  deposit: FoundDeposit,
+  parts: LockedPart[],
+  separate = false,
+): Promise<string> {
+  const customerIds = parts.map(part => part.customerId);
+  if (!separate && deposit.creditedElsewhere)
+    throw new Refusal(
+      'conflict',
+      'resembles_transfer',
+      words => words.statements.creditedElsewhere,
+    );
+  if (!separate && (await claimsLike(trx, deposit, customerIds)).length > 0)
+    throw new Refusal('conflict', 'resembles_transfer', words => words.statements.sameMoney);
 
-/** Transfers that may be this deposit: the same amount and days, and its customer or its wording. */
-export async function claimsLike(
-  db: Db,
-  deposit: DepositRow,
-  customerId?: string,
-): Promise<Claim[]> {
-  const claims = await claimsOf(db, deposit.branchId)
-    .where('transferDate', 'in', transferDays(deposit.day))
-    .where('amount', '=', deposit.amount)
-    .orderBy('payments.id')
-    .execute();
-  const own = claims.filter(claim => claim.customerId === customerId);
-  const named = claims.filter(claim => {
-    const key = textKeyOf(claim.bankReference);
-    return key.length >= SHORTEST_REFERENCE && deposit.textKey.includes(key);
-  });
-  return [...new Set([...own, ...named])].slice(0, CLAIMS_SHOWN);
+  const { id: depositId, day, reference: bankReference } = deposit;
+  const splitId = parts.length > 1 ? newId() : null;
+  const money = {
+    method: 'transfer',
+    transferDate: day,
+    paidOn: day,
+    bankReference,
+    splitId,
+  } as const;
+  const paymentIds: string[] = [];
+  for (const part of parts) {
+    await reconnect(trx, now, staff, part);
+    const { id: paymentId, amount } = await takePart(trx, now, staff, part, money);
+    if (!(await linkDeposit(trx, now, staff.id, { depositId, paymentId, amount })))
+      throw depositTaken();
+    paymentIds.push(paymentId);
+  }
+  return found(paymentIds[0]);
 }
 
-/** Credits an unclaimed deposit to a customer as an approved transfer, and gives the payment's id. */
+/** Credits what remains of a deposit to a customer, and gives the payment's id. */
 export async function recordDeposit(
   trx: Trx,
   now: Instant,
   staff: StaffCaller,
   depositId: string,
-  { customerId, separate }: RecordDepositRequest,
+  { customerId, separate, amount, activateService }: RecordDepositRequest,
 ): Promise<string> {
-  const customer = await lockCustomer(trx, customerId, staff.scope);
-  await lockDeposits(trx, customer.branchId);
-  const deposit = await findDeposit(trx, staff.scope, depositId);
-  if (deposit.branchId !== customer.branchId) throw notFound();
-  if (deposit.paymentId) throw depositTaken();
-  if (!separate && (await claimsLike(trx, deposit, customerId)).length > 0) {
-    throw new Refusal('conflict', 'resembles_transfer', {
-      en: 'A transfer that was already recorded may be this same money. Match the deposit to it, or confirm that it is a separate payment.',
-      es: 'Una transferencia ya registrada puede ser este mismo dinero. Concilia el depósito con ella o confirma que es un pago distinto.',
-    });
-  }
-  const { amount, day: transferDate, reference: bankReference } = deposit;
-  const draft = { customerId, method: 'transfer', amount, transferDate, bankReference } as const;
-  const recorded = { ...draft, recordedBy: staff.id };
-  const branch = await branchOf(trx, customer);
-  const { id: paymentId } = await insertPayment(trx, now, branch, recorded, []);
-  await assignDeposit(trx, now, staff, { depositId, paymentId });
-  return paymentId;
+  const [locked] = await lockParts(trx, staff.scope, [{ customerId, amount: 0, activateService }]);
+  const part = found(locked);
+  const deposit = await findFreeDeposit(trx, part.branch.id, depositId);
+  if (amount !== undefined && amount !== deposit.remaining) throw depositTaken();
+  return takeParts(trx, now, staff, deposit, [{ ...part, amount: deposit.remaining }], separate);
+}
+
+/** Shares what remains of a deposit between customers. Each gets their own payment and receipt. */
+export async function splitDeposit(
+  trx: Trx,
+  now: Instant,
+  staff: StaffCaller,
+  depositId: string,
+  request: SplitDepositRequest,
+  reader: Reader,
+): Promise<string> {
+  const parts = await lockParts(trx, staff.scope, request.parts);
+  for (const part of parts) await findDeposit(trx, [part.branch.id], depositId);
+  const { branch } = found(parts[0]);
+  const deposit = await findFreeDeposit(trx, branch.id, depositId);
+  const problem = partsProblem(parts, deposit.remaining, amount => reader.money(amount, branch));
+  if (problem) throw invalidFields({ parts: problem });
+  return takeParts(trx, now, staff, deposit, parts, request.separate);
 }

@@ -2,8 +2,8 @@ import type { Instant } from '@portal/contract';
 import type { Trx } from '../../db/types';
 import { audit } from '../audit/record';
 import type { StaffCaller } from '../caller';
+import { findDeposit } from '../deposits/queries';
 import { depositTaken } from './assign-deposit';
-import { findDeposit } from './queries';
 
 /** Takes a deposit that is no customer's, such as interest, off the unclaimed list, or puts it back. */
 export async function setAside(
@@ -19,7 +19,8 @@ export async function setAside(
     .updateTable('deposits')
     .set({ state })
     .where('id', '=', id)
-    .where('state', 'in', ['open', 'aside'])
+    .where('state', '<>', 'withdrawn')
+    .where('remaining', '>', 0)
     .returning('id')
     .executeTakeFirst();
   if (!changed) throw depositTaken();

@@ -13,16 +13,19 @@ import {
   statementSchema,
   statementUploadParts,
   SPREADSHEET_LIMITS,
-  spreadsheetUploadParts,
+  statementPreviewParts,
+  recordSureRequest,
+  unbackedQuery,
+  unbackedTransferSchema,
 } from '@portal/contract';
-import { transact } from '../../db/transact';
+import { branchTime } from '../../billing/branch-time';
 import { findBranch } from '../branches/queries';
 import { readSpreadsheetUpload } from '../branches/spreadsheet-upload';
 import { fetchPage } from '../paging';
 import { type Route, route } from '../route';
-import { approveMatches } from './approve-matches';
+import { approveMatches, recordSure } from './confirm-batch';
 import { evidenceFor } from './evidence';
-import { listClaims, readReconciliation } from './lists';
+import { listClaims, listUnbacked, readReconciliation } from './lists';
 import { previewStatement } from './preview-statement';
 import { readStatement } from './read-statement';
 import { storeStatement } from './store-statement';
@@ -38,11 +41,11 @@ export const statementRoutes: Route[] = [
     retry: 'repeat',
     summary: 'Read a bank statement without storing it: its columns, questions and problems',
     access: 'staff',
-    multipart: spreadsheetUploadParts,
+    multipart: statementPreviewParts,
     returns: statementPreviewSchema,
     async handle({ ctx, caller, request, reader }) {
       const upload = await readSpreadsheetUpload(ctx.db, caller.scope, request, STATEMENT);
-      return previewStatement(ctx.db, upload.branch.id, await readStatement(ctx, upload, reader));
+      return previewStatement(ctx.db, await readStatement(ctx, upload, reader));
     },
   }),
   route({
@@ -55,9 +58,7 @@ export const statementRoutes: Route[] = [
     returns: statementSchema,
     async handle({ ctx, caller, request, reader }) {
       const upload = await readSpreadsheetUpload(ctx.db, caller.scope, request, STATEMENT);
-      const statement = await readStatement(ctx, upload, reader);
-      const skipProblems = upload.fields.get('skipProblems') === 'true';
-      return storeStatement(ctx, caller, upload.branch.id, statement, skipProblems);
+      return storeStatement(ctx, caller, upload, await readStatement(ctx, upload, reader));
     },
   }),
   route({
@@ -80,12 +81,13 @@ export const statementRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/statements/:id/withdraw',
-    summary: 'Withdraw a mistaken upload. Its deposits that back a payment stay',
+    summary:
+      'Withdraw a mistaken upload. A deposit stays if another upload has it, or it backs a payment',
     access: 'staff',
     params: idParams,
     returns: statementSchema,
-    handle: ({ ctx, caller, params }) =>
-      transact(ctx.db, trx => withdrawStatement(trx, ctx.clock.now(), caller, params.id)),
+    retry: 'resume',
+    handle: ({ ctx, caller, params }) => withdrawStatement(ctx, caller, params.id),
   }),
   route({
     method: 'GET',
@@ -120,6 +122,29 @@ export const statementRoutes: Route[] = [
     body: approveMatchesRequest,
     returns: approvedMatchesSchema,
     handle: ({ ctx, caller, body }) => approveMatches(ctx, caller, body),
+  }),
+  route({
+    method: 'POST',
+    url: '/reconciliation/record',
+    summary:
+      'Record confirmed deposits for their customers. Those that are no longer sure are skipped',
+    access: 'staff',
+    retry: 'resume',
+    body: recordSureRequest,
+    returns: approvedMatchesSchema,
+    handle: ({ ctx, caller, body }) => recordSure(ctx, caller, body),
+  }),
+  route({
+    method: 'GET',
+    url: '/reconciliation/unbacked',
+    summary: 'List the approved transfers that still have no bank line after some days',
+    access: 'staff',
+    query: unbackedQuery,
+    returns: pageOf(unbackedTransferSchema),
+    async handle({ ctx: { db, clock }, caller, query }) {
+      const { timezone } = await findBranch(db, caller.scope, query.branchId);
+      return listUnbacked(db, branchTime(clock.now(), timezone).today, query);
+    },
   }),
   route({
     method: 'GET',

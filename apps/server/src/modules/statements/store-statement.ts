@@ -1,133 +1,78 @@
-import { addDays, MATCHING, type Statement } from '@portal/contract';
+import type { Statement } from '@portal/contract';
 import { newId } from '../../db/ids';
-import type { StatementRow } from '../../db/tables/statements';
+import { insertMany } from '../../db/insert-many';
 import { transact } from '../../db/transact';
-import type { Trx } from '../../db/types';
-import type { Text } from '../../i18n/reader';
+import type { Message } from '../../i18n/catalogue';
 import { Refusal } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { slicesOf } from '../../runtime/pace';
 import { noRows } from '../../spreadsheets/refusals';
 import { audit } from '../audit/record';
+import type { SpreadsheetUpload } from '../branches/spreadsheet-upload';
 import type { StaffCaller } from '../caller';
-import { linkDeposit, lockDeposits } from '../deposits/link';
-import { scanAll } from '../scan';
-import { BY_DAY, BY_TRANSFER_DATE, claimsOf, depositsOf } from './queries';
-import type { Line } from './read-lines';
+import { addDeposits } from './add-deposits';
+import { backApproved } from './back-approved';
+import { openAccountForUpload } from './bank-accounts';
+import { markReturns } from './mark-returns';
 import type { ReadStatement } from './read-statement';
-import { pairApproved } from './reconcile';
 
-const LINES_PER_TRANSACTION = 250;
-const LINKS_PER_TRANSACTION = 25;
+const WITHDRAWALS_PER_TRANSACTION = 512;
 
-function needsPreview(text: Text): Refusal {
+function needsPreview(text: Message): Refusal {
   return new Refusal('invalid', 'needs_preview', text);
 }
 
-function refuseIfUnsettled({ preview, missing }: ReadStatement, skipProblems: boolean): void {
-  if (missing) throw needsPreview(missing);
+function refuseIfUnsettled({ preview }: ReadStatement, skipProblems: boolean): void {
+  const { missingColumns } = preview;
+  if (missingColumns) throw needsPreview(() => missingColumns);
   const question = preview.questions.find(({ answer }) => answer === null);
   if (question) {
-    const { row, column, value, choices } = question;
-    const [one, other] = choices.map(choice => choice.reading);
-    throw needsPreview({
-      en: `Row ${row}, ${column}: ${value} could be ${one} or ${other}. Say which in the preview.`,
-      es: `Fila ${row}, ${column}: ${value} puede ser ${one} o ${other}. Indica cuál en la vista previa.`,
-    });
+    const readings = question.choices.map(choice => choice.reading);
+    throw needsPreview(words => words.statements.unanswered(question, readings));
   }
   const [problem] = preview.problems;
-  if (problem && !skipProblems) {
-    const detail = `${problem.row}, ${problem.column}: ${problem.message}`;
-    throw needsPreview({ en: `Row ${detail}`, es: `Fila ${detail}` });
-  }
-}
-
-/** Gives how many were new. A line of a withdrawn statement comes back. */
-async function addDeposits(trx: Trx, statement: StatementRow, lines: Line[]): Promise<number> {
-  const { id: statementId, branchId } = statement;
-  await lockDeposits(trx, branchId);
-  const fixed = { branchId, statementId, state: 'open' } as const;
-  const added = await trx
-    .insertInto('deposits')
-    .values(lines.map(({ row, ...line }) => ({ id: newId(), ...line, ...fixed })))
-    .onConflict(conflict =>
-      conflict
-        .columns(['branchId', 'amount', 'day', 'textKey', 'twin'])
-        .doUpdateSet(eb => ({
-          state: eb.ref('excluded.state'),
-          statementId: eb.ref('excluded.statementId'),
-        }))
-        .where('deposits.state', '=', 'withdrawn'),
-    )
-    .returning('id')
-    .execute();
-  await trx
-    .updateTable('statements')
-    .set(eb => ({ added: eb('added', '+', added.length) }))
-    .where('id', '=', statementId)
-    .execute();
-  return added.length;
-}
-
-/** Transfers that staff approved before this statement came take their deposits now. */
-async function backApproved(
-  { db, clock }: Context,
-  staff: StaffCaller,
-  { branchId, firstDay, lastDay }: StatementRow,
-): Promise<void> {
-  const approved = claimsOf(db, branchId)
-    .where('status', '=', 'approved')
-    .where('transferDate', '>=', addDays(firstDay, -MATCHING.daysAfter))
-    .where('transferDate', '<=', addDays(lastDay, MATCHING.daysBefore));
-  const claims = await scanAll(approved, BY_TRANSFER_DATE);
-  if (claims.length === 0) return;
-  const covered = depositsOf(db, branchId).where('day', '>=', firstDay).where('day', '<=', lastDay);
-  const pairs = await pairApproved({ claims, deposits: await scanAll(covered, BY_DAY) });
-  for await (const slice of slicesOf([...pairs], LINKS_PER_TRANSACTION)) {
-    await transact(db, async trx => {
-      await lockDeposits(trx, branchId);
-      for (const [deposit, claim] of slice)
-        await linkDeposit(trx, clock.now(), staff.id, {
-          depositId: deposit.id,
-          paymentId: claim.id,
-        });
-    });
-  }
+  if (problem && !skipProblems) throw needsPreview(words => words.statements.rowProblem(problem));
 }
 
 /** Stores a statement in short transactions. If it is interrupted, the same upload finishes it. */
 export async function storeStatement(
   ctx: Context,
   staff: StaffCaller,
-  branchId: string,
+  { branch, fields }: Pick<SpreadsheetUpload, 'branch' | 'fields'>,
   read: ReadStatement,
-  skipProblems: boolean,
 ): Promise<Statement> {
-  refuseIfUnsettled(read, skipProblems);
-  const { firstDay, lastDay, deposits, headingsHash } = read;
+  refuseIfUnsettled(read, fields.get('skipProblems') === 'true');
+  const { firstDay, lastDay, headingsHash } = read;
   if (!firstDay || !lastDay) throw noRows();
-  const now = ctx.clock.now();
-  const facts = { branchId, firstDay, lastDay, deposits: deposits.length };
-  const statement = { id: newId(), ...facts, added: 0, uploadedAt: now, withdrawnAt: null };
+  const deposits = read.deposits.length - read.returned.size;
+  const facts = { branchId: branch.id, firstDay, lastDay, deposits };
   const layout = JSON.stringify(read.layout);
-  await transact(ctx.db, async trx => {
-    await trx.insertInto('statements').values(statement).execute();
+  const statement = await transact(ctx.db, async trx => {
+    const now = ctx.clock.now();
+    const { id: accountId } = await openAccountForUpload(trx, branch, fields.get('accountId'));
+    const row = { id: newId(), accountId, ...facts, added: 0, uploadedAt: now, withdrawnAt: null };
+    await trx.insertInto('statements').values(row).execute();
     await trx
-      .insertInto('statement_layouts')
-      .values({ branchId, headingsHash, layout })
+      .insertInto('account_layouts')
+      .values({ accountId, headingsHash, layout })
       .onConflict(conflict =>
-        conflict.columns(['branchId', 'headingsHash']).doUpdateSet({ layout }),
+        conflict.columns(['accountId', 'headingsHash']).doUpdateSet({ layout }),
       )
       .execute();
     await audit(trx, now, {
       actorId: staff.id,
       action: 'statement.upload',
-      entityId: statement.id,
+      entityId: row.id,
       after: { ...facts, skippedRows: read.preview.problemRows },
     });
+    return row;
   });
-  for await (const lines of slicesOf(deposits, LINES_PER_TRANSACTION))
-    statement.added += await transact(ctx.db, trx => addDeposits(trx, statement, lines));
+  for await (const slice of slicesOf(read.withdrawals, WITHDRAWALS_PER_TRANSACTION)) {
+    const rows = slice.map(line => ({ id: newId(), statementId: statement.id, ...line }));
+    await transact(ctx.db, trx => insertMany(trx, 'withdrawals', rows));
+  }
+  await addDeposits(ctx.db, statement, read);
+  await markReturns(ctx, statement);
   await backApproved(ctx, staff, statement);
   return statement;
 }

@@ -12,7 +12,7 @@ export default {
   file: {
     choose: 'Choose a file',
     replace: 'Replace',
-    limits: 'CSV or xlsx, up to {{megabytes}} MB and {{rows, number}} rows',
+    limits: 'CSV, xlsx, xls, ods or OFX, up to {{megabytes}} MB and {{rows, number}} rows',
     tooLarge: 'The file is larger than {{megabytes}} MB. Split it into smaller files.',
     unreadable: 'The file could not be opened. Choose it again.',
     saved: 'Saved {{name}}',
@@ -29,6 +29,13 @@ export default {
   question: {
     dateOrder: 'Day or month first?',
     decimalMark: 'Thousands or decimals?',
+    direction: 'Money in, or money out?',
+    status: 'Which of these arrived?',
+    currency: 'Which currency is this?',
+    values:
+      'Say what each value under {{column}} means. The answers are remembered for this account.',
+    value_one: '{{value}} · 1 row',
+    value_other: '{{value}} · {{count, number}} rows',
     cell: 'What does {{value}} mean, in row {{row}} under {{column}}?',
   },
   problems: {

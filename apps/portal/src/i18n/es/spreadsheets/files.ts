@@ -15,7 +15,7 @@ export default {
   file: {
     choose: 'Elegir un archivo',
     replace: 'Cambiar',
-    limits: 'CSV o xlsx, hasta {{megabytes}} MB y {{rows, number}} filas',
+    limits: 'CSV, xlsx, xls, ods u OFX, hasta {{megabytes}} MB y {{rows, number}} filas',
     tooLarge: 'El archivo supera los {{megabytes}} MB. Divídelo en archivos más pequeños.',
     unreadable: 'No se pudo abrir el archivo. Vuelve a elegirlo.',
     saved: 'Se guardó {{name}}',
@@ -32,6 +32,13 @@ export default {
   question: {
     dateOrder: '¿Primero el día o el mes?',
     decimalMark: '¿Miles o decimales?',
+    direction: '¿Entrada o salida?',
+    status: '¿Cuáles de estos llegaron?',
+    currency: '¿Qué moneda es?',
+    values:
+      'Indica qué significa cada valor de {{column}}. Las respuestas se recuerdan para esta cuenta.',
+    value_one: '{{value}} · 1 fila',
+    value_other: '{{value}} · {{count, number}} filas',
     cell: '¿Qué significa {{value}}, en la fila {{row}} de {{column}}?',
   },
   problems: {
