@@ -18,6 +18,26 @@ export const staffScreens: ScreenTable<StaffScreens, StaffTab> = {
     tab: 'DashboardTab',
     component: lazy(() => import('../screens/staff/dashboard/card-alerts-screen')),
   },
+  Counter: {
+    path: 'staff/counter',
+    tab: 'DashboardTab',
+    component: lazy(() => import('../screens/staff/counter/counter-screen')),
+  },
+  RecordPayment: {
+    path: 'staff/customers/:id/payment',
+    tab: 'CustomersTab',
+    component: lazy(() => import('../screens/staff/counter/record-payment-screen')),
+  },
+  Report: {
+    path: 'staff/report',
+    tab: 'DashboardTab',
+    component: lazy(() => import('../screens/staff/report/report-screen')),
+  },
+  ReportRows: {
+    path: 'staff/report/rows',
+    tab: 'DashboardTab',
+    component: lazy(() => import('../screens/staff/report/report-rows-screen')),
+  },
   Review: {
     path: 'staff/review',
     tab: 'ReviewTab',

@@ -11,6 +11,8 @@ export interface Preferences {
 interface Choices extends Preferences {
   /** The offer to add the web app to the home screen was turned down. */
   homeScreenDeclined?: boolean;
+  /** What this device last printed a receipt on. */
+  paper?: 'a4' | 'roll';
 }
 
 const initialState: Choices = { theme: 'system', language: 'system' };

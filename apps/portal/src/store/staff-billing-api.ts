@@ -12,6 +12,7 @@ import type {
   ReasonRequest,
   Receipt,
   ReceiptVoidRequest,
+  SplitRequest,
 } from '@portal/contract';
 import { api, pagedQuery } from './api';
 import {
@@ -48,8 +49,8 @@ export const billingApi = api.injectEndpoints({
       providesTags: ['Payment'],
     }),
     // The review desk refreshes what these two change, once it has shown the next transfer.
-    approveTransfer: build.mutation<PaymentDetail, About<ApproveRequest>>({
-      query: postToRecord('/payments', 'approve'),
+    approveTransfer: build.mutation<PaymentDetail, About<ApproveRequest | SplitRequest>>({
+      query: call => postToRecord('/payments', 'parts' in call ? 'split' : 'approve')(call),
     }),
     rejectTransfer: build.mutation<PaymentDetail, About<ReasonRequest>>({
       query: postToRecord('/payments', 'reject'),

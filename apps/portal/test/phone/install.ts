@@ -17,6 +17,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-file-system', () => require('./disk'));
 jest.mock('expo-image-manipulator', () => require('./image-manipulator'));
 jest.mock('react-native-vision-camera', () => require('./camera'));

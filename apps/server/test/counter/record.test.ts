@@ -48,11 +48,14 @@ test('a bad amount, date, method or picture is refused at its field, and records
   expect(await balancesOf(portal, customer)).toEqual([2500]);
 });
 
-test('of two cashiers who saw the same debt, the second is told that it changed', async () => {
+test('of two cashiers who saw the same account, the second is told that it changed', async () => {
   const { portal, owner, customer } = await useDebtor();
-  const send = () => sendRecord(owner, customer, { expectedBalance: 2500 });
+  await record(owner, customer);
+  const { version } = await owner.read(`/customers/${customer.id}/counter`);
+  // A month paid ahead leaves the balance at zero, so the balance alone would not tell.
+  const send = () => sendRecord(owner, customer, { monthsAhead: 1, expectedVersion: version });
   const replies = await Promise.all([send(), send()]);
-  expect(replies.map(reply => reply.body.code).sort()).toEqual(['balance_changed', undefined]);
+  expect(replies.map(reply => reply.body.code).sort()).toEqual(['account_changed', undefined]);
   expect(await balancesOf(portal, customer)).toEqual([0]);
 });
 

@@ -46,8 +46,8 @@ export const recordPaymentRequest = z.object({
   activateService: z.stringbool().optional(),
   /** As JSON, for a payment for several customers. `customerId` is one of them. */
   parts: jsonText.pipe(paymentParts).optional(),
-  /** The balance that the cashier saw. If it has changed since, the call gets 409. */
-  expectedBalance: wholeText.optional(),
+  /** The `version` that the cashier saw. If the account has changed since, the call gets 409. */
+  expectedVersion: line(40).optional(),
   /** Answer 409 to what the review queue would flag. Otherwise it is recorded, and flagged. */
   refuseDuplicate: z.stringbool().optional(),
 });
@@ -55,6 +55,7 @@ export type RecordPaymentRequest = z.output<typeof recordPaymentRequest>;
 
 /** What a cashier needs to know before taking a customer's money. */
 export const counterSchema = z.object({
+  version: z.string(),
   today: day,
   balance: z.int(),
   openInvoices: z.array(invoiceSummarySchema),
@@ -75,6 +76,7 @@ export const moveRequest = z.object({ customerId: id, reason });
 export type MoveRequest = z.input<typeof moveRequest>;
 
 export const ownerSchema = z.object({ displayName: z.string() });
+export type Owner = z.output<typeof ownerSchema>;
 
 /** `a5` reads on a phone, and `roll` is for an 80 mm receipt printer. */
 export const receiptPaper = z.enum(['a5', 'a4', 'roll']);

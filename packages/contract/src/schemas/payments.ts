@@ -74,6 +74,8 @@ export const relatedPaymentSchema = z.object({
   customerName: z.string(),
   amount: z.int(),
   label: paymentLabel,
+  /** The valid receipt, if there is one. */
+  receiptId: z.string().nullable(),
 });
 export type RelatedPayment = z.output<typeof relatedPaymentSchema>;
 

@@ -1,6 +1,7 @@
 import billing from './audit/billing';
 import cards from './audit/cards';
 import core from './audit/core';
+import counter from './audit/counter';
 import service from './audit/service';
 import statements from './audit/statements';
 
@@ -26,6 +27,7 @@ export default {
     billing,
     cards,
     core,
+    counter,
     service,
     statements,
   },

@@ -2,6 +2,7 @@ import type en from '../en/audit';
 import billing from './audit/billing';
 import cards from './audit/cards';
 import core from './audit/core';
+import counter from './audit/counter';
 import service from './audit/service';
 import statements from './audit/statements';
 
@@ -27,6 +28,7 @@ export default {
     billing,
     cards,
     core,
+    counter,
     service,
     statements,
   },

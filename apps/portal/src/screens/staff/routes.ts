@@ -1,4 +1,4 @@
-import type { CustomerFilter } from '@portal/contract';
+import type { CustomerFilter, FigureQuery, ReportQuery } from '@portal/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { WithTabs } from '../route-types';
@@ -12,6 +12,11 @@ export type StaffScreens = {
   Dashboard: undefined;
   Collections: Listed;
   CardAlerts: undefined;
+  /** `q` is searched for at once. `paid` is the payment just recorded, and `change` its change. */
+  Counter: { q?: string; paid?: string; change?: string } | undefined;
+  RecordPayment: { id: string };
+  Report: Pick<ReportQuery, 'from' | 'to'> | undefined;
+  ReportRows: FigureQuery;
   Review: undefined;
   ReviewItem: { id: string };
   /** `list` comes from the query string, so it may hold any text. */

@@ -3,8 +3,8 @@ export default {
   alreadyReversed: 'This payment was already reversed.',
   notApproved: 'Only an approved payment can be reversed or moved.',
   cardNotMoved: 'A card payment cannot be moved. Refund it, and have the right customer pay.',
-  balanceChanged: (name: string, balance: string) =>
-    `The balance of ${name} changed meanwhile, and is now ${balance}. Check the amount, then record it again.`,
+  accountChanged: (name: string, balance: string) =>
+    `The account of ${name} changed meanwhile, and its balance is now ${balance}. Check that this money is not recorded yet, then try again.`,
   duplicateOf: (name: string, day: string) =>
     `This may be the same money as a payment of ${name} on ${day}.`,
   duplicateElsewhere: 'This may be the same money as a payment in another branch.',

@@ -6,8 +6,8 @@ export default {
   notApproved: 'Solo se puede revertir o mover un pago aprobado.',
   cardNotMoved:
     'Un pago con tarjeta no se puede mover. Reembólsalo y pide al cliente correcto que pague.',
-  balanceChanged: (name, balance) =>
-    `El saldo de ${name} cambió mientras tanto y ahora es ${balance}. Revisa el importe y regístralo de nuevo.`,
+  accountChanged: (name, balance) =>
+    `La cuenta de ${name} cambió mientras tanto y su saldo ahora es ${balance}. Comprueba que este dinero no esté registrado y vuelve a intentarlo.`,
   duplicateOf: (name, day) => `Puede ser el mismo dinero que un pago de ${name} del ${day}.`,
   duplicateElsewhere: 'Puede ser el mismo dinero que un pago de otra sucursal.',
   receipt: { paidOn: 'Pagado el', reference: 'Referencia' },

@@ -1,6 +1,7 @@
 import type { Counter, InvoiceSummary } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
 import { literal } from '../../db/literal';
+import type { CustomerRow } from '../../db/tables/customers';
 import type { Db } from '../../db/types';
 import type { Context } from '../../runtime/context';
 import { branchOf } from '../branches/queries';
@@ -27,6 +28,16 @@ export function openInvoicesOf(
     .execute();
 }
 
+/** Changes with any new payment, even one for months ahead, which leaves the balance as it was. */
+export async function versionOf(db: Db, { id, balance }: CustomerRow): Promise<string> {
+  const { payments } = await db
+    .selectFrom('payments')
+    .select(eb => eb.fn.countAll<number>().as('payments'))
+    .where('customerId', '=', id)
+    .executeTakeFirstOrThrow();
+  return `${payments}:${balance}`;
+}
+
 export async function readCounter(
   { db, clock }: Context,
   scope: Scope,
@@ -42,6 +53,7 @@ export async function readCounter(
     .orderBy('createdAt');
   const standing = payments.where('reversedAt', 'is', null).where(inScope(scope, 'branchId'));
   return {
+    version: await versionOf(db, customer),
     today,
     balance: customer.balance,
     openInvoices: await openInvoicesOf(db, customerId, scope),

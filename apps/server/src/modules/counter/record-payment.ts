@@ -11,11 +11,12 @@ import { takeOwnDeposit } from '../deposits/link';
 import { issueAhead } from '../invoices/pay-ahead';
 import { payableInvoices } from '../payments/insert-payment';
 import { flagsOf } from '../proofs/flags';
+import type { StoredPhoto } from '../proofs/proof';
 import { lockParts, reconnect, sortParts, takeOtherParts, takePart } from './parts';
-import { openInvoicesOf } from './read-counter';
+import { openInvoicesOf, versionOf } from './read-counter';
 
 export interface Recording extends RecordPaymentRequest {
-  photo: Partial<Pick<PaymentRow, 'receiptPhotoKey' | 'photoHash'>>;
+  photo: StoredPhoto;
 }
 
 /** Issues any months ahead. Unless invoices were chosen, older debts are still paid before them. */
@@ -49,15 +50,15 @@ async function refuseDuplicate(
   });
 }
 
-/** Records money that staff took, approved at once in their name. Gives the payer's own payment. */
+/** Records money that staff took, approved at once in their name. Gives the payer's payment's id. */
 export async function recordPayment(
   trx: Trx,
   now: Instant,
   staff: StaffCaller,
   recording: Recording,
   reader: Reader,
-): Promise<PaymentRow> {
-  const { customerId, method, amount, expectedBalance } = recording;
+): Promise<string> {
+  const { customerId, method, amount, expectedVersion } = recording;
   const parts = await lockParts(trx, staff.scope, recording.parts ?? [{ customerId, amount }]);
   const { own, others } = sortParts(parts, recording, reader);
   const { name, balance } = own.customer;
@@ -66,9 +67,9 @@ export async function recordPayment(
   const day = recording.paidOn ?? today;
   const problem = dateProblem(day, today);
   if (problem) throw invalidFields({ paidOn: problem });
-  if (expectedBalance !== undefined && expectedBalance !== balance) {
-    throw new Refusal('conflict', 'balance_changed', words =>
-      words.counter.balanceChanged(name, reader.money(balance, own.branch)),
+  if (expectedVersion && expectedVersion !== (await versionOf(trx, own.customer))) {
+    throw new Refusal('conflict', 'account_changed', words =>
+      words.counter.accountChanged(name, reader.money(balance, own.branch)),
     );
   }
   await payableInvoices(trx, customerId, recording.invoiceIds ?? []);
@@ -87,5 +88,5 @@ export async function recordPayment(
   if (recording.refuseDuplicate) await refuseDuplicate(trx, staff, payment, { reader, timezone });
   const rest = await takeOtherParts(trx, now, staff, payment, others);
   for (const each of [payment, ...rest]) await takeOwnDeposit(trx, now, each);
-  return payment;
+  return payment.id;
 }

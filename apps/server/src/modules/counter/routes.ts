@@ -9,16 +9,16 @@ import {
   recordPaymentRequest,
   splitRequest,
 } from '@portal/contract';
-import { z } from 'zod';
 import { transact } from '../../db/transact';
 import { paymentDetail } from '../payment-detail/payment-detail';
+import { keepProof, takeProof } from '../proofs/proof';
+import { PHOTO_PARTS } from '../proofs/read-upload';
 import { type Route, route } from '../route';
 import { movePayment, reverse } from './corrections';
 import { readCounter } from './read-counter';
 import { readRecording } from './read-recording';
 import { recordPayment } from './record-payment';
 import { splitTransfer } from './split-transfer';
-import { withPhoto } from './with-photo';
 
 const ON_PAYMENT = { method: 'POST', params: idParams, returns: paymentDetailSchema } as const;
 
@@ -37,11 +37,12 @@ export const counterRoutes: Route[] = [
     url: '/payments/record',
     summary: "Record cash, a transfer or a terminal's slip. It is approved at once",
     access: 'staff',
-    multipart: recordPaymentRequest.extend({ photo: z.file().optional() }),
+    multipart: recordPaymentRequest.extend(PHOTO_PARTS),
     returns: paymentDetailSchema,
     async handle({ ctx, caller, request, reader }) {
       const upload = await readRecording(request);
-      const { id } = await withPhoto(ctx, upload.photo, photo =>
+      const proof = await takeProof(ctx, caller.id, upload);
+      const id = await keepProof(ctx, upload.customerId, proof, photo =>
         transact(ctx.db, trx =>
           recordPayment(trx, ctx.clock.now(), caller, { ...upload, photo }, reader),
         ),

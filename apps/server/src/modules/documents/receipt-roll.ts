@@ -29,7 +29,7 @@ interface Block {
 
 function blocksOn(pdf: Pdf): {
   text: (...stack: Phrase[]) => Block;
-  pair: (left: Phrase[], right: Phrase, rightWidth: number) => Block;
+  pair: (left: Phrase, right: Phrase, rightWidth: number) => Block;
   rule: Block;
 } {
   const sheet = new Sheet(pdf);
@@ -42,9 +42,10 @@ function blocksOn(pdf: Pdf): {
     pair(left, right, rightWidth) {
       const leftWidth = WIDTH - rightWidth - 4;
       return {
-        height: Math.max(sheet.heightOf(left, leftWidth), sheet.heightOf([right], rightWidth)) + 1,
+        height:
+          Math.max(sheet.heightOf([left], leftWidth), sheet.heightOf([right], rightWidth)) + 1,
         draw(top) {
-          sheet.write(left, margin, top, leftWidth);
+          sheet.write([left], margin, top, leftWidth);
           sheet.write([right], margin + WIDTH - rightWidth, top, rightWidth, 'right');
         },
       };
@@ -96,14 +97,15 @@ export async function receiptRollPdf(
       ),
       rule,
       ...details.flatMap(([label, value]) =>
-        value ? pair([black('note', label)], black('strong', value), WIDTH * 0.6) : [],
+        value ? pair(black('note', label), black('strong', value), WIDTH * 0.6) : [],
       ),
       rule,
-      ...lines.map(({ title: name, note, amount }) =>
-        pair([black('body', name), black('note', note)], black('body', amount), AMOUNT_WIDTH),
-      ),
+      ...lines.flatMap(({ title: name, note, amount }) => [
+        pair(black('body', name), black('body', amount), AMOUNT_WIDTH),
+        text(black('note', note.replace(' · ', '\n'))),
+      ]),
       rule,
-      pair([black('heading', totalLabel)], black('heading', total), WIDTH * 0.58),
+      pair(black('heading', totalLabel), black('heading', total), WIDTH * 0.58),
       {
         height: QR_SIDE + 24,
         draw: top =>
@@ -112,7 +114,8 @@ export async function receiptRollPdf(
       text(
         black('note', words.code),
         black('heading', groupCode(code)),
-        black('note', `${words.scan} ${verifyPage}`),
+        black('note', words.scan),
+        black('note', verifyPage),
       ),
     ];
     const length = blocks.reduce((sum, { height }) => sum + height, 2 * ROLL.margin);

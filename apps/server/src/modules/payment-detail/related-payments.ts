@@ -21,8 +21,11 @@ export async function relatedPayments(
     const rows = await db
       .selectFrom('payments')
       .innerJoin('customers', 'customers.id', 'payments.customerId')
+      .leftJoin('receipts', join =>
+        join.onRef('receipts.paymentId', '=', 'payments.id').on('receipts.voidedAt', 'is', null),
+      )
       .select(['payments.id', 'customerId', 'customers.name as customerName', 'amount'])
-      .select(PAYMENT_LABEL.as('label'))
+      .select([PAYMENT_LABEL.as('label'), 'receipts.id as receiptId'])
       .where(column, '=', value)
       .where('payments.id', '<>', id)
       .where(inScope(scope, 'payments.branchId'))

@@ -10,7 +10,7 @@ export async function counterSamples(world: World): Promise<Samples> {
   const toSplit = await portal.addTransfer(customer, small);
   const halves = (...customers: { id: string }[]) =>
     customers.map(({ id }) => ({ customerId: id, amount: 1 }));
-  const cash = { method: 'cash', amount: 2, photo };
+  const cash = { method: 'cash', amount: 2, photo, proofId: invoice.id };
   const theirs = { ...cash, customerId: elsewhere.customer.id };
   const remote = await portal.addNewCustomer(await portal.addBranch({ name: 'Remote' }));
   const mixed = halves(elsewhere.customer, remote);

@@ -27,6 +27,7 @@ export default {
     claimed: 'Customer claimed',
     adjustment: 'Adjusted because',
     reviewer: 'Reviewed by',
+    taker: 'Taken by',
     rejection: 'Rejected because',
     reversal: 'Reversed because',
     credit: 'Held as credit',

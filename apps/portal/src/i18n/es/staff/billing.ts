@@ -30,6 +30,7 @@ export default {
     claimed: 'Declarado por el cliente',
     adjustment: 'Motivo del ajuste',
     reviewer: 'Revisado por',
+    taker: 'Recibido por',
     rejection: 'Motivo del rechazo',
     reversal: 'Motivo de la reversión',
     credit: 'Queda como saldo a favor',

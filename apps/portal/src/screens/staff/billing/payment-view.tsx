@@ -12,15 +12,17 @@ import { useInvoiceTitle } from '../../../i18n/invoice-title';
 import { CardAftermath } from '../cards/card-aftermath';
 import { useStaffNavigation } from '../routes';
 import { StatementEvidence } from '../statements/statement-evidence';
+import { CorrectionsCard } from './corrections-card';
 import { CustomerLink } from './customer-link';
 import { PaymentFlags } from './payment-flags';
 import { ReceiptCard } from './receipt-card';
+import { RelatedPayments } from './related-payments';
 import { TransferPhoto, useTransferPhoto } from './transfer-photo';
 
 function Facts({ payment }: { payment: PaymentDetail }): ReactNode {
   const { t } = useTranslation(['staff', 'common']);
   const format = useFormat();
-  const { amount, claimedAmount, unappliedAmount, transferDate, failureReason } = payment;
+  const { amount, claimedAmount, unappliedAmount, paidOn, method, failureReason } = payment;
   return (
     <Card title={format.money(amount, payment)} action={<PaymentPill payment={payment} />}>
       <DetailRow label={t('payment.method')} value={t(`common:method.${payment.method}`)} />
@@ -28,10 +30,18 @@ function Facts({ payment }: { payment: PaymentDetail }): ReactNode {
         <DetailRow label={t('payment.claimed')} value={format.money(claimedAmount, payment)} />
       )}
       <DetailRow label={t('payment.adjustment')} value={payment.adjustmentReason} />
-      <DetailRow label={t('field.transferDate')} value={transferDate && format.day(transferDate)} />
-      <DetailRow label={t('field.bankReference')} value={payment.bankReference} />
+      <DetailRow
+        label={t(method === 'transfer' ? 'field.transferDate' : 'counter.paidOn')}
+        value={paidOn && format.day(paidOn)}
+      />
+      {method !== 'card' && (
+        <DetailRow label={t(`counter.reference.${method}`)} value={payment.bankReference} />
+      )}
       <DetailRow label={t('field.processorRef')} value={payment.processorRef} />
-      <DetailRow label={t('payment.reviewer')} value={payment.review?.reviewerName} />
+      <DetailRow
+        label={t(payment.recordedBy ? 'payment.taker' : 'payment.reviewer')}
+        value={payment.review?.reviewerName}
+      />
       <DetailRow label={t('payment.rejection')} value={payment.rejectionReason} />
       <DetailRow
         label={t('field.reason')}
@@ -63,8 +73,14 @@ export function PaymentView({ payment }: { payment: PaymentDetail }): ReactNode 
       <StatementEvidence payment={payment} />
       {payment.receiptPhotoKey && <TransferPhoto photo={photo} />}
       <CustomerLink id={payment.customerId} name={payment.customerName ?? ''} />
-      {receipt && <ReceiptCard receipt={receipt} />}
+      {payment.related?.[0] && (
+        <Card spacing="rows">
+          <RelatedPayments payment={payment} />
+        </Card>
+      )}
+      {receipt && <ReceiptCard {...{ payment, receipt }} />}
       {payment.method === 'card' && <CardAftermath payment={payment} />}
+      <CorrectionsCard payment={payment} />
       {invoices.length > 0 && (
         <Card title={t('customer.invoices')}>
           {invoices.map(invoice => (

@@ -1,4 +1,4 @@
-import { groupCode, type Receipt, receiptVoidRequest } from '@portal/contract';
+import { groupCode, type PaymentDetail, type Receipt, receiptVoidRequest } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
@@ -10,11 +10,11 @@ import { Field } from '../../../components/field';
 import { Pill } from '../../../components/pill';
 import { showToast } from '../../../components/toast';
 import { useForm } from '../../../hooks/use-form';
-import { usePdf } from '../../../hooks/use-pdf';
 import { billingApi } from '../../../store/staff-billing-api';
-import { recordUrl } from '../../../store/staff-requests';
 import { space } from '../../../theme/theme';
 import { useIsOwner } from '../admin/owner-only';
+import { ReceiptActions } from '../counter/receipt-actions';
+import { usePrint } from '../counter/use-print';
 import { FormDialog } from '../parts/form-dialog';
 
 const OUTCOMES = ['replace', 'reverse'] as const;
@@ -54,12 +54,17 @@ function VoidDialog({ receipt, onClose }: { receipt: Receipt; onClose: () => voi
   );
 }
 
-export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactNode {
+interface ReceiptCardProps {
+  payment: PaymentDetail;
+  receipt: Receipt;
+}
+
+export function ReceiptCard({ payment, receipt }: ReceiptCardProps): ReactNode {
   const { t } = useTranslation('staff');
   const owner = useIsOwner();
   // The dialog keeps the receipt that it was opened for, even if a refresh brings its replacement.
   const [voiding, setVoiding] = useState<Receipt>();
-  const pdf = usePdf(recordUrl('/receipts', receipt.id, 'pdf'), receipt.number);
+  const printer = usePrint([receipt.id]);
   const code = groupCode(receipt.verificationCode);
   return (
     <Card
@@ -71,13 +76,7 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactNode {
       <DetailRow label={t('receipt.code')} value={code}>
         <CopyButton label={t('receipt.code')} value={code} />
       </DetailRow>
-      <Button
-        variant="secondary"
-        icon="download"
-        label={t('receipt.download')}
-        busy={Boolean(pdf.busy)}
-        onPress={pdf.download}
-      />
+      <ReceiptActions {...{ payment, receipt, printer }} />
       {owner && !receipt.voided && (
         <Button variant="danger" label={t('receipt.void')} onPress={() => setVoiding(receipt)} />
       )}

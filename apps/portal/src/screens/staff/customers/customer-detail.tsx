@@ -77,6 +77,11 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
   return (
     <>
       <Facts customer={customer} />
+      <Button
+        icon="plus"
+        label={t('counter.title')}
+        onPress={() => navigation.push('RecordPayment', { id })}
+      />
       <ButtonRow
         buttons={[
           {

@@ -52,6 +52,8 @@ export default function CustomersScreen({
         maxLength={100}
         value={search}
         onChange={setSearch}
+        hint={wide && search.trim() ? t('counter.enterRecords') : undefined}
+        onSubmit={() => wide && search.trim() && navigation.push('Counter', { q: search })}
       />
       <PageTabs
         options={VIEWS.map(value => ({ value, label: t(`customers.view.${value}`) }))}

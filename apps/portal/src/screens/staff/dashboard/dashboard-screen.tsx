@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/banner';
+import { ButtonRow } from '../../../components/button';
 import { ListCard } from '../../../components/card';
 import { Icon, IconDisc, type IconName } from '../../../components/icon';
 import { Column, Row } from '../../../components/layout';
@@ -62,7 +63,14 @@ function Figures({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const openCustomers = (filter: CustomerFilter) => (): void =>
     navigation.navigate('CustomersTab', { screen: 'Customers', params: { filter }, pop: true });
   const totals = todayCollections.map(row => money(row.amount, row));
-  const approvals = todayCollections.reduce((sum, row) => sum + row.count, 0);
+  const [approvals, reversals, refunds] = (['count', 'reversals', 'refunds'] as const).map(name =>
+    todayCollections.reduce((sum, row) => sum + row[name], 0),
+  );
+  const counts = [
+    t('dashboard.approvals', { count: approvals }),
+    reversals && t('dashboard.reversals', { count: reversals }),
+    refunds && t('dashboard.refunds', { count: refunds }),
+  ];
   return (
     <>
       {dashboard.cardAlerts > 0 && (
@@ -85,7 +93,7 @@ function Figures({ dashboard }: { dashboard: Dashboard }): ReactNode {
           tone="good"
           label={t('collections.title')}
           values={totals.length ? totals : ['0']}
-          note={t('dashboard.approvals', { count: approvals })}
+          note={counts.filter(Boolean).join(' · ')}
           onPress={() => navigation.navigate('Collections')}
         />
         <Figure
@@ -109,12 +117,24 @@ function Figures({ dashboard }: { dashboard: Dashboard }): ReactNode {
 
 export default function DashboardScreen(): ReactNode {
   const { t } = useTranslation('staff');
+  const navigation = useStaffNavigation();
   const branchId = useBranchId();
   const read = useRead(billingApi.endpoints.dashboard, { branchId }, { pollMs: POLL_MS });
   return (
     <Page title={t('dashboard.title')} read={read} width="wide">
       <BranchPicker />
       <FirstSteps />
+      <ButtonRow
+        buttons={[
+          { icon: 'plus', label: t('counter.title'), onPress: () => navigation.push('Counter') },
+          {
+            icon: 'bar-chart-2',
+            variant: 'secondary',
+            label: t('report.title'),
+            onPress: () => navigation.push('Report'),
+          },
+        ]}
+      />
       <Loaded read={read}>{dashboard => <Figures dashboard={dashboard} />}</Loaded>
     </Page>
   );

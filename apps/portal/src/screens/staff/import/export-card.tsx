@@ -16,7 +16,7 @@ import { useDownload } from './use-download';
 const SEPARATORS = ['comma', 'semicolon'] as const;
 
 /** Where decimals are written with a comma, spreadsheets expect semicolons between cells. */
-function separatorIn(locale: string): ExportQuery['separator'] {
+export function separatorIn(locale: string): ExportQuery['separator'] {
   return (1.5).toLocaleString(locale).includes(',') ? 'semicolon' : 'comma';
 }
 

@@ -16,6 +16,7 @@ import type { StaffScreenProps } from '../routes';
 
 const TILES = [
   { screen: 'CreditMany', icon: 'gift', label: 'credits:many.title', owners: false },
+  { screen: 'Report', icon: 'bar-chart-2', label: 'report.title', owners: false },
   { screen: 'Plans', icon: 'wifi', label: 'plans.title', owners: false },
   { screen: 'Statements', icon: 'file-text', label: 'more.statements', owners: false },
   { screen: 'Import', icon: 'upload', label: 'more.import', owners: false },

@@ -8,6 +8,7 @@ import { useShortcuts } from '../../../hooks/use-shortcuts';
 import type { Shortcuts } from '../../../platform/shortcuts/types';
 import type { ApiError } from '../../../services/http';
 import { PaymentFlags } from '../billing/payment-flags';
+import { SplitDialog } from '../counter/split-dialog';
 import { useStaffNavigation } from '../routes';
 import { StatementEvidence } from '../statements/statement-evidence';
 import { AdjustDialog } from './adjust-dialog';
@@ -43,7 +44,7 @@ function Desk({ payment, review, read, photo, seen, onDone, onReturn }: DeskProp
   const withKey = useKeyLabel();
   const decision = useDecision(payment, onDone, onReturn);
   const [activate, setActivate] = useState(false);
-  const [dialog, setDialog] = useState<'reject' | 'adjust'>();
+  const [dialog, setDialog] = useState<'reject' | 'adjust' | 'split'>();
   const [failure, setFailure] = useState<string>();
   const fold = usePhotoFold();
 
@@ -106,6 +107,13 @@ function Desk({ payment, review, read, photo, seen, onDone, onReturn }: DeskProp
             disabled: !open || decision.busy || photoUnseen,
             onPress: () => setDialog('adjust'),
           },
+          !overtaken && {
+            label: t('split.title'),
+            variant: 'plain',
+            compact: true,
+            disabled: !open || decision.busy || photoUnseen,
+            onPress: () => setDialog('split'),
+          },
           {
             label: t('review.openCustomer'),
             variant: 'plain',
@@ -120,6 +128,7 @@ function Desk({ payment, review, read, photo, seen, onDone, onReturn }: DeskProp
     <>
       <ReviewLayout {...{ photo, fold, claim, outcome, actions }} />
       <DeskKeys shortcuts={shortcuts} />
+      {dialog === 'split' && <SplitDialog {...{ payment, approve }} onClose={closeDialog} />}
       {dialog === 'reject' && <RejectDialog reject={decision.reject} onClose={closeDialog} />}
       {dialog === 'adjust' && <AdjustDialog {...{ payment, approve }} onClose={closeDialog} />}
     </>
