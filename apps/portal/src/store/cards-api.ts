@@ -1,6 +1,8 @@
-import type { CardDetail, CardPayer } from '@portal/contract';
+import type { CardDetail, CardPayer, CardPaymentRequest, PaymentDetail } from '@portal/contract';
 import { api } from './api';
-import { recordUrl } from './staff-requests';
+import { postTo, postToRecord, recordUrl } from './staff-requests';
+
+const invalidatesTags = ['Payment', 'Invoice', 'Home'] as const;
 
 export const cardsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -10,6 +12,15 @@ export const cardsApi = api.injectEndpoints({
     }),
     cardPayer: build.query<CardPayer, void>({
       query: () => ({ url: '/card-payer', save: false }),
+      providesTags: ['Home'],
+    }),
+    startCardPayment: build.mutation<PaymentDetail, CardPaymentRequest>({
+      query: postTo('/payments/card'),
+      invalidatesTags,
+    }),
+    cancelCardPayment: build.mutation<PaymentDetail, { id: string }>({
+      query: postToRecord('/payments', 'cancel'),
+      invalidatesTags,
     }),
   }),
 });

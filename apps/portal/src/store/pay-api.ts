@@ -1,5 +1,4 @@
 import type {
-  CardPaymentRequest,
   Invoice,
   InvoiceDetail,
   Page,
@@ -22,7 +21,7 @@ interface TransferUpload extends Keyed {
 type Kind = 'payments' | 'invoices' | 'receipts';
 
 /** An id may come from the address bar, so it is escaped. */
-export function recordPath(kind: Kind, id: string, part?: 'pdf' | 'photo' | 'cancel'): string {
+export function recordPath(kind: Kind, id: string, part?: 'pdf' | 'photo'): string {
   return `/${kind}/${encodeURIComponent(id)}${part ? `/${part}` : ''}`;
 }
 
@@ -67,19 +66,6 @@ export const payApi = api.injectEndpoints({
       }),
       // A refusal often means that the balance or an invoice has changed meanwhile.
       invalidatesTags: (_payment, error) => (error?.status === 0 ? [] : MONEY),
-    }),
-    startCardPayment: build.mutation<PaymentDetail, CardPaymentRequest & Keyed>({
-      query: ({ idempotencyKey, ...data }) => ({
-        url: '/payments/card',
-        method: 'POST',
-        data,
-        headers: { 'Idempotency-Key': idempotencyKey },
-      }),
-      invalidatesTags: MONEY,
-    }),
-    cancelCardPayment: build.mutation<PaymentDetail, string>({
-      query: id => ({ url: recordPath('payments', id, 'cancel'), method: 'POST' }),
-      invalidatesTags: MONEY,
     }),
   }),
 });

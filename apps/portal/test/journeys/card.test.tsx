@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { navigate, request } from '../phone/webview';
 import { returningCustomer } from '../support/accounts';
 import { findWebView, openHome, press, see } from '../support/app';
 import { fetchFromPortal } from '../support/server';
@@ -24,20 +25,45 @@ async function payWith(card: string) {
     body: `card=${card}`,
   });
   const url = new URL(reply.headers.get('location')!, props.source.uri).href;
-  act(() => {
-    if (Platform.OS === 'ios') expect(props.onShouldStartLoadWithRequest({ url })).toBe(false);
-    else props.onNavigationStateChange({ url });
-  });
+  navigate(url, 'POST');
 }
 
 it('pays in the WebView, and follows the payment until it is approved', async () => {
-  const { customer, webView } = await openCheckout();
-  const bankStep = { url: 'https://bank.example/3ds?next=/payments/1' };
-  expect(webView.props.onShouldStartLoadWithRequest(bankStep)).toBe(true);
+  const { customer } = await openCheckout();
+  expect(navigate('https://bank.example/3ds?next=/payments/1')).toBe(true);
   await payWith('approve');
   await see('Payment approved');
   expect(screen.UNSAFE_queryByType('WebView' as never)).toBeNull();
   expect(await customer.payments()).toMatchObject([{ method: 'card', status: 'approved' }]);
+});
+
+it("lets the bank's frames load, and hands its app's links to the system", async () => {
+  await openCheckout();
+  for (const frame of [
+    'about:srcdoc',
+    'about:blank',
+    'data:text/html,3ds',
+    'blob:https://bank.example/1',
+  ])
+    expect([frame, request(frame, { isTopFrame: false })]).toEqual([frame, true]);
+  for (const url of [
+    'file:///data/token',
+    'content://contacts/1',
+    'intent:///etc#Intent;scheme=file;end',
+  ])
+    expect(request(url)).toBe(false);
+  if (Platform.OS === 'ios') expect(request('data:text/html,a false page')).toBe(false);
+  const openURL = jest.mocked(Linking.openURL).mockResolvedValue(true);
+  expect(openURL).not.toHaveBeenCalled();
+
+  expect(request('samplebank://confirm/1')).toBe(false);
+  expect(request('intent://confirm/2#Intent;scheme=samplebank;package=com.example;end')).toBe(
+    false,
+  );
+  expect(openURL.mock.calls).toEqual([['samplebank://confirm/1'], ['samplebank://confirm/2']]);
+  openURL.mockRejectedValue(new Error('No activity found'));
+  request('otherbank://confirm');
+  await see(/an app that is not on this phone/);
 });
 
 it('gives the reason for a decline, and a way on', async () => {

@@ -21,7 +21,7 @@ jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-file-system', () => require('./disk'));
 jest.mock('expo-image-manipulator', () => require('./image-manipulator'));
 jest.mock('react-native-vision-camera', () => require('./camera'));
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-webview', () => require('./webview'));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./modal'));
 jest.mock('../../src/platform/pdf/script', () => '/* pdf.js */', { virtual: true });
 

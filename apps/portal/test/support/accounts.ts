@@ -29,10 +29,10 @@ export async function call<Reply = any>(...args: Parameters<typeof request>): Pr
 }
 
 /** A customer of a new branch, who owes 25.00 in two days and still has the one-time PIN. */
-export async function newCustomer() {
+export async function newCustomer(currency = 'USD') {
   const { id: branchId } = await call('/branches', {
     name: `Branch ${randomUUID()}`,
-    currency: 'USD',
+    currency,
     timezone: 'UTC',
     cardEnabled: true,
   });
@@ -55,8 +55,8 @@ export async function newCustomer() {
 }
 
 /** The same customer, after choosing a PIN on another device. */
-export async function returningCustomer() {
-  const customer = await newCustomer();
+export async function returningCustomer(currency?: string) {
+  const customer = await newCustomer(currency);
   const { code, oneTimePin, invoiceId } = customer;
   const { token } = await call<SignIn>('/auth/customer', { code, pin: oneTimePin });
   await call('/auth/pin', { currentPin: oneTimePin, newPin: PIN }, token);

@@ -1,5 +1,6 @@
 const { spawn } = require('node:child_process');
-const { mkdtempSync } = require('node:fs');
+const { once } = require('node:events');
+const { mkdtempSync, rmSync } = require('node:fs');
 const { tmpdir } = require('node:os');
 const path = require('node:path');
 const { brand } = require('../../src/config/brand');
@@ -14,8 +15,8 @@ function addressOf(server) {
   });
 }
 
-/** Starts the real server on an in-memory database. The tests share it, each with its own branch. */
-module.exports = async () => {
+/** Starts the real server on an in-memory database, with an owner. */
+async function startServer(settings) {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'portal-phones-'));
   const server = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/cli.ts', 'serve'], {
     cwd: path.resolve(__dirname, '../../../..'),
@@ -27,9 +28,13 @@ module.exports = async () => {
       DATABASE_URL: ':memory:',
       PORTAL_MODE: 'sandbox',
       SETUP_TOKEN: 'phone-tests-setup-token',
+      ...settings,
     },
   });
-  globalThis.testServer = { server, dataDir };
+  async function stop() {
+    if (server.kill()) await once(server, 'exit');
+    rmSync(dataDir, { recursive: true, force: true });
+  }
   process.on('exit', () => server.kill());
   const address = await addressOf(server);
   const reply = await fetch(`${address}/api/setup`, {
@@ -45,5 +50,13 @@ module.exports = async () => {
     }),
   });
   if (!reply.ok) throw new Error(await reply.text());
-  process.env.TEST_SERVER = JSON.stringify({ address, token: (await reply.json()).token });
+  return { address, token: (await reply.json()).token, stop };
+}
+
+/** The tests share one server, each with its own branch. */
+module.exports = async () => {
+  const { stop, ...server } = await startServer();
+  globalThis.stopTestServer = stop;
+  process.env.TEST_SERVER = JSON.stringify(server);
 };
+module.exports.startServer = startServer;

@@ -1,8 +1,1 @@
-const { once } = require('node:events');
-const { rmSync } = require('node:fs');
-
-module.exports = async () => {
-  const { server, dataDir } = globalThis.testServer;
-  if (server.kill()) await once(server, 'exit');
-  rmSync(dataDir, { recursive: true, force: true });
-};
+module.exports = () => globalThis.stopTestServer();

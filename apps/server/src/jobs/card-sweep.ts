@@ -48,14 +48,10 @@ async function check(ctx: Context, paymentId: string, signal?: AbortSignal): Pro
 
 /** Settles the card payments that no callback or poll has, the longest unchecked first. */
 export async function sweepCardPayments(ctx: Context, signal?: AbortSignal): Promise<void> {
-  const now = ctx.clock.now();
-  // No check is ever put off for over a day, so a later one was set by a clock that was wrong.
-  const furthest = minutesAfter(now, DAY_MINUTES + 1);
   const due = await ctx.db
     .selectFrom('card_checkouts')
     .select('paymentId')
-    .where('nextCheckAt', 'is not', null)
-    .where(eb => eb('nextCheckAt', '<=', now).or('nextCheckAt', '>', furthest))
+    .where('nextCheckAt', '<=', ctx.clock.now())
     .orderBy('nextCheckAt')
     .limit(PER_SWEEP)
     .execute();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { named } from '../problems';
-import { amount, currencyFields, id, instant, line, name, phone, reason } from './fields';
+import { amount, currencyFields, day, id, instant, line, name, phone, reason } from './fields';
 
 export const payerDetail = z.enum(['name', 'email', 'phone', 'idNumber']);
 export type PayerDetail = z.output<typeof payerDetail>;
@@ -47,6 +47,7 @@ export const cardRefundSchema = z.object({
   amount: z.int(),
   ...currencyFields,
   createdAt: instant,
+  createdOn: day,
   /** For staff. */
   reason: z.string().optional(),
   /** For staff: why it was not made. */

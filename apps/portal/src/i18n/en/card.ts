@@ -2,13 +2,12 @@ export default {
   see: 'See the payment',
   withBank: 'Your card is with the bank, so this payment can no longer be cancelled.',
   started: 'Your {{amount}} card payment is still processing. Wait for it before paying again.',
-  unsure: 'We could not tell whether this payment started. Trying again will not charge you twice.',
   outdated:
     'Its invoices were paid or voided in another way, so we cancelled it. Nothing was charged.',
   tooLate: 'Your card had been charged before the cancellation reached the processor.',
   credit: 'Your credit',
   covered: 'Your credit covers this',
-  chooseMonths: 'Choose months to pay',
+  nothing: 'There is nothing to pay.',
   refund: {
     made: '{{amount}} was refunded to your card on {{day}}. Your bank may take some days to show it.',
     underWay: 'A refund of {{amount}} to your card is under way.',

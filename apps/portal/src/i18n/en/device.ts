@@ -19,6 +19,7 @@ export default {
   pdf: { failedTitle: 'The preview could not be shown', failed: 'You can still download it.' },
   checkout: {
     title: 'Card payment',
+    noApp: 'The page asked for an app that is not on this phone. Choose another way to confirm.',
     failedTitle: 'The payment page did not load',
     failed:
       'Check your connection. Before you pay again, close this page to see if it went through.',

@@ -4,13 +4,12 @@ export default {
   see: 'Ver el pago',
   withBank: 'Tu tarjeta ya está en manos del banco, así que este pago ya no se puede cancelar.',
   started: 'Tu pago con tarjeta de {{amount}} sigue en proceso. Espera antes de volver a pagar.',
-  unsure: 'No sabemos si este pago se inició. Si lo intentas de nuevo, no se te cobrará dos veces.',
   outdated:
     'Sus facturas se pagaron o anularon de otra forma, así que lo cancelamos. No se cobró nada.',
   tooLate: 'El cobro a tu tarjeta se hizo antes de que la cancelación llegara al procesador.',
   credit: 'Tu saldo a favor',
   covered: 'Tu saldo a favor lo cubre',
-  chooseMonths: 'Elige los meses a pagar',
+  nothing: 'No hay nada que pagar.',
   refund: {
     made: 'Se reembolsaron {{amount}} a tu tarjeta el {{day}}. Tu banco puede tardar unos días en mostrarlo.',
     underWay: 'Hay un reembolso de {{amount}} a tu tarjeta en curso.',

@@ -22,6 +22,7 @@ export default {
   pdf: { failedTitle: 'No se pudo mostrar la vista previa', failed: 'Aún puedes descargarlo.' },
   checkout: {
     title: 'Pago con tarjeta',
+    noApp: 'La página pidió una app que no está en este teléfono. Elige otra forma de confirmar.',
     failedTitle: 'La página de pago no cargó',
     failed: 'Revisa tu conexión. Antes de pagar otra vez, cierra esta página para ver si se cobró.',
   },

@@ -1,15 +1,15 @@
 import type { Home, PaymentDetail, Receipt } from '@portal/contract';
-import { type ReactNode, Suspense, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow } from '../../../components/button';
+import { Button } from '../../../components/button';
 import { Text } from '../../../components/text';
 import { useHome } from '../../../hooks/use-home';
 import { useReceiptBytes } from '../../../hooks/use-receipt-pdf';
-import PaySheet from '../card/pay-sheet';
 import UnfinishedCheckout from '../card/unfinished-checkout';
 import { ReceiptButtons } from '../receipt/receipt-buttons';
 import { useCustomerNavigation } from '../routes';
 import { outcomeOf } from './outcome';
+import { PayAgain } from './pay-again';
 import { useCorrection } from './use-correction';
 
 interface StepProps {
@@ -40,59 +40,36 @@ function Correct({ payment, home }: StepProps): ReactNode {
   return <Button icon="edit-3" label={t('payment.correct')} busy={busy} onPress={correct} />;
 }
 
-function PayAgain({ payment, home }: StepProps): ReactNode {
-  const { t } = useTranslation('pay');
-  const navigation = useCustomerNavigation();
-  const [paying, setPaying] = useState(false);
-  const invoiceIds = payment.invoices.map(invoice => invoice.id);
+function AfterSetback({ payment }: { payment: PaymentDetail }): ReactNode {
+  const home = useHome().data;
+  if (!home) return <BackHome />;
+  if (payment.status !== 'rejected')
+    return <PayAgain payment={payment} home={home} fallback={<BackHome />} />;
+  return home.balance > 0 ? <Correct payment={payment} home={home} /> : <BackHome />;
+}
+
+function WhileProcessing({ payment }: { payment: PaymentDetail }): ReactNode {
+  const { t } = useTranslation(['pay', 'card']);
+  const unopened = payment.processorRef === null;
+  const withBank = payment.checkoutUrl === null && !unopened;
   return (
     <>
-      <ButtonRow
-        buttons={[
-          home.cardAvailable && {
-            label: t(payment.status === 'failed' ? 'card.retry' : 'card.title'),
-            onPress: () => setPaying(true),
-          },
-          {
-            label: t('transfer.title'),
-            variant: home.cardAvailable ? 'secondary' : 'primary',
-            onPress: () => navigation.navigate('Transfer'),
-          },
-        ]}
-      />
-      <Suspense>
-        {paying && (
-          <PaySheet home={home} invoiceIds={invoiceIds} onClose={() => setPaying(false)} />
-        )}
-      </Suspense>
+      <Text variant="detail" tone="quiet" align="center">
+        {t(withBank ? 'card:withBank' : 'card.unfinished')}
+      </Text>
+      {withBank ? <BackHome /> : <UnfinishedCheckout payment={payment} unopened={unopened} />}
     </>
   );
 }
 
-/** After a payment that came to nothing, another is offered only while something is owed. */
-function AfterSetback({ payment }: { payment: PaymentDetail }): ReactNode {
-  const home = useHome().data;
-  if (!home || home.balance <= 0) return <BackHome />;
-  const Step = payment.status === 'rejected' ? Correct : PayAgain;
-  return <Step payment={payment} home={home} />;
-}
-
 /** The buttons under a payment, which depend on how it ended. */
 export function NextSteps({ payment }: { payment: PaymentDetail }): ReactNode {
-  const { t } = useTranslation('pay');
   switch (outcomeOf(payment)) {
     case 'pending':
     case 'cancelling':
       return <BackHome />;
     case 'processing':
-      return (
-        <>
-          <Text variant="detail" tone="quiet" align="center">
-            {t('card.unfinished')}
-          </Text>
-          <UnfinishedCheckout payment={payment} />
-        </>
-      );
+      return <WhileProcessing payment={payment} />;
     case 'approved':
       return payment.receipt && <KeepReceipt receipt={payment.receipt} />;
     default:

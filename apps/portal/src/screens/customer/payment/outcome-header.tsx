@@ -8,6 +8,7 @@ import { Text } from '../../../components/text';
 import { useFormat } from '../../../i18n/format';
 import { useAnnounce } from '../../../platform/announce';
 import { makeStyles, space, useTheme } from '../../../theme/theme';
+import { CardNotes } from './card-notes';
 import { OUTCOME_LOOKS, outcomeOf } from './outcome';
 
 const DISC = 96;
@@ -23,8 +24,6 @@ function Notes({ payment }: { payment: PaymentDetail }): ReactNode {
       return <Banner tone="bad" message={t('note.reason', { reason: payment.rejectionReason })} />;
     case 'failed':
       return <Banner tone="bad" message={t(`failure.${payment.failureReason ?? 'declined'}`)} />;
-    case 'cancelled':
-      return <Banner tone="quiet" message={t(`failure.${payment.failureReason ?? 'cancelled'}`)} />;
     case 'reversed':
       return (
         <Banner tone="warning" message={t('note.reversed', { reason: payment.reversalReason })} />
@@ -88,6 +87,7 @@ export function OutcomeHeader({ payment }: { payment: PaymentDetail }): ReactNod
         )}
       </View>
       <Notes payment={payment} />
+      {payment.method === 'card' && <CardNotes payment={payment} />}
     </>
   );
 }

@@ -17,7 +17,7 @@ const POLLS: Partial<Record<PaymentStatus, number>> = { processing: 1500, pendin
 
 export default function PaymentScreen({ route }: CustomerScreenProps<'Payment'>): ReactNode {
   const { id } = route.params;
-  const { t } = useTranslation(['pay', 'device']);
+  const { t } = useTranslation(['pay', 'card', 'device']);
   const status = useAppSelector(state => payApi.endpoints.payment.select(id)(state).data?.status);
   // With no reply yet, the saved copy may be of a payment that has since been decided.
   const read = useRead(payApi.endpoints.payment, id, { pollMs: POLLS[status ?? 'pending'] });
