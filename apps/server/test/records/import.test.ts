@@ -81,9 +81,12 @@ describe('importing', () => {
       '3 First due date',
       '4 Phone',
       '6 Old customer number',
-      '7 Name',
     ]);
-    expect(preview).toMatchObject({ problemRows: 5, customers: [{ name: 'Good', dueDay: 15 }] });
+    expect(preview).toMatchObject({
+      problemRows: 4,
+      customers: [{ name: 'Good', dueDay: 15 }],
+      doubts: [{ row: 7, other: { row: 5 } }],
+    });
   });
 
   test('repeated, interrupted or run twice at once, it doubles nobody', async () => {

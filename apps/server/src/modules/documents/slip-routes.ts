@@ -6,6 +6,7 @@ export const slipRoutes: Route[] = [
     method: 'POST',
     url: '/slips/pdf',
     summary: 'Lay out slips for printing. The server keeps no PIN, so the caller sends them back',
+    retry: 'repeat',
     access: 'staff',
     body: slipsPdfRequest,
     options: { bodyLimit: 1024 * 1024 },

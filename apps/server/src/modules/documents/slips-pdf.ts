@@ -1,43 +1,36 @@
 import { setImmediate } from 'node:timers/promises';
 import { groupCode, type Slip } from '@portal/contract';
-import type { Reader, Text } from '../../i18n/reader';
+import type { Catalogue } from '../../i18n/catalogue';
+import type { Reader } from '../../i18n/reader';
 import { found } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { slicesOf } from '../../runtime/pace';
 import type { Scope } from '../caller';
-import { type SlipHolder, slipHolders } from '../imports/issue-pins';
+import { type NamedCustomer, namedCustomers } from '../imports/issue-pins';
 import { readInstallation } from '../installation/queries';
-import { INK, type Pdf, renderPdf } from './pdf';
+import { drawQr, INK, type Pdf, renderPdf } from './pdf';
 
 /** Points. The grid fits both A4 and US Letter paper. */
 const GRID = { left: 28, top: 28, width: 269, height: 147, across: 2, down: 5, padding: 14 };
 const SLIPS_PER_PAGE = GRID.across * GRID.down;
 const PAGES_PER_QUERY = 25;
 
-const en = {
-  title: 'Sign-in slips',
-  code: 'Customer code',
-  pin: 'One-time PIN',
-  number: 'No.',
-  steps: (address: string) => `Sign in at ${address} or in the app, then choose a PIN of your own.`,
-};
-const WORDS: Text<typeof en> = {
-  en,
-  es: {
-    title: 'Fichas de acceso',
-    code: 'Código de cliente',
-    pin: 'PIN de un solo uso',
-    number: 'N.º',
-    steps: address => `Entra en ${address} o en la app y elige tu propio PIN.`,
-  },
-};
+const QR_SIDE = 64;
 
-interface Wording extends Omit<typeof en, 'steps'> {
+interface Wording {
+  words: Catalogue['records']['slips'];
   provider: string;
-  steps: string;
+  publicUrl: string;
 }
 
-function drawSlip(pdf: Pdf, place: number, words: Wording, holder: SlipHolder, pin: string): void {
+function drawSlip(
+  pdf: Pdf,
+  place: number,
+  wording: Wording,
+  holder: NamedCustomer,
+  pin: string,
+): void {
+  const { words, provider, publicUrl } = wording;
   const left = GRID.left + (place % GRID.across) * GRID.width;
   const top = GRID.top + Math.floor(place / GRID.across) * GRID.height;
   pdf
@@ -50,19 +43,32 @@ function drawSlip(pdf: Pdf, place: number, words: Wording, holder: SlipHolder, p
   const write = (text: string, x: number, y: number, width: number, height: number): void => {
     pdf.text(text, left + GRID.padding + x, top + y, { width, height, ellipsis: true });
   };
+  const beside = full - QR_SIDE - GRID.padding;
+  const pinAt = beside * 0.6;
   pdf.font('bold').fontSize(9).fillColor(INK.brand);
-  write(words.provider, 0, 12, full * 0.6, 12);
+  write(provider, 0, 12, beside, 12);
   pdf.fontSize(11).fillColor(INK.text);
-  write(holder.name, 0, 28, full, 30);
-  pdf.fontSize(16);
-  write(groupCode(holder.code), 0, 74, full * 0.6, 22);
-  write(pin, full * 0.6, 74, full * 0.4, 22);
-  pdf.font('regular').fontSize(8).fillColor(INK.quiet);
+  write(holder.name, 0, 26, full, 30);
+  pdf.fontSize(13);
+  write(groupCode(holder.code), 0, 71, pinAt, 18);
+  write(pin, pinAt, 71, beside - pinAt, 18);
+  pdf.font('regular').fontSize(7).fillColor(INK.quiet);
   if (holder.legacyNumber)
-    write(`${words.number} ${holder.legacyNumber}`, full * 0.6, 13, full * 0.4, 11);
-  write(words.code, 0, 62, full * 0.6, 11);
-  write(words.pin, full * 0.6, 62, full * 0.4, 11);
-  write(words.steps, 0, 106, full, 32);
+    write(`${words.number} ${holder.legacyNumber}`, beside, 13, full - beside, 10);
+  write(words.code, 0, 60, pinAt, 10);
+  write(words.pin, pinAt, 60, beside - pinAt + GRID.padding / 2, 10);
+  write(words.steps(publicUrl), 0, 94, beside, 30);
+  pdf.font('bold').fontSize(8).fillColor(INK.text);
+  if (holder.branchPhone) write(words.help(holder.branchPhone), 0, 126, beside, 11);
+  // Only the code: an address ends up in histories and logs, where the PIN must not.
+  const link = `${publicUrl}/sign-in?code=${holder.code}`;
+  drawQr(
+    pdf,
+    link,
+    left + GRID.padding + full - QR_SIDE,
+    top + GRID.height - GRID.padding - QR_SIDE,
+    QR_SIDE,
+  );
 }
 
 /** Ten slips to a page, with lines to cut along. */
@@ -72,14 +78,14 @@ export function slipsPdf(
   slips: Slip[],
   reader: Reader,
 ): Promise<Buffer> {
-  const { steps, ...labels } = reader.say(WORDS);
+  const words = reader.words.records.slips;
   const options = { size: 'A4', margin: 0, autoFirstPage: false, lang: reader.language };
-  return renderPdf({ ...options, info: { Title: labels.title } }, async pdf => {
+  return renderPdf({ ...options, info: { Title: words.title } }, async pdf => {
     const { providerName, publicUrl } = await readInstallation(db);
     const provider = `${sandbox ? 'TEST · ' : ''}${providerName}`;
-    const words = { ...labels, provider, steps: steps(publicUrl ?? '') };
+    const wording = { words, provider, publicUrl: publicUrl ?? '' };
     for await (const some of slicesOf(slips, SLIPS_PER_PAGE * PAGES_PER_QUERY)) {
-      const holders = await slipHolders(
+      const holders = await namedCustomers(
         db,
         scope,
         some.map(slip => slip.customerId),
@@ -87,7 +93,7 @@ export function slipsPdf(
       for (const [index, { customerId, oneTimePin }] of some.entries()) {
         const place = index % SLIPS_PER_PAGE;
         if (place === 0) pdf.addPage();
-        drawSlip(pdf, place, words, found(holders.get(customerId)), oneTimePin);
+        drawSlip(pdf, place, wording, found(holders.get(customerId)), oneTimePin);
         await setImmediate();
       }
     }

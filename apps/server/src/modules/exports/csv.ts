@@ -1,7 +1,6 @@
 import { Readable } from 'node:stream';
 import { amountToText, type ExportQuery } from '@portal/contract';
 import { stringify } from 'csv-stringify/sync';
-import type { Reader, Text } from '../../i18n/reader';
 
 export interface Money {
   minorUnits: number;
@@ -10,14 +9,13 @@ export interface Money {
 
 export type Value = string | number | Money | null;
 
-export type Column<Row> = [heading: Text, value: (row: Row) => Value | Text];
+export type Column<Row> = [heading: string, value: (row: Row) => Value];
 
 /** Text that a spreadsheet would turn into a number and damage: 0042, a long phone number, 2345E678. */
 const FRAGILE = /^(0\d+|\d{12,}|\d+e\d+)$/i;
 
-function cellOf(value: Value | Text, reader: Reader): Value {
-  if (typeof value === 'string') return FRAGILE.test(value) ? `'${value}` : value;
-  return value !== null && typeof value === 'object' && 'en' in value ? reader.say(value) : value;
+function cellOf(value: Value): Value {
+  return typeof value === 'string' && FRAGILE.test(value) ? `'${value}` : value;
 }
 
 /** Streams pages of rows as CSV that a spreadsheet opens as it is. The next page is read only on demand. */
@@ -25,7 +23,6 @@ export function csvStream<Row>(
   pages: AsyncIterable<Row[]>,
   columns: Column<Row>[],
   separator: ExportQuery['separator'],
-  reader: Reader,
 ): Readable {
   const [delimiter, decimalMark] = separator === 'comma' ? [',', '.'] : [';', ','];
   const write = (records: Value[][], bom: boolean): string =>
@@ -50,10 +47,10 @@ export function csvStream<Row>(
     });
 
   async function* chunks(): AsyncGenerator<string> {
-    yield write([columns.map(([heading]) => reader.say(heading))], true);
+    yield write([columns.map(([heading]) => heading)], true);
     for await (const rows of pages)
       yield write(
-        rows.map(row => columns.map(([, value]) => cellOf(value(row), reader))),
+        rows.map(row => columns.map(([, value]) => cellOf(value(row)))),
         false,
       );
   }

@@ -24,9 +24,13 @@ export const exportRoutes: Route[] = EXPORTS.map(name =>
         }),
       );
       reply.header('content-disposition', `attachment; filename="${name}.csv"`);
-      return SHEETS[name](db, scope, (pages, columns) =>
-        csvStream(pages, columns, query.separator, reader),
-      );
+      return SHEETS[name]({
+        db,
+        scope,
+        now: clock.now(),
+        words: reader.words.records,
+        separator: query.separator,
+      });
     },
   }),
 );

@@ -3,77 +3,109 @@ import {
   type CustomerField,
   type Day,
   dayOfMonth,
-  dueDateAfter,
   type ImportedCustomer,
   importedCustomerSchema,
-  type Problem,
+  normalizeCode,
 } from '@portal/contract';
 import type { PlanRow } from '../../db/tables/branches';
 import { fold } from '../../fold';
-import type { Text } from '../../i18n/reader';
+import type { Catalogue, Message } from '../../i18n/catalogue';
 import { type SpreadsheetRow, wordKey } from '../../spreadsheets/cells';
 import type { Sheet } from '../../spreadsheets/sheet';
-import { statusNamed } from './vocabulary';
+import { notesIn } from './notes-cell';
+import { causeNamed, statusNamed } from './vocabulary';
 
 export type CustomerSheet = Sheet<CustomerField>;
 
-/** Finds the branch's active plans of a name. */
-export type PlanFinder = (name: string) => PlanRow[];
+/** A row whose cells all read well. Whether it is new, and can be added, is not yet known. */
+export interface Entry {
+  row: SpreadsheetRow;
+  customer: ImportedCustomer;
+  plan: PlanRow;
+  /** From the Customer code column of this portal's own export. */
+  code: string;
+  /** An empty cell says nothing about a customer who is here, though it has a default for a new one. */
+  states: { balance: boolean; status: boolean };
+}
 
-const NO_PLAN: Text = {
-  en: 'This branch has no active plan of this name. Create it under Plans, or correct the name.',
-  es: 'Esta sucursal no tiene un plan activo con este nombre. Créalo en Planes o corrige el nombre.',
-};
-const TWO_PLANS: Text = {
-  en: 'Several plans have this name. Rename one under Plans.',
-  es: 'Varios planes tienen este nombre. Cambia el de uno en Planes.',
-};
-const NO_STATUS: Text = {
-  en: 'Use Active, Suspended or Cut off.',
-  es: 'Usa Activo, Suspendido o Cortado.',
-};
-const NO_DUE_DAY: Text = { en: 'Use a day from 1 to 28.', es: 'Usa un día del 1 al 28.' };
-const ROUNDED: Text = {
-  en: 'The spreadsheet rounded this number. Format the column as text and enter it again.',
-  es: 'La hoja de cálculo redondeó este número. Da formato de texto a la columna y vuelve a escribirlo.',
-};
+export function says(key: Exclude<keyof Catalogue['records']['import'], 'repeats'>): Message {
+  return words => words.records.import[key];
+}
 
-/** By the name as written or, failing that, without its spacing and punctuation. */
-export function planFinder(plans: PlanRow[]): PlanFinder {
-  const keyed = plans.map(plan => ({ plan, folded: fold(plan.name), packed: wordKey(plan.name) }));
+/** Finds records by the name as written or, failing that, without its spacing and punctuation. */
+export function finderOf<Named extends { name: string }>(
+  records: Named[],
+): (name: string) => Named[] {
+  const keyed = records.map(record => ({
+    record,
+    folded: fold(record.name),
+    packed: wordKey(record.name),
+  }));
   return name => {
     const [folded, packed] = [fold(name), wordKey(name)];
     const same = keyed.filter(entry => entry.folded === folded);
     return (same.length ? same : keyed.filter(entry => entry.packed === packed)).map(
-      ({ plan }) => plan,
+      ({ record }) => record,
     );
   };
 }
 
-/** A first due date is a due day that is still to come. */
-export function firstDueProblem(date: Day, dueDay: number, today: Day): Problem | null {
-  const earliest = dueDateAfter(today, dueDay);
-  const fits = date >= earliest && dayOfMonth(date) === dueDay;
-  return fits ? null : { key: 'firstDueDate', params: { earliest } };
-}
+const TEXT_FIELDS = [
+  'name',
+  'phone',
+  'legacyNumber',
+  'address',
+  'sector',
+  'idNumber',
+  'routerUser',
+] as const;
+type TextField = (typeof TEXT_FIELDS)[number];
+const textSchema = importedCustomerSchema.pick(
+  Object.fromEntries(TEXT_FIELDS.map(field => [field, true])) as Record<TextField, true>,
+);
 
-function readPlan(
+/** By the same rules as the customer form. */
+function readTexts(
   sheet: CustomerSheet,
   row: SpreadsheetRow,
-  plansNamed: PlanFinder,
-): string | null {
-  const name = sheet.text(row, 'plan');
-  if (!name) return sheet.fault(row, 'plan', { key: 'required' });
-  const [plan, namesake] = plansNamed(name);
-  return plan && !namesake ? plan.id : sheet.fault(row, 'plan', plan ? TWO_PLANS : NO_PLAN);
+): Pick<ImportedCustomer, TextField> | null {
+  const rounded = TEXT_FIELDS.find(field => /^\d[.,]\d+E\+\d+$/i.test(sheet.text(row, field)));
+  if (rounded) return sheet.fault(row, rounded, says('rounded'));
+  const cells = TEXT_FIELDS.map(field => [
+    field,
+    sheet.isBlank(row, field) ? null : sheet.text(row, field),
+  ]);
+  const checked = check(textSchema, Object.fromEntries(cells));
+  if (checked.ok) return checked.value;
+  for (const field of TEXT_FIELDS) {
+    const problem = checked.fields[field];
+    if (problem) sheet.fault(row, field, problem);
+  }
+  return null;
+}
+
+/** A deactivated plan is found too, since its customers keep it. */
+function readPlan(sheet: CustomerSheet, row: SpreadsheetRow, named: PlanRow[]): PlanRow | null {
+  if (!sheet.text(row, 'plan')) return sheet.fault(row, 'plan', { key: 'required' });
+  const active = named.filter(plan => plan.active);
+  const [plan, namesake] = active.length > 0 ? active : named;
+  return plan && !namesake ? plan : sheet.fault(row, 'plan', says(plan ? 'twoPlans' : 'noPlan'));
+}
+
+/** Undefined for an empty cell, and null for a problem. */
+function readDay(
+  sheet: CustomerSheet,
+  row: SpreadsheetRow,
+  field: CustomerField,
+): Day | null | undefined {
+  return sheet.isBlank(row, field) ? undefined : sheet.day(row, field);
 }
 
 function readSchedule(
   sheet: CustomerSheet,
   row: SpreadsheetRow,
-  today: Day,
 ): { dueDay: number; firstDueDate?: Day } | null {
-  const firstDueDate = sheet.text(row, 'firstDueDate') ? sheet.day(row, 'firstDueDate') : undefined;
+  const firstDueDate = readDay(sheet, row, 'firstDueDate');
   const written = sheet.text(row, 'dueDay');
   if (!written && firstDueDate === null) return null;
   const dueDay =
@@ -82,11 +114,9 @@ function readSchedule(
       : Number(/^(\d{1,2})(?:[.,]0+|st|nd|rd|th)?$/i.exec(written.normalize('NFKC'))?.[1]);
   if (!(dueDay >= 1 && dueDay <= 28)) {
     const fromDate = !written && (firstDueDate || !sheet.has('dueDay'));
-    return sheet.fault(row, fromDate ? 'firstDueDate' : 'dueDay', NO_DUE_DAY);
+    return sheet.fault(row, fromDate ? 'firstDueDate' : 'dueDay', says('noDueDay'));
   }
-  if (firstDueDate === null) return null;
-  const problem = firstDueDate && firstDueProblem(firstDueDate, dueDay, today);
-  return problem ? sheet.fault(row, 'firstDueDate', problem) : { dueDay, firstDueDate };
+  return firstDueDate === null ? null : { dueDay, firstDueDate };
 }
 
 /** The debt column is signed. Whatever stands in the credit column is credit. */
@@ -97,40 +127,58 @@ function readBalance(sheet: CustomerSheet, row: SpreadsheetRow): number | null {
   return debt === null || credit === null ? null : debt - Math.abs(credit);
 }
 
-const PERSON_FIELDS = ['name', 'phone', 'legacyNumber'] as const;
-const personSchema = importedCustomerSchema.pick({ name: true, phone: true, legacyNumber: true });
-
-export type Person = Pick<ImportedCustomer, (typeof PERSON_FIELDS)[number]>;
-
-/** Who a row is, by the same rules as the customer form. */
-export function readPerson(sheet: CustomerSheet, row: SpreadsheetRow): Person | null {
-  const rounded = PERSON_FIELDS.find(field => /^\d[.,]\d+E\+\d+$/i.test(sheet.text(row, field)));
-  if (rounded) return sheet.fault(row, rounded, ROUNDED);
-  const cells = PERSON_FIELDS.map(field => [
-    field,
-    sheet.isBlank(row, field) ? null : sheet.text(row, field),
-  ]);
-  const checked = check(personSchema, Object.fromEntries(cells));
-  if (checked.ok) return checked.value;
-  for (const field of PERSON_FIELDS) {
-    const problem = checked.fields[field];
-    if (problem) sheet.fault(row, field, problem);
-  }
-  return null;
-}
-
-/** A row's plan, status, dates and balance. Every cell is read, so that all its problems show at once. */
-export function readAccount(
+/** In a column of everyone's prices, the plan's own is no own price: it must follow the plan. */
+function readPrice(
   sheet: CustomerSheet,
   row: SpreadsheetRow,
-  plansNamed: PlanFinder,
-  today: Day,
-): Omit<ImportedCustomer, keyof Person> | null {
-  const planId = readPlan(sheet, row, plansNamed);
-  const serviceStatus =
-    statusNamed(sheet.text(row, 'status') || 'active') ?? sheet.fault(row, 'status', NO_STATUS);
-  const schedule = readSchedule(sheet, row, today);
+  plan: PlanRow | null,
+): number | null | undefined {
+  if (sheet.isBlank(row, 'monthlyPrice')) return undefined;
+  const price = sheet.amount(row, 'monthlyPrice');
+  if (price !== null && price <= 0)
+    return sheet.fault(row, 'monthlyPrice', { key: 'amountPositive' });
+  const heading = sheet.table.headings[sheet.columns.monthlyPrice ?? -1] ?? '';
+  return price === plan?.monthlyPrice && !/own|propio/i.test(heading) ? undefined : price;
+}
+
+/** Every cell is read, so that all of a row's problems show at once. */
+export function readEntry(
+  sheet: CustomerSheet,
+  row: SpreadsheetRow,
+  plansNamed: PlanRow[],
+): Entry | null {
+  const filled = (field: CustomerField): boolean => !sheet.isBlank(row, field);
+  const texts = readTexts(sheet, row);
+  const plan = readPlan(sheet, row, plansNamed);
+  const serviceStatus = filled('status')
+    ? (statusNamed(sheet.text(row, 'status')) ?? sheet.fault(row, 'status', says('noStatus')))
+    : 'active';
+  const schedule = readSchedule(sheet, row);
   const openingBalance = readBalance(sheet, row);
-  if (!planId || !serviceStatus || !schedule || openingBalance === null) return null;
-  return { planId, serviceStatus, ...schedule, openingBalance };
+  const optional = {
+    debtSince: readDay(sheet, row, 'debtSince'),
+    promisedDate: readDay(sheet, row, 'promisedDate'),
+    monthlyPrice: readPrice(sheet, row, plan),
+    statusCause: filled('statusCause')
+      ? (causeNamed(sheet.text(row, 'statusCause')) ??
+        sheet.fault(row, 'statusCause', says('noCause')))
+      : undefined,
+    notes: filled('notes') ? notesIn(sheet.text(row, 'notes')) : undefined,
+  };
+  if (!texts || !plan || !serviceStatus || !schedule || openingBalance === null) return null;
+  if (Object.values(optional).includes(null)) return null;
+  return {
+    row,
+    plan,
+    code: normalizeCode(sheet.text(row, 'code')),
+    states: { balance: filled('debt') || filled('credit'), status: filled('status') },
+    customer: {
+      ...texts,
+      ...schedule,
+      ...(optional as Partial<ImportedCustomer>),
+      planId: plan.id,
+      serviceStatus,
+      openingBalance,
+    },
+  };
 }

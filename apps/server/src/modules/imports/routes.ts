@@ -3,11 +3,13 @@ import {
   importCustomersRequest,
   importOutcomeSchema,
   importPreviewSchema,
+  importUpdatesRequest,
   issuePinsRequest,
   slipAudienceQuery,
   slipsSchema,
   SPREADSHEET_LIMITS,
   spreadsheetUploadParts,
+  updatesOutcomeSchema,
 } from '@portal/contract';
 import { findBranch } from '../branches/queries';
 import { readSpreadsheetUpload } from '../branches/spreadsheet-upload';
@@ -15,6 +17,7 @@ import { type Route, route } from '../route';
 import { importCustomers } from './import-customers';
 import { issuePins, slipAudienceOf } from './issue-pins';
 import { previewImport } from './preview-import';
+import { updateCustomers } from './update-customers';
 import { CUSTOMER_VOCABULARY } from './vocabulary';
 
 const CUSTOMER_LIST = { maxRows: SPREADSHEET_LIMITS.customerRows, vocabulary: CUSTOMER_VOCABULARY };
@@ -25,13 +28,15 @@ export const importRoutes: Route[] = [
     method: 'POST',
     url: '/imports/preview',
     retry: 'repeat',
-    summary: 'Read a customer list without storing it: its problems, and the rows that are ready',
+    summary:
+      'Read a customer list without storing it: its problems, and who is new, changed or in doubt',
     access: 'staff',
     multipart: spreadsheetUploadParts,
     returns: importPreviewSchema,
     handle: async ({ ctx, caller, request, reader }) =>
       previewImport(
         ctx,
+        caller.scope,
         await readSpreadsheetUpload(ctx.db, caller.scope, request, CUSTOMER_LIST),
         reader,
       ),
@@ -45,6 +50,17 @@ export const importRoutes: Route[] = [
     options: LONG_BODY,
     returns: importOutcomeSchema,
     handle: ({ ctx, caller, body }) => importCustomers(ctx, caller, body),
+  }),
+  route({
+    method: 'POST',
+    url: '/imports/updates',
+    retry: 'resume',
+    summary: "Apply a preview's differences. Customers who were edited meanwhile are skipped",
+    access: 'staff',
+    body: importUpdatesRequest,
+    options: LONG_BODY,
+    returns: updatesOutcomeSchema,
+    handle: ({ ctx, caller, body, reader }) => updateCustomers(ctx, caller, body, reader),
   }),
   route({
     method: 'GET',
@@ -67,7 +83,7 @@ export const importRoutes: Route[] = [
     returns: slipsSchema,
     retry: 'repeat',
     handle: async ({ ctx, caller, body }) => ({
-      slips: await issuePins(ctx, caller, body.customerIds),
+      slips: await issuePins(ctx, caller, body),
     }),
   }),
 ];

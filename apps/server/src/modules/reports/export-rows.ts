@@ -11,16 +11,15 @@ const ROWS_PER_QUERY = 2000;
 
 function columnsFor({ words }: Reader): Column<ReportRow>[] {
   const { headings, figures, methods } = words.counter.report;
-  const both = (text: string) => ({ en: text, es: text });
   return [
-    [both(headings.day), row => row.day],
-    [both(headings.figure), row => figures[row.figure]],
-    [both(headings.customer), row => row.customerName],
-    [both(headings.detail), row => row.detail],
-    [both(headings.method), row => row.method && methods[row.method]],
-    [both(headings.staff), row => row.staffName],
-    [both(headings.amount), row => ({ minorUnits: row.amount, digits: row.currencyDigits })],
-    [both(headings.currency), row => row.currency],
+    [headings.day, row => row.day],
+    [headings.figure, row => figures[row.figure]],
+    [headings.customer, row => row.customerName],
+    [headings.detail, row => row.detail],
+    [headings.method, row => row.method && methods[row.method]],
+    [headings.staff, row => row.staffName],
+    [headings.amount, row => ({ minorUnits: row.amount, digits: row.currencyDigits })],
+    [headings.currency, row => row.currency],
   ];
 }
 
@@ -42,5 +41,5 @@ export async function exportRows(
       yield page.items;
     }
   }
-  return csvStream(pages(), columnsFor(reader), query.separator, reader);
+  return csvStream(pages(), columnsFor(reader), query.separator);
 }

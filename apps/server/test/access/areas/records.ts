@@ -1,5 +1,5 @@
 import { ok } from '../../support/client';
-import { on, type Samples } from '../sample';
+import { on, type Samples, sends } from '../sample';
 import type { World } from '../world';
 
 export async function recordsSamples({ portal, target }: World): Promise<Samples> {
@@ -10,6 +10,10 @@ export async function recordsSamples({ portal, target }: World): Promise<Samples
   return {
     'GET /customers/:id/notes': ['staff', on(customer)],
     'POST /customers/:id/notes': ['staff', on(customer, { text: 'Call after six' })],
+    'POST /imports/updates': [
+      'staff',
+      sends({ updates: [{ customerId: customer.id, changes: { sector: 'Hillside' } }] }),
+    ],
     'POST /notes/:id/remove': ['staff', on(note)],
   };
 }
