@@ -178,3 +178,31 @@ test('signing out in one tab signs the others out', async ({ page, context, debt
   await expect(button(other, "I'm a customer")).toBeVisible();
   expect(await stored(page)).not.toContain('Sample Customer');
 });
+
+test.describe('on an iPhone in Mexico', () => {
+  test.use({ locale: 'en-MX' });
+
+  test("a slip's link, a pasted PIN and Safari's offer", async ({ page, portal }) => {
+    const branch = await portal.addBranch({ phone: '+52 55 5555 0100' });
+    const { code, oneTimePin } = await portal.addNewCustomer(branch);
+    await page.addInitScript(() => Object.assign(navigator, { standalone: false }));
+    await page.goto(`/sign-in?code=${code}`);
+    await expect(button(page, 'Call North: +52 55 5555 0100')).toBeVisible();
+    const saved = page.locator('form [autocomplete=username]');
+    await expect(saved).toHaveValue(code);
+    await page.locator('form [autocomplete=current-password]').focus();
+    await page.keyboard.insertText(`${oneTimePin.slice(0, 3)} ${oneTimePin.slice(3)}`);
+    const request = page.waitForRequest('**/api/auth/customer');
+    await page.keyboard.press('Enter');
+    expect((await request).headers()['accept-language']).toBe('en-MX');
+
+    await fill(page, { 'New PIN': PIN, 'Repeat the new PIN': PIN });
+    await expect(saved).toHaveValue(code);
+    await press(page, 'Save PIN');
+    await expect(page.getByText(/Add to Home Screen/)).toBeVisible();
+    await press(page, 'Not now');
+    await page.reload();
+    await expect(page.locator('#root').getByTestId('balance')).toBeVisible();
+    await expect(page.getByText(/Add to Home Screen/)).toBeHidden();
+  });
+});

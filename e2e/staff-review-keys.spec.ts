@@ -172,3 +172,30 @@ test('a chosen branch that the account has lost is dropped', async ({ page, port
   await page.reload();
   await expectOpen(page, 'Corner Bakery');
 });
+
+test('the desk moves on before the reply, and a failed approval stays in view', async ({
+  page,
+  portal,
+}) => {
+  const [first] = await queueUp(portal, NAMES);
+  let drop = () => {};
+  const dropped = new Promise<void>(resolve => (drop = resolve));
+  await page.route('**/approve', route => dropped.then(() => route.abort()), { times: 1 });
+  await openStaff(page, portal.owner, '/review');
+  await expectOpen(page, 'Corner Bakery');
+  await page.keyboard.press('a');
+  await expect(page.getByRole('heading', { name: 'Hill School' })).toBeVisible();
+  drop();
+
+  const failure = page.getByRole('button', { name: /^The approval of .* Corner Bakery/ });
+  await expectOpen(page, 'Hill School');
+  await page.keyboard.press('a');
+  await expectOpen(page, 'River Clinic');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('tab', { name: 'Review' }).click();
+  await failure.click();
+  await expectOpen(page, 'Corner Bakery');
+  await approveButton(page).click();
+  await expect(failure).toBeHidden();
+  expect((await portal.owner.read(`/payments/${first.id}`)).status).toBe('approved');
+});

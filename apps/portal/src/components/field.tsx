@@ -33,6 +33,7 @@ export function Field(props: FieldProps): ReactNode {
         style={[
           control.box,
           secret && styles.withButton,
+          input.readOnly && styles.readOnly,
           Boolean(error) && control.invalid,
           focused && control.focused,
         ]}
@@ -87,5 +88,6 @@ const useStyles = makeStyles(colours => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 88, paddingVertical: space.m, textAlignVertical: 'top' },
+  readOnly: { borderColor: colours.quietTint, backgroundColor: colours.quietTint },
   withButton: { paddingRight: 2 },
 }));

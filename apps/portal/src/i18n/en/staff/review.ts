@@ -29,6 +29,7 @@ export default {
     rejected: 'Rejected {{amount}} from {{name}}',
     typing: 'That looked like typing, so the transfer from {{name}} was not approved.',
     failed: 'The approval of {{amount}} from {{name}} was not confirmed. {{why}} Open it',
+    noReply: 'The server did not answer.',
     failedBriefly: 'An approval failed: {{name}}. See Review.',
     already: {
       approved: '{{name}} already approved this payment.',

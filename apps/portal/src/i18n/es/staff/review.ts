@@ -33,6 +33,7 @@ export default {
     rejected: 'Rechazado: {{amount}} de {{name}}',
     typing: 'Parecía texto escrito, así que no se aprobó la transferencia de {{name}}.',
     failed: 'No se confirmó la aprobación de {{amount}} de {{name}}. {{why}} Abrirla',
+    noReply: 'El servidor no respondió.',
     failedBriefly: 'Falló una aprobación: {{name}}. Está en Revisión.',
     already: {
       approved: '{{name}} ya aprobó este pago.',

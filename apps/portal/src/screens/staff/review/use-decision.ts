@@ -10,6 +10,7 @@ import { type ApiError, isApiError } from '../../../services/http';
 import { approvalSaved, approvalStarted, approvalUndone } from '../../../store/decisions';
 import { billingApi } from '../../../store/staff-billing-api';
 import { LEDGER_TAGS } from '../../../store/staff-requests';
+import { useStaffNavigation } from '../routes';
 
 export interface Decision {
   /** Both reject with the refusal, unless it is that someone else decided first. */
@@ -35,6 +36,7 @@ export function useDecision(
   const { id } = transfer;
   const { t } = useTranslation('staff');
   const format = useFormat();
+  const navigation = useStaffNavigation();
   const [busy, setBusy] = useState(false);
   const [overtaken, setOvertaken] = useState<string>();
   const dispatch = useAppDispatch();
@@ -90,12 +92,10 @@ export function useDecision(
         showToast(t('review.typing', factsOf(transfer)), 'quiet');
       }
     } catch (error) {
-      const failure = t('review.failed', {
-        ...factsOf(transfer),
-        why: (error as ApiError).message,
-      });
-      dispatch(approvalUndone({ id, failure }));
-      showToast(t('review.failedBriefly', factsOf(transfer)), 'bad');
+      const { status, message } = error as ApiError;
+      const why = status === 0 ? t('review.noReply') : message;
+      dispatch(approvalUndone({ id, failure: t('review.failed', { ...factsOf(transfer), why }) }));
+      if (!navigation.isFocused()) showToast(t('review.failedBriefly', factsOf(transfer)), 'bad');
       refreshLedger();
     } finally {
       stopWarning();
