@@ -138,6 +138,11 @@ export const staffScreens: ScreenTable<StaffScreens, StaffTab> = {
     tab: 'MoreTab',
     component: lazy(() => import('../screens/staff/more/provider-screen')),
   },
+  Operations: {
+    path: 'staff/backups',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/operations/operations-screen')),
+  },
   Password: {
     path: 'staff/password',
     tab: 'MoreTab',

@@ -2,12 +2,13 @@ import billing from './audit/billing';
 import cards from './audit/cards';
 import core from './audit/core';
 import counter from './audit/counter';
+import operations from './audit/operations';
 import service from './audit/service';
 import statements from './audit/statements';
 
 export default {
   none: 'Nothing has been done yet',
-  server: 'A command on the server',
+  server: 'The server',
   yes: 'Yes',
   no: 'No',
   blank: '(empty)',
@@ -27,6 +28,7 @@ export default {
     billing,
     cards,
     core,
+    operations,
     counter,
     service,
     statements,

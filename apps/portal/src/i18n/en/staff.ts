@@ -5,6 +5,7 @@ import customers from './staff/customers';
 import dashboard from './staff/dashboard';
 import general from './staff/general';
 import report from './staff/report';
+import operations from './staff/operations';
 import review from './staff/review';
 
 export default {
@@ -16,4 +17,5 @@ export default {
   ...counter,
   ...report,
   ...admin,
+  ...operations,
 };

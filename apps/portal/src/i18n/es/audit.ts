@@ -3,13 +3,14 @@ import billing from './audit/billing';
 import cards from './audit/cards';
 import core from './audit/core';
 import counter from './audit/counter';
+import operations from './audit/operations';
 import service from './audit/service';
 import statements from './audit/statements';
 
 /** Model-translated. */
 export default {
   none: 'Aún no se ha hecho nada',
-  server: 'Un comando en el servidor',
+  server: 'El servidor',
   yes: 'Sí',
   no: 'No',
   blank: '(vacío)',
@@ -28,6 +29,7 @@ export default {
     billing,
     cards,
     core,
+    operations,
     counter,
     service,
     statements,

@@ -38,6 +38,7 @@ export type StaffScreens = {
   Staff: Listed;
   Audit: undefined;
   Provider: undefined;
+  Operations: undefined;
   Password: undefined;
   Statements: undefined;
   StatementUpload: undefined;

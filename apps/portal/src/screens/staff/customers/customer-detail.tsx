@@ -1,4 +1,4 @@
-import type { Customer } from '@portal/contract';
+import { type Customer, LOCKED_UNTIL_RESET } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
@@ -50,7 +50,11 @@ function Facts({ customer }: { customer: Customer }): ReactNode {
         <Banner
           tone="warning"
           icon="lock"
-          message={t('customer.locked', { time: format.dateTime(lockedUntil) })}
+          message={
+            lockedUntil === LOCKED_UNTIL_RESET
+              ? t('operations.lockedUntilReset')
+              : t('customer.locked', { time: format.dateTime(lockedUntil) })
+          }
         />
       )}
       {customer.mustChangePin && <Banner tone="quiet" message={t('customer.noOwnPin')} />}

@@ -16,6 +16,7 @@ import { billingApi } from '../../../store/staff-billing-api';
 import type { Tone } from '../../../theme/palette';
 import { radius, space } from '../../../theme/theme';
 import { BranchPicker, useBranchId } from '../branch-choice';
+import { Warnings } from '../operations/warnings';
 import { useListMoney } from '../parts/use-list-money';
 import { useStaffNavigation } from '../routes';
 import { FirstSteps } from './first-steps';
@@ -122,6 +123,7 @@ export default function DashboardScreen(): ReactNode {
   const read = useRead(billingApi.endpoints.dashboard, { branchId }, { pollMs: POLL_MS });
   return (
     <Page title={t('dashboard.title')} read={read} width="wide">
+      <Warnings />
       <BranchPicker />
       <FirstSteps />
       <ButtonRow

@@ -26,6 +26,7 @@ const TILES = [
   { screen: 'Routers', icon: 'share-2', label: 'service:routers.title', owners: true },
   { screen: 'Provider', icon: 'briefcase', label: 'provider.title', owners: true },
   { screen: 'Audit', icon: 'list', label: 'audit.title', owners: true },
+  { screen: 'Operations', icon: 'shield', label: 'operations.title', owners: true },
 ] as const;
 
 export default function MoreScreen({ navigation }: StaffScreenProps<'More'>): ReactNode {
