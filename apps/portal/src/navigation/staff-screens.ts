@@ -153,6 +153,11 @@ export const staffScreens: ScreenTable<StaffScreens, StaffTab> = {
     tab: 'MoreTab',
     component: lazy(() => import('../screens/staff/statements/statements-screen')),
   },
+  BankAlerts: {
+    path: 'staff/statements/alerts',
+    tab: 'MoreTab',
+    component: lazy(() => import('../screens/staff/statements/bank-alerts-screen')),
+  },
   StatementUpload: {
     path: 'staff/statements/upload',
     tab: 'MoreTab',

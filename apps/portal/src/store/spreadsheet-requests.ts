@@ -12,14 +12,17 @@ export interface OneBranch {
 export interface SpreadsheetUpload extends OneBranch {
   file: PickedFile;
   layout: SpreadsheetLayout;
+  /** For a statement of a branch with several bank accounts. */
+  accountId?: string;
   skipProblems?: boolean;
 }
 
 export function uploadTo(url: string): (upload: SpreadsheetUpload) => QueryRequest {
-  return ({ branchId, file, layout, skipProblems }) => {
+  return ({ branchId, file, layout, accountId, skipProblems }) => {
     const data = new FormData();
     data.append('branchId', branchId);
     data.append('layout', JSON.stringify(layout));
+    if (accountId) data.append('accountId', accountId);
     if (skipProblems) data.append('skipProblems', 'true');
     file.appendTo(data, 'file');
     return { url, method: 'POST', data, timeoutMs: LONG_MS };

@@ -31,7 +31,7 @@ const secretsOf = ({ body }: Reply): string[] =>
   [...JSON.stringify(body).matchAll(/"(?:oneTimePin|key)":"([^"]{6,})"/g)].map(match => match[1]!);
 
 /** After a crash these run again in full. They finish the job, and count only what was left. */
-const RESUMED = ['POST /statements', 'POST /reconciliation/approve'];
+const RESUMED = ['POST /statements', 'POST /reconciliation/approve', 'POST /reconciliation/record'];
 
 test('every signed-in POST has one effect, sent twice at once, again, or after a crash', async () => {
   const world = await useWorld();

@@ -193,7 +193,6 @@ export const recordDepositRequest = z.object({
   customerId: id,
   /** What staff saw remaining of the deposit. If a colleague has used part of it since, 409. */
   amount: amount.optional(),
-  activateService: z.boolean().optional(),
   /** Confirms that the deposit is none of the transfers that resemble it. */
   separate: z.boolean().optional(),
 });

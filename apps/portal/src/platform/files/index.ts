@@ -7,13 +7,17 @@ import type { FileContent, PickTable, SaveFile } from './types';
 /** The codes with which react-native-share (iOS) and expo-file-system (Android) report a cancel. */
 const CANCELLED = ['CANCELLED', 'ERR_PICKER_CANCELLED'];
 
-/** Android's file providers label a CSV in several ways. */
+/** Android's file providers label a CSV in several ways, and an OFX file often only as bytes. */
 const TABLE_TYPES = [
   'text/csv',
   'text/comma-separated-values',
   'text/tab-separated-values',
   'text/plain',
+  'text/html',
   'application/csv',
+  'application/x-ofx',
+  'application/octet-stream',
+  'application/vnd.oasis.opendocument.spreadsheet',
   'application/vnd.ms-excel',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];

@@ -11,7 +11,7 @@ export const saveFile: SaveFile = async file => {
 };
 
 export const pickTable: PickTable = async () => {
-  const file = await chooseFile('.csv,.tsv,.txt,.xlsx');
+  const file = await chooseFile('.csv,.tsv,.txt,.xlsx,.xls,.ods,.ofx,.qfx,.html,.htm');
   if (!file) return { status: 'cancelled' };
   return {
     status: 'picked',

@@ -42,6 +42,7 @@ export type StaffScreens = {
   Password: undefined;
   Statements: undefined;
   StatementUpload: undefined;
+  BankAlerts: undefined;
   Import: undefined;
 };
 

@@ -60,9 +60,9 @@ export async function recordDeposit(
   now: Instant,
   staff: StaffCaller,
   depositId: string,
-  { customerId, separate, amount, activateService }: RecordDepositRequest,
+  { customerId, separate, amount }: RecordDepositRequest,
 ): Promise<string> {
-  const [locked] = await lockParts(trx, staff.scope, [{ customerId, amount: 0, activateService }]);
+  const [locked] = await lockParts(trx, staff.scope, [{ customerId, amount: 0 }]);
   const part = found(locked);
   const deposit = await findFreeDeposit(trx, part.branch.id, depositId);
   if (amount !== undefined && amount !== deposit.remaining) throw depositTaken();

@@ -34,6 +34,7 @@ export default {
     currency: 'Which currency is this?',
     values:
       'Say what each value under {{column}} means. The answers are remembered for this account.',
+    example: 'Such as: {{example}}',
     value_one: '{{value}} · 1 row',
     value_other: '{{value}} · {{count, number}} rows',
     cell: 'What does {{value}} mean, in row {{row}} under {{column}}?',

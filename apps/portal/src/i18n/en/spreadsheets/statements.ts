@@ -5,11 +5,12 @@ export default {
     noneHint:
       "Upload the bank's statement to see which transfers really arrived, and approve those together.",
     through: 'Statements run to {{day}}',
+    show: 'Show',
   },
   list: {
-    exact: 'Exact match ({{number, number}})',
-    none: 'No deposit ({{number, number}})',
-    deposits: 'Not claimed ({{number, number}})',
+    exact: 'Exact match',
+    none: 'No deposit',
+    deposits: 'Not claimed',
   },
   empty: {
     exact: 'No exact matches waiting',
@@ -20,12 +21,20 @@ export default {
     openHint: 'Money that arrives with no transfer recorded shows here.',
     aside: 'Nothing is set aside',
     asideHint: "Set aside the deposits that are no customer's, such as interest.",
+    sure: 'No deposit is sure',
+    sureHint:
+      'A deposit is sure when its line names one customer beyond doubt, and pays what they owe.',
+    returned: 'Nothing was taken back',
+    returnedHint: 'Deposits that the bank took back show here.',
+    unbacked: 'Each has its bank line',
+    unbackedHint: 'Approved transfers that no statement shows are listed here.',
   },
   verdict: {
     exact: 'Exact match',
     used: 'Deposit already used',
     suggested: 'Possible match',
     none: 'Not found',
+    returned: 'Taken back',
   },
   doubt: {
     two_candidates: 'The reference fits, but another deposit or transfer may be the same money.',
@@ -41,7 +50,9 @@ export default {
     approveWith: 'Approve with this line',
     approve: 'Approve',
     confirmTitle: 'Approve {{amount}} from {{name}}?',
-    confirm: 'The deposit “{{text}}” will back this payment, and can never back another.',
+    confirm: 'The deposit “{{text}}” will back this payment.',
+    returned: 'The bank took this deposit back.',
+    usedElsewhere: 'This deposit already backs a payment in another branch.',
   },
   approve: {
     button_one: 'Approve 1 match · {{total}}',
@@ -60,8 +71,6 @@ export default {
   },
   deposit: {
     title: 'Whose deposit is this?',
-    showAside: 'Show those set aside',
-    mentioned: 'May be claimed',
     customer: 'Customer',
     search: 'Name, code or old number',
     results: 'Search results',
@@ -73,10 +82,26 @@ export default {
     match: { pending: 'It is this one: approve it', approved: 'It is this one' },
     matched: 'The deposit now backs that payment',
     separate: 'No, this is a separate payment',
-    setAside: "Not a customer's: set aside",
+    setAside: 'Set aside',
     wasSetAside: 'Deposit set aside',
     putBack: 'Put back on the list',
     wasPutBack: 'Deposit put back',
+    suggested: 'Suggested customers',
+    several: '{{number}} customers fit',
+    partOf: 'What is left of {{amount}}',
+    remains: 'Part of this deposit already backs a payment. {{amount}} is left.',
+    share: 'Split {{amount}}',
+    shared: '{{amount}} split between {{number}} customers',
+    otherBranchHint:
+      'This looks like the money of a customer in another branch that shares the account.',
+    elsewhere:
+      'This may be the same money as a transfer in another branch or account. Check with an owner first.',
+    short: {
+      pending:
+        'The bank shows {{amount}} less. Open the transfer in Review, and approve the amount received.',
+      approved:
+        'The bank shows {{amount}} less than was credited. Matching them does not change the payment.',
+    },
   },
   upload: {
     open: 'Upload a statement',
@@ -89,7 +114,7 @@ export default {
     period: 'Period',
     total: 'Money in',
     known: 'Already uploaded',
-    otherLines: 'Other lines, not kept',
+    otherLines: 'Lines of money out',
     lookalikes_one:
       '1 new deposit has the day and amount of an earlier one with other wording. Check that the columns are the same as last time.',
     lookalikes_other:
@@ -99,6 +124,9 @@ export default {
     confirm: 'Add the statement',
     added_one: '1 new deposit added',
     added_other: '{{count, number}} new deposits added',
+    proven: 'The running balance bears this reading out.',
+    unproven:
+      'Nothing in this file tells money in from money out. Add it only if it lists deposits alone.',
   },
   uploads: {
     title: 'Earlier uploads',
@@ -108,7 +136,103 @@ export default {
     withdrawn: 'Withdrawn',
     confirmTitle: 'Withdraw this upload?',
     confirm:
-      'The deposits that it added are no longer matched or listed. Those that already back a payment stay. You can upload the file again.',
+      'The deposits that it added are no longer matched or listed. Those that back a payment, or that another upload also has, stay. You can upload the file again.',
+  },
+  filter: {
+    open: 'All that are not claimed',
+    sure: 'Only the sure ones',
+    aside: 'Set aside',
+    returned: 'Taken back by the bank',
+    pending: 'Waiting for review',
+    approved: 'Approved, with no bank line',
+    approvedAgo: 'Approved, no line after {{number}} days',
+  },
+  standing: {
+    sure: 'Sure',
+    likely: 'Likely',
+    sameMoney: 'May be the same money',
+    otherBranch: "Another branch's",
+    returned: 'Taken back',
+    missing: 'Not in the statements',
+    awaited: 'Statement still to come',
+  },
+  clue: {
+    invoice: 'Invoice {{value}}',
+    code: 'Their code',
+    id_number: 'ID number {{value}}',
+    old_number: 'Old number {{value}}',
+    payer: '{{value}} has paid for them before',
+    name: 'Their name',
+    part_of_name: 'Part of their name',
+  },
+  caution: {
+    same_money: 'This may be the same money as a recent transfer. Check their payments first.',
+    other_customer: 'The line also points at another customer: a namesake, or a relative who paid.',
+    several_deposits: 'More than one deposit looks like theirs. One may be for a relative.',
+    other_amount: 'This is not the amount that they owe.',
+    weak_clue: 'One clue alone is not sure. Once you record it, this payer is known next time.',
+  },
+  recordSure: {
+    button_one: 'Record 1 sure deposit · {{total}}',
+    button_other: 'Record {{count, number}} sure deposits · {{total}}',
+    title_one: 'Record 1 deposit?',
+    title_other: 'Record {{count, number}} deposits?',
+    message:
+      '{{total}} will be credited to the customers marked Sure, and each gets a receipt and a notice. No service status changes.',
+    confirm: 'Record',
+    running: 'Recording',
+    done_one: '1 deposit recorded.',
+    done_other: '{{count, number}} deposits recorded.',
+    skipped_one: '1 was skipped: it was already recorded, or is no longer sure.',
+    skipped_other:
+      '{{count, number}} were skipped: they were already recorded, or are no longer sure.',
+  },
+  returned: {
+    title: 'Taken back by the bank',
+    on: 'Taken back on {{day}}',
+    about: 'This deposit went out again, so it cannot back a payment.',
+    undo: 'It was not taken back',
+    mark: 'Taken back',
+    marked: 'Deposit marked as taken back',
+  },
+  leftOut: {
+    title_one: '1 line is not a deposit',
+    title_other: '{{count, number}} lines are not deposits',
+    status: 'Row {{row}}: not completed ({{value}})',
+    currency: 'Row {{row}}: another currency ({{value}})',
+    returned: 'Row {{row}}: taken back by the bank',
+  },
+  alerts: {
+    title: 'Bank alerts',
+    banner_one: '1 bank alert needs attention',
+    banner_other: '{{count, number}} bank alerts need attention',
+    none: 'No bank alerts',
+    noneHint: 'If the bank takes back money that was already credited, it shows here.',
+    returned: 'A credited deposit was taken back',
+    returnedHint:
+      'The payment still counts. An owner can reverse it, which reopens its invoices and ends this alert.',
+    unknown_return: 'The bank took money back',
+    unknown_returnHint:
+      'The line does not say which deposit it was. Ask the bank, have any payment from it reversed, and mark the deposit as taken back under Not claimed.',
+    credited_twice: 'One deposit was credited twice',
+    credited_twiceHint:
+      'This line paid a customer in two branches. Reverse the payment that is wrong.',
+    openPayment: 'Open the payment',
+    dismiss: 'Dismiss',
+    dismissTitle: 'Dismiss this alert?',
+    dismissMessage: 'No payment changes, and the alert does not come back.',
+  },
+  accounts: {
+    title: 'Bank accounts',
+    add: 'Add account',
+    none: "The first upload opens an account from the branch's bank details. Branches that show the same account number share it.",
+    which: 'Which account is the statement of?',
+    name: 'Name',
+    number: 'Account number (optional)',
+    shared: 'Shared with another branch',
+    closed: 'Closed',
+    active: 'In use',
+    activeHint: 'A closed account takes no more statements. Its deposits stay.',
   },
   statementField: {
     date: 'Date',
@@ -119,5 +243,10 @@ export default {
     direction: 'Debit or credit mark',
     credit: 'Money in',
     debit: 'Money out',
+    balance: 'Running balance',
+    status: 'Status',
+    currency: 'Currency',
+    time: 'Time',
+    bankId: "The bank's id",
   },
 };

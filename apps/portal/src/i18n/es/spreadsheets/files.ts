@@ -37,6 +37,7 @@ export default {
     currency: '¿Qué moneda es?',
     values:
       'Indica qué significa cada valor de {{column}}. Las respuestas se recuerdan para esta cuenta.',
+    example: 'Por ejemplo: {{example}}',
     value_one: '{{value}} · 1 fila',
     value_other: '{{value}} · {{count, number}} filas',
     cell: '¿Qué significa {{value}}, en la fila {{row}} de {{column}}?',

@@ -8,11 +8,12 @@ export default {
     noneHint:
       'Sube el extracto del banco para ver qué transferencias llegaron de verdad y aprobarlas juntas.',
     through: 'Los extractos llegan hasta el {{day}}',
+    show: 'Mostrar',
   },
   list: {
-    exact: 'Coinciden ({{number, number}})',
-    none: 'Sin depósito ({{number, number}})',
-    deposits: 'Sin dueño ({{number, number}})',
+    exact: 'Coinciden',
+    none: 'Sin depósito',
+    deposits: 'Sin dueño',
   },
   empty: {
     exact: 'No hay coincidencias exactas',
@@ -24,12 +25,20 @@ export default {
     openHint: 'Aquí aparece el dinero que llega sin una transferencia registrada.',
     aside: 'No hay nada apartado',
     asideHint: 'Aparta los depósitos que no son de un cliente, como los intereses.',
+    sure: 'Ningún depósito es seguro',
+    sureHint:
+      'Un depósito es seguro cuando su línea señala sin duda a un cliente y paga lo que debe.',
+    returned: 'No hay devoluciones',
+    returnedHint: 'Aquí aparecen los depósitos que el banco devolvió.',
+    unbacked: 'Todas tienen su línea del banco',
+    unbackedHint: 'Aquí aparecen las transferencias aprobadas que no están en ningún extracto.',
   },
   verdict: {
     exact: 'Coincide',
     used: 'Depósito ya usado',
     suggested: 'Posible',
     none: 'No aparece',
+    returned: 'Devuelto',
   },
   doubt: {
     two_candidates:
@@ -46,7 +55,9 @@ export default {
     approveWith: 'Aprobar con esta línea',
     approve: 'Aprobar',
     confirmTitle: '¿Aprobar {{amount}} de {{name}}?',
-    confirm: 'El depósito «{{text}}» respaldará este pago y nunca podrá respaldar otro.',
+    confirm: 'El depósito «{{text}}» respaldará este pago.',
+    returned: 'El banco devolvió este depósito.',
+    usedElsewhere: 'Este depósito ya respalda un pago en otra sucursal.',
   },
   approve: {
     button_one: 'Aprobar 1 coincidencia · {{total}}',
@@ -64,8 +75,6 @@ export default {
   },
   deposit: {
     title: '¿De quién es este depósito?',
-    showAside: 'Ver los apartados',
-    mentioned: 'Quizá declarado',
     customer: 'Cliente',
     search: 'Nombre, código o número anterior',
     results: 'Resultados',
@@ -77,10 +86,24 @@ export default {
     match: { pending: 'Es esta: aprobarla', approved: 'Es esta' },
     matched: 'El depósito ya respalda ese pago',
     separate: 'No, es un pago distinto',
-    setAside: 'No es de un cliente: apartar',
+    setAside: 'Apartar',
     wasSetAside: 'Depósito apartado',
     putBack: 'Devolver a la lista',
     wasPutBack: 'Depósito devuelto a la lista',
+    suggested: 'Clientes sugeridos',
+    several: 'Encajan {{number}} clientes',
+    partOf: 'Lo que queda de {{amount}}',
+    remains: 'Parte de este depósito ya respalda un pago. Quedan {{amount}}.',
+    share: 'Repartir {{amount}}',
+    shared: '{{amount}} repartidos entre {{number}} clientes',
+    otherBranchHint: 'Parece ser de un cliente de otra sucursal que comparte la cuenta.',
+    elsewhere:
+      'Puede ser el mismo dinero que una transferencia de otra sucursal o cuenta. Consulta antes a un propietario.',
+    short: {
+      pending:
+        'El banco muestra {{amount}} menos. Abre la transferencia en Revisión y aprueba el importe recibido.',
+      approved: 'El banco muestra {{amount}} menos de lo abonado. Conciliarlos no cambia el pago.',
+    },
   },
   upload: {
     open: 'Subir un extracto',
@@ -93,7 +116,7 @@ export default {
     period: 'Periodo',
     total: 'Total de abonos',
     known: 'Ya subidos',
-    otherLines: 'Otras líneas, no se guardan',
+    otherLines: 'Líneas de salida',
     lookalikes_one:
       '1 depósito nuevo tiene el día y el importe de uno anterior con otro texto. Revisa que las columnas sean las de la última vez.',
     lookalikes_other:
@@ -103,6 +126,9 @@ export default {
     confirm: 'Añadir el extracto',
     added_one: '1 depósito nuevo añadido',
     added_other: '{{count, number}} depósitos nuevos añadidos',
+    proven: 'El saldo del extracto confirma esta lectura.',
+    unproven:
+      'Nada en este archivo distingue entradas de salidas. Añádelo solo si contiene únicamente depósitos.',
   },
   uploads: {
     title: 'Extractos anteriores',
@@ -112,7 +138,104 @@ export default {
     withdrawn: 'Retirado',
     confirmTitle: '¿Retirar este extracto?',
     confirm:
-      'Los depósitos que añadió dejan de conciliarse y de aparecer. Los que ya respaldan un pago se conservan. Puedes volver a subir el archivo.',
+      'Los depósitos que añadió dejan de conciliarse y de aparecer. Se conservan los que respaldan un pago o están también en otro extracto. Puedes volver a subir el archivo.',
+  },
+  filter: {
+    open: 'Todos los que no tienen dueño',
+    sure: 'Solo los seguros',
+    aside: 'Apartados',
+    returned: 'Devueltos por el banco',
+    pending: 'Por revisar',
+    approved: 'Aprobadas, sin línea del banco',
+    approvedAgo: 'Aprobadas, sin línea tras {{number}} días',
+  },
+  standing: {
+    sure: 'Seguro',
+    likely: 'Probable',
+    sameMoney: 'Quizá el mismo dinero',
+    otherBranch: 'De otra sucursal',
+    returned: 'Devuelto',
+    missing: 'No está en los extractos',
+    awaited: 'Falta el extracto',
+  },
+  clue: {
+    invoice: 'Factura {{value}}',
+    code: 'Su código',
+    id_number: 'Documento {{value}}',
+    old_number: 'Número anterior {{value}}',
+    payer: '{{value}} ya pagó antes por este cliente',
+    name: 'Su nombre',
+    part_of_name: 'Parte de su nombre',
+  },
+  caution: {
+    same_money: 'Puede ser el mismo dinero que una transferencia reciente. Revisa antes sus pagos.',
+    other_customer: 'La línea también señala a otro cliente: un homónimo o un familiar que pagó.',
+    several_deposits: 'Más de un depósito parece suyo. Alguno puede ser para un familiar.',
+    other_amount: 'No es el importe que debe.',
+    weak_clue:
+      'Una sola pista no basta. Si lo registras, este pagador se reconocerá la próxima vez.',
+  },
+  recordSure: {
+    button_one: 'Registrar 1 depósito seguro · {{total}}',
+    button_other: 'Registrar {{count, number}} depósitos seguros · {{total}}',
+    title_one: '¿Registrar 1 depósito?',
+    title_other: '¿Registrar {{count, number}} depósitos?',
+    message:
+      'Se abonarán {{total}} a los clientes marcados como Seguro, y cada uno recibirá su recibo y un aviso. No cambia el estado de ningún servicio.',
+    confirm: 'Registrar',
+    running: 'Registrando',
+    done_one: '1 depósito registrado.',
+    done_other: '{{count, number}} depósitos registrados.',
+    skipped_one: 'Se omitió 1: ya estaba registrado o dejó de ser seguro.',
+    skipped_other:
+      'Se omitieron {{count, number}}: ya estaban registrados o dejaron de ser seguros.',
+  },
+  returned: {
+    title: 'Devuelto por el banco',
+    on: 'Devuelto el {{day}}',
+    about: 'Este depósito volvió a salir, así que no puede respaldar un pago.',
+    undo: 'No fue devuelto',
+    mark: 'Devuelto',
+    marked: 'Depósito marcado como devuelto',
+  },
+  leftOut: {
+    title_one: '1 línea no es un depósito',
+    title_other: '{{count, number}} líneas no son depósitos',
+    status: 'Fila {{row}}: sin completar ({{value}})',
+    currency: 'Fila {{row}}: otra moneda ({{value}})',
+    returned: 'Fila {{row}}: devuelto por el banco',
+  },
+  alerts: {
+    title: 'Alertas bancarias',
+    banner_one: '1 alerta bancaria requiere atención',
+    banner_other: '{{count, number}} alertas bancarias requieren atención',
+    none: 'No hay alertas bancarias',
+    noneHint: 'Si el banco devuelve dinero que ya se abonó, aparece aquí.',
+    returned: 'Se devolvió un depósito ya abonado',
+    returnedHint:
+      'El pago sigue contando. Un propietario puede revertirlo: se reabren sus facturas y termina esta alerta.',
+    unknown_return: 'El banco devolvió un dinero',
+    unknown_returnHint:
+      'La línea no dice de qué depósito se trata. Pregunta al banco, haz revertir el pago si lo hay y marca el depósito como devuelto en Sin dueño.',
+    credited_twice: 'Un depósito se abonó dos veces',
+    credited_twiceHint:
+      'Esta línea pagó a un cliente en dos sucursales. Revierte el pago incorrecto.',
+    openPayment: 'Abrir el pago',
+    dismiss: 'Descartar',
+    dismissTitle: '¿Descartar esta alerta?',
+    dismissMessage: 'No cambia ningún pago, y la alerta no vuelve a aparecer.',
+  },
+  accounts: {
+    title: 'Cuentas bancarias',
+    add: 'Añadir cuenta',
+    none: 'El primer extracto abre una cuenta con los datos bancarios de la sucursal. Las sucursales con el mismo número de cuenta la comparten.',
+    which: '¿De qué cuenta es el extracto?',
+    name: 'Nombre',
+    number: 'Número de cuenta (opcional)',
+    shared: 'Compartida con otra sucursal',
+    closed: 'Cerrada',
+    active: 'En uso',
+    activeHint: 'Una cuenta cerrada no admite más extractos. Sus depósitos se conservan.',
   },
   statementField: {
     date: 'Fecha',
@@ -123,5 +246,10 @@ export default {
     direction: 'Marca de cargo o abono',
     credit: 'Abonos',
     debit: 'Cargos',
+    balance: 'Saldo',
+    status: 'Estado',
+    currency: 'Moneda',
+    time: 'Hora',
+    bankId: 'Identificador del banco',
   },
 } satisfies typeof en;

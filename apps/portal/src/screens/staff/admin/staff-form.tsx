@@ -21,7 +21,7 @@ import { useRecordForm } from '../parts/use-record-form';
 import { RecordForm, useRecordSaved } from './record-directory';
 import { ResetPassword } from './reset-password';
 
-function BranchBoxes(props: FieldBinding<string[]> & { branches: Branch[] }): ReactNode {
+export function BranchBoxes(props: FieldBinding<string[]> & { branches: Branch[] }): ReactNode {
   const { branches, value, onChange, error } = props;
   const { t } = useTranslation('staff');
   const label = t('field.branchIds');

@@ -19,6 +19,7 @@ import { BranchPicker, useBranchId } from '../branch-choice';
 import { Warnings } from '../operations/warnings';
 import { useListMoney } from '../parts/use-list-money';
 import { useStaffNavigation } from '../routes';
+import { BankAlertsBanner } from '../statements/bank-alerts-banner';
 import { FirstSteps } from './first-steps';
 
 interface FigureProps {
@@ -126,6 +127,7 @@ export default function DashboardScreen(): ReactNode {
       <Warnings />
       <BranchPicker />
       <FirstSteps />
+      <BankAlertsBanner />
       <ButtonRow
         buttons={[
           { icon: 'plus', label: t('counter.title'), onPress: () => navigation.push('Counter') },

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
-import { Choice } from '../../../components/choice';
 import { Column, Divider } from '../../../components/layout';
 import { ListRow } from '../../../components/list-row';
 import { Text } from '../../../components/text';
 import { space } from '../../../theme/theme';
 import { type ColumnLabels, ColumnsCard } from './columns-card';
+import { QuestionCard } from './question-card';
 import type { SpreadsheetFile } from './use-spreadsheet-file';
 
 const PROBLEMS_AT_FIRST = 5;
@@ -84,15 +84,8 @@ export function SpreadsheetReview({
         <ListRow icon="file-text" title={upload.file.name} action={replace} />
       </Card>
       <Banner tone="bad" message={file.error} />
-      {questions.map(({ about, choices, answer, ...place }) => (
-        <Card key={about} title={t(`question.${about}`)}>
-          <Choice
-            label={t('question.cell', place)}
-            options={choices.map(({ answer: value, reading }) => ({ value, label: reading }))}
-            value={answer}
-            onChange={chosen => file.change({ [about]: chosen })}
-          />
-        </Card>
+      {questions.map(question => (
+        <QuestionCard key={question.about} question={question} onAnswer={file.change} />
       ))}
       {missingColumns === null && questions.every(({ answer }) => answer) && children}
       <Problems {...preview} />
@@ -105,7 +98,7 @@ export function SpreadsheetReview({
       <ColumnsCard
         {...{ preview, labels }}
         hint={columnsHint}
-        onChange={columns => file.change({ columns })}
+        onChange={columns => file.change({ columns, onlyTheseColumns: true })}
       />
     </>
   );

@@ -2,6 +2,7 @@ import {
   SPREADSHEET_LIMITS,
   type SpreadsheetLayout,
   type SpreadsheetPreview,
+  VALUE_QUESTIONS,
 } from '@portal/contract';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,7 +65,11 @@ export function useSpreadsheetFile<Preview extends SpreadsheetPreview>(
     settled: preview?.missingColumns === null && preview.questions.every(({ answer }) => answer),
     choose: () => void choose().catch(() => setError(t('file.unreadable'))),
     change(layout) {
-      if (latest.current) void show(latest.current.file, { ...latest.current.layout, ...layout });
+      if (!latest.current) return;
+      const earlier = latest.current.layout;
+      const merged = { ...earlier, ...layout };
+      for (const about of VALUE_QUESTIONS) merged[about] = { ...earlier[about], ...layout[about] };
+      void show(latest.current.file, merged);
     },
     clear() {
       latest.current = undefined;

@@ -1,36 +1,48 @@
-import type { Branch, Customer } from '@portal/contract';
+import type { Branch, Candidate } from '@portal/contract';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
+import { Button } from '../../../components/button';
 import { Choice } from '../../../components/choice';
 import { Field } from '../../../components/field';
 import { Text } from '../../../components/text';
 import { usePagedRead } from '../../../hooks/use-read';
 import { customersApi } from '../../../store/staff-customers-api';
 import { useBalanceText } from '../parts/use-balance-text';
+import { useClueText } from './use-clue-text';
 
-const MATCHES_SHOWN = 4;
+const MATCHES_PER_PAGE = 20;
 const LONGEST_SEARCH = 100;
 
 interface CustomerFinderProps {
   branch: Branch;
-  value: Customer | undefined;
-  onChange: (customer: Customer | undefined) => void;
+  /** Offered until something is typed. */
+  candidates: Candidate[];
+  value: Candidate | undefined;
+  onChange: (customer: Candidate | undefined) => void;
 }
 
-/** Searches a branch's customers, and lets one be picked. */
-export function CustomerFinder({ branch, value, onChange }: CustomerFinderProps): ReactNode {
+/** Offers the customers that a line points at, or searches the branch's, and lets one be picked. */
+export function CustomerFinder(props: CustomerFinderProps): ReactNode {
+  const { branch, candidates, value, onChange } = props;
   const { t } = useTranslation(['spreadsheets', 'common']);
   const balanceText = useBalanceText();
+  const clueText = useClueText();
   const [search, setSearch] = useState('');
   const q = useDeferredValue(search.trim());
-  const { data, error } = usePagedRead(
+  const list = usePagedRead(
     customersApi.endpoints.customers,
-    { q, branchId: branch.id, limit: MATCHES_SHOWN },
+    { q, branchId: branch.id, limit: MATCHES_PER_PAGE },
     { skip: !q, keepPrevious: true },
   );
-  const found = q ? data : undefined;
-  const shown = value ? [value] : found;
+  const found = list.data?.map(({ id, name, code, balance }): Candidate => {
+    return { customerId: id, name, code, balance, clues: [] };
+  });
+  const shown = q ? (value ? [value] : found) : candidates;
+  const detailOf = (one: Candidate): string =>
+    [t('deposit.standing', { code: one.code, balance: balanceText(one.balance, branch) })]
+      .concat(clueText(one) || [])
+      .join('\n');
   return (
     <>
       <Field
@@ -44,19 +56,28 @@ export function CustomerFinder({ branch, value, onChange }: CustomerFinderProps)
           onChange(undefined);
         }}
       />
-      <Banner tone="bad" message={error?.message} />
-      {shown?.length === 0 && <Text tone="quiet">{t('common:noMatch')}</Text>}
+      <Banner tone="bad" message={list.error?.message} />
+      {q !== '' && shown?.length === 0 && <Text tone="quiet">{t('common:noMatch')}</Text>}
       {shown?.[0] && (
         <Choice
           hideLabel
-          label={t('deposit.results')}
-          value={value?.id}
-          options={shown.map(({ id, name, code, balance }) => ({
-            value: id,
-            label: name,
-            detail: t('deposit.standing', { code, balance: balanceText(balance, branch) }),
+          label={t(q ? 'deposit.results' : 'deposit.suggested')}
+          value={value?.customerId}
+          options={shown.map(one => ({
+            value: one.customerId,
+            label: one.name,
+            detail: detailOf(one),
           }))}
-          onChange={id => onChange(shown.find(customer => customer.id === id))}
+          onChange={id => onChange(shown.find(one => one.customerId === id))}
+        />
+      )}
+      {q !== '' && !value && list.hasMore && (
+        <Button
+          compact
+          variant="plain"
+          label={t('common:action.showMore')}
+          busy={list.loadingMore}
+          onPress={list.loadMore}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import type { Statement } from '@portal/contract';
+import type { BankAccount, Statement } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
@@ -12,8 +12,13 @@ import { useFormat } from '../../../i18n/format';
 import { statementsApi } from '../../../store/statements-api';
 import { useAction } from '../spreadsheets/use-action';
 
+interface EarlierUploadsProps {
+  branchId: string;
+  accounts: BankAccount[];
+}
+
 /** A branch's uploads, any of which can be withdrawn if it was a mistake. */
-export function EarlierUploads({ branchId }: { branchId: string }): ReactNode {
+export function EarlierUploads({ branchId, accounts }: EarlierUploadsProps): ReactNode {
   const { t } = useTranslation(['spreadsheets', 'common']);
   const format = useFormat();
   const confirm = useConfirm();
@@ -39,10 +44,12 @@ export function EarlierUploads({ branchId }: { branchId: string }): ReactNode {
         <ListRow
           key={upload.id}
           title={`${format.day(upload.firstDay, 'short')} – ${format.day(upload.lastDay)}`}
-          subtitle={t('uploads.added', {
-            count: upload.added,
-            when: format.dateTime(upload.uploadedAt),
-          })}
+          subtitle={[
+            accounts.length > 1 && accounts.find(({ id }) => id === upload.accountId)?.name,
+            t('uploads.added', { count: upload.added, when: format.dateTime(upload.uploadedAt) }),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           action={
             upload.withdrawnAt ? (
               <Pill tone="quiet" label={t('uploads.withdrawn')} />

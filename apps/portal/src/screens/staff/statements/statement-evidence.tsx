@@ -45,7 +45,8 @@ function Suggestions({
       confirmLabel: t('evidence.approve'),
     });
     if (!agreed) return;
-    await assign({ id, paymentId: payment.id, activateService }).unwrap();
+    const request = { id, paymentId: payment.id, activateService } as const;
+    await assign({ ...request, expectedStatus: 'pending' }).unwrap();
     showToast(t('deposit.credited', facts));
     onApproved?.();
   }
@@ -61,7 +62,7 @@ function Suggestions({
             </Text>
           )}
           <DepositLine deposit={deposit} unit={payment} />
-          {deposit.amount === payment.amount && (
+          {deposit.remaining >= payment.amount && (
             <Button
               compact
               variant="plain"
@@ -88,7 +89,7 @@ function EvidenceCard(props: EvidenceProps): ReactNode {
       error && pending && <Banner tone="warning" message={t('evidence.failed')} onPress={refresh} />
     );
   }
-  const { backedBy, exact, used, suggestions, statementsThrough } = evidence;
+  const { backedBy, exact, used, returned, suggestions, statementsThrough } = evidence;
   const line = backedBy ?? exact;
   if (!line && !(pending && statementsThrough)) return null;
   return (
@@ -98,13 +99,20 @@ function EvidenceCard(props: EvidenceProps): ReactNode {
       title={t('evidence.title')}
       action={!backedBy && <VerdictPill findings={evidence} />}
     >
+      {line?.returnedOn && <Banner tone="bad" message={t('evidence.returned')} />}
       {line && <DepositLine deposit={line} unit={payment} />}
+      {returned.map(deposit => (
+        <Column key={deposit.id} gap={space.xs}>
+          <Banner tone="bad" message={t('evidence.returned')} />
+          <DepositLine deposit={deposit} unit={payment} />
+        </Column>
+      ))}
       {used.map(({ paymentId, ...deposit }) => (
         <Column key={deposit.id} gap={space.xs}>
           <Banner
             tone="bad"
-            message={t('evidence.used')}
-            onPress={() => paymentId && navigation.push('Payment', { id: paymentId })}
+            message={t(paymentId ? 'evidence.used' : 'evidence.usedElsewhere')}
+            onPress={paymentId ? () => navigation.push('Payment', { id: paymentId }) : undefined}
           />
           <DepositLine deposit={deposit} unit={payment} />
         </Column>

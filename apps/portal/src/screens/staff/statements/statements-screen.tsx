@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
 import { Column, Row } from '../../../components/layout';
 import { Page } from '../../../components/page';
-import { PageTabs } from '../../../components/page-tabs';
 import { Empty, Loaded } from '../../../components/states';
 import { Text } from '../../../components/text';
 import { useRead } from '../../../hooks/use-read';
@@ -12,9 +11,12 @@ import { useFormat } from '../../../i18n/format';
 import { statementsApi } from '../../../store/statements-api';
 import { useStaffNavigation } from '../routes';
 import { ForOneBranch, WorkingBranchSelect } from '../spreadsheets/one-branch';
-import { ApproveMatches } from './approve-matches';
+import { BankAlertsBanner } from './bank-alerts-banner';
 import { ClaimList } from './claim-list';
+import { ApproveMatches, RecordSure } from './confirm-all';
+import { CountTabs } from './count-tabs';
 import { DepositList } from './deposit-list';
+import { NoDepositList } from './no-deposit-list';
 
 const LISTS = ['exact', 'none', 'deposits'] as const;
 
@@ -23,7 +25,7 @@ function BranchStatements({ branch }: { branch: Branch }): ReactNode {
   const format = useFormat();
   const navigation = useStaffNavigation();
   const read = useRead(statementsApi.endpoints.reconciliation, { branchId: branch.id });
-  const [list, setList] = useState<(typeof LISTS)[number]>('exact');
+  const [chosen, setList] = useState<(typeof LISTS)[number]>();
   const upload = {
     icon: 'upload',
     label: t('upload.open'),
@@ -50,6 +52,9 @@ function BranchStatements({ branch }: { branch: Branch }): ReactNode {
     );
   }
 
+  // The first tab with something to confirm opens, and stays open once that is done.
+  const list = chosen ?? (data.matches.length === 0 && data.sure.length > 0 ? 'deposits' : 'exact');
+  if (!chosen && read.fresh) setList(list);
   const counts = {
     exact: data.matches.length,
     none: data.unmatchedClaims,
@@ -58,6 +63,7 @@ function BranchStatements({ branch }: { branch: Branch }): ReactNode {
   const header = (
     <>
       <WorkingBranchSelect />
+      <BankAlertsBanner />
       <Row>
         <Column grow>
           <Text variant="detail" tone="quiet">
@@ -66,27 +72,23 @@ function BranchStatements({ branch }: { branch: Branch }): ReactNode {
         </Column>
         <Button compact variant="secondary" {...upload} label={t('upload.short')} />
       </Row>
-      <PageTabs
+      <CountTabs
         options={LISTS.map(value => ({
           value,
-          label: t(`list.${value}`, { number: counts[value] }),
+          label: t(`list.${value}`),
+          count: counts[value],
         }))}
         value={list}
         onChange={setList}
       />
     </>
   );
+  const Footer = list === 'deposits' ? RecordSure : ApproveMatches;
   return (
-    <Page
-      {...page}
-      scroll={false}
-      footer={<ApproveMatches branch={branch} reconciliation={data} />}
-    >
-      {list === 'deposits' ? (
-        <DepositList {...{ branch, header }} />
-      ) : (
-        <ClaimList {...{ branch, header }} match={list} />
-      )}
+    <Page {...page} scroll={false} footer={<Footer branch={branch} reconciliation={data} />}>
+      {list === 'exact' && <ClaimList {...{ branch, header }} match="exact" />}
+      {list === 'none' && <NoDepositList {...{ branch, header }} />}
+      {list === 'deposits' && <DepositList {...{ branch, header }} />}
     </Page>
   );
 }

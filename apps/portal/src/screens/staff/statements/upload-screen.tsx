@@ -1,10 +1,13 @@
 import { type Branch, SPREADSHEET_LIMITS } from '@portal/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
+import { Choice } from '../../../components/choice';
 import { Page } from '../../../components/page';
+import { Loaded } from '../../../components/states';
 import { showToast } from '../../../components/toast';
+import { useRead } from '../../../hooks/use-read';
 import { statementsApi } from '../../../store/statements-api';
 import { useStaffNavigation } from '../routes';
 import { ChooseFileCard } from '../spreadsheets/choose-file-card';
@@ -12,6 +15,7 @@ import { ForOneBranch } from '../spreadsheets/one-branch';
 import { SpreadsheetReview } from '../spreadsheets/spreadsheet-review';
 import { useAction } from '../spreadsheets/use-action';
 import { useSpreadsheetFile } from '../spreadsheets/use-spreadsheet-file';
+import { AccountsCard } from './accounts-card';
 import { EarlierUploads } from './earlier-uploads';
 import { StatementSummary } from './statement-summary';
 
@@ -21,19 +25,46 @@ function BranchUpload({ branch }: { branch: Branch }): ReactNode {
   const action = useAction();
   const [read] = statementsApi.usePreviewStatementMutation();
   const [store] = statementsApi.useUploadStatementMutation();
-  const file = useSpreadsheetFile(branch.id, upload => read(upload).unwrap());
-  const page = { title: t('upload.open'), subtitle: branch.name };
+  const accounts = useRead(statementsApi.endpoints.bankAccounts, { branchId: branch.id });
+  const open = accounts.data?.items.filter(({ active }) => active) ?? [];
+  const [chosenId, setChosenId] = useState<string>();
+  const account = open.length === 1 ? open[0] : open.find(({ id }) => id === chosenId);
+  const accountId = account?.id;
+  const file = useSpreadsheetFile(branch.id, upload => read({ ...upload, accountId }).unwrap());
+  const subtitle = [branch.name, open.length > 1 && account?.name].filter(Boolean).join(' · ');
+  const page = { title: t('upload.open'), subtitle };
 
   if (!file.current) {
     return (
       <Page {...page}>
-        <ChooseFileCard
-          title={t('upload.title')}
-          about={t('upload.about')}
-          maxRows={SPREADSHEET_LIMITS.statementRows}
-          file={file}
-        />
-        <EarlierUploads branchId={branch.id} />
+        <Loaded read={accounts}>
+          {({ items }) => (
+            <>
+              {open.length > 1 && (
+                <Choice
+                  label={t('accounts.which')}
+                  options={open.map(({ id, name, number }) => ({
+                    value: id,
+                    label: name,
+                    detail: number ?? undefined,
+                  }))}
+                  value={accountId}
+                  onChange={setChosenId}
+                />
+              )}
+              {(account || open.length === 0) && (
+                <ChooseFileCard
+                  title={t('upload.title')}
+                  about={t('upload.about')}
+                  maxRows={SPREADSHEET_LIMITS.statementRows}
+                  file={file}
+                />
+              )}
+              <EarlierUploads branchId={branch.id} accounts={items} />
+              <AccountsCard branch={branch} accounts={items} />
+            </>
+          )}
+        </Loaded>
       </Page>
     );
   }
@@ -41,7 +72,8 @@ function BranchUpload({ branch }: { branch: Branch }): ReactNode {
   const { upload, preview } = file.current;
   const fresh = preview.deposits - preview.known;
   async function add(): Promise<void> {
-    const { added } = await store({ ...upload, skipProblems: preview.problemRows > 0 }).unwrap();
+    const skipProblems = preview.problemRows > 0;
+    const { added } = await store({ ...upload, accountId, skipProblems }).unwrap();
     showToast(t('upload.added', { count: added }));
     navigation.popTo('Statements');
   }

@@ -5,13 +5,15 @@ import { Pill } from '../../../components/pill';
 
 const LOOKS = {
   exact: { tone: 'good', icon: 'check' },
+  returned: { tone: 'bad', icon: 'alert-triangle' },
   used: { tone: 'bad', icon: 'alert-triangle' },
   suggested: { tone: 'warning', icon: 'help-circle' },
   none: { tone: 'quiet' },
 } as const;
 
-function verdictOf({ exact, used, suggestions }: Findings): keyof typeof LOOKS {
+function verdictOf({ exact, returned, used, suggestions }: Findings): keyof typeof LOOKS {
   if (exact) return 'exact';
+  if (returned.length > 0) return 'returned';
   if (used.length > 0) return 'used';
   return suggestions.length > 0 ? 'suggested' : 'none';
 }
