@@ -6,7 +6,7 @@ import { setUpProvider } from './support/provider';
 import { type Options, Server } from './support/server';
 import { verifyLoad } from './support/verify-load';
 
-/** kill -9 at random moments during transfers, approvals, card payments and billing. */
+/** kill -9 at random moments during transfers, approvals, card payments, the counter's work and billing. */
 export async function crash({ cli, short }: Options): Promise<string> {
   const kills = short ? 6 : 100;
   const server = new Server(cli, { DATA_DIR: scratchFolder() });

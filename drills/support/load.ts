@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import type { Home, PaymentDetail } from '@portal/contract';
+import type { Home, Payment, PaymentDetail } from '@portal/contract';
 import sharp from 'sharp';
 import { ok, type Reply } from '../../apps/server/test/support/client';
 import { PIN, transferForm } from '../../apps/server/test/support/seeding';
 import { submitTestCard } from '../../apps/server/test/support/stand-in';
+import { takeAtCounter } from './counter-load';
 import { PatientClient } from './patient-client';
 import { until } from './processes';
 import { OWNER, type Provider, START } from './provider';
@@ -20,6 +21,8 @@ export interface Acknowledged {
   /** Verification codes by payment. Null where only the repeat was answered, with "already decided". */
   approvals: Map<string, string | null>;
   cards: Set<string>;
+  /** What staff recorded, split off or moved, as it must now stand. */
+  taken: Map<string, Pick<Payment, 'customerId' | 'amount' | 'label'>>;
   /** Ids of extra charges. */
   charges: Set<string>;
 }
@@ -29,31 +32,36 @@ function accepted(reply: Reply): PaymentDetail | null {
   return reply.status === 409 || reply.status === 422 ? null : ok(reply);
 }
 
-/** Customers who pay by transfer and card, staff who approve and charge, and days that pass. */
+/** Customers who pay by transfer and card, staff who approve, charge and take money, and days that pass. */
 export class Load {
   readonly acknowledged: Acknowledged = {
     transfers: new Map(),
     approvals: new Map(),
     cards: new Set(),
+    taken: new Map(),
     charges: new Set(),
   };
   days = 0;
   private readonly staff: PatientClient;
   private readonly clients: PatientClient[];
   private readonly finished: Promise<unknown>;
+  private readonly relative: string;
   private stopping = false;
   private failure: unknown;
 
-  /** Half of the customers pay. The others are only billed. */
+  /** Half of the customers pay by the app, and three at the counter. The others are only billed. */
   constructor(servers: Server[], { customers }: Provider) {
     this.staff = new PatientClient(servers, { path: '/auth/staff', body: OWNER });
     this.clients = [this.staff];
+    this.relative = String(customers.at(-1)?.id);
     const loops = customers.slice(0, customers.length / 2).map(({ id, code }, index) => {
       const app = new PatientClient(servers, { path: '/auth/customer', body: { code, pin: PIN } });
       this.clients.push(app);
       return this.repeat(() => this.payOnce(app, id, index % 3 === 0));
     });
-    this.finished = Promise.all([...loops, this.repeat(() => this.passDay())]);
+    const atCounter = customers.slice(-3).map(({ id }) => id);
+    const counter = this.repeat(() => takeAtCounter(this.staff, atCounter, this.acknowledged));
+    this.finished = Promise.all([...loops, counter, this.repeat(() => this.passDay())]);
   }
 
   get unanswered(): number {
@@ -119,9 +127,22 @@ export class Load {
     const { id } = ok(await app.send('POST', '/payments/transfer', form, randomUUID()));
     this.acknowledged.transfers.set(id, { amount, photoWidth });
 
+    if (amount > 1 && randomInt(4) === 0) return this.split(id, home, amount, photoWidth);
     const reply = await this.staff.send('POST', `/payments/${id}/approve`);
     assert(reply.status === 200 || reply.body.code === 'already_decided', JSON.stringify(reply));
     this.acknowledged.approvals.set(id, reply.body.receipt?.verificationCode ?? null);
+  }
+
+  /** Gives one minor unit of a transfer under review to someone else. */
+  private async split(id: string, home: Home, total: number, photoWidth: number): Promise<void> {
+    const parts = [
+      { customerId: home.customer.id, amount: total - 1 },
+      { customerId: this.relative, amount: 1 },
+    ];
+    const path = `/payments/${id}/split`;
+    const own: PaymentDetail = ok(await this.staff.send('POST', path, { parts }, randomUUID()));
+    this.acknowledged.transfers.set(id, { amount: total - 1, photoWidth });
+    for (const part of own.related ?? []) this.acknowledged.taken.set(part.id, part);
   }
 
   private async payByCard(app: PatientClient, home: Home): Promise<void> {

@@ -4,6 +4,7 @@ import {
   type Invoice,
   type Payment,
   type PaymentDetail,
+  type Report,
   SCHEDULE,
 } from '@portal/contract';
 import sharp from 'sharp';
@@ -15,9 +16,19 @@ import { everyItem, type Provider, signInOwner } from './provider';
 
 /** Every payment was repeated until it was answered, so the two sets must be exactly equal. */
 async function verifyPayments(owner: Client, { acknowledged }: Load): Promise<void> {
-  const { transfers, approvals, cards } = acknowledged;
-  const stored = (await everyItem<Payment>(owner, '/payments')).map(payment => payment.id);
-  assert.deepEqual(new Set(stored), new Set([...transfers.keys(), ...cards]));
+  const { transfers, approvals, cards, taken } = acknowledged;
+  const stored = await everyItem<Payment>(owner, '/payments');
+  const expectedIds = new Set([...transfers.keys(), ...cards, ...taken.keys()]);
+  assert.deepEqual(new Set(stored.map(payment => payment.id)), expectedIds);
+
+  for (const { id, customerId, amount, label } of stored) {
+    const expected = taken.get(id);
+    if (!expected) continue;
+    const facts = [expected.customerId, expected.amount, expected.label];
+    assert.deepEqual([customerId, amount, label], facts, `Payment ${id}`);
+  }
+  const { currencies }: Report = await owner.read('/report');
+  for (const { difference } of currencies) assert.equal(difference, 0, 'The report differs');
 
   for (const [id, { amount, photoWidth }] of transfers) {
     const payment: PaymentDetail = await owner.read(`/payments/${id}`);
@@ -64,7 +75,8 @@ export async function verifyLoad(url: string, load: Load, provider: Provider): P
   const owner = await signInOwner(url);
   await verifyPayments(owner, load);
   await verifyInvoices(url, owner, load, provider);
-  const { transfers, cards, charges } = load.acknowledged;
+  const { transfers, cards, charges, taken } = load.acknowledged;
   assert(cards.size > 0, 'The load made no card payment');
-  return `${transfers.size} approved transfers, ${cards.size} card payments, ${charges.size} charges, ${load.days} days billed, ${load.unanswered} calls unanswered`;
+  assert(taken.size > 0, 'The load took nothing at the counter');
+  return `${transfers.size} approved transfers, ${taken.size} payments by staff, ${cards.size} card payments, ${charges.size} charges, ${load.days} days billed, ${load.unanswered} calls unanswered`;
 }

@@ -33,7 +33,7 @@ export const counterApi = api.injectEndpoints({
     }),
     reversePayment: build.mutation<PaymentDetail, About<ReasonRequest>>({
       query: postToRecord('/payments', 'reverse'),
-      invalidatesTags: LEDGER_TAGS,
+      invalidatesTags: [...LEDGER_TAGS, 'CardAlert'],
     }),
     movePayment: build.mutation<PaymentDetail, About<MoveRequest>>({
       query: postToRecord('/payments', 'move'),

@@ -2,7 +2,9 @@ import { expect, test } from 'vitest';
 import { ok } from '../support/client';
 import { samplePhoto } from '../support/seeding';
 import { useDebtor } from '../support/use-portal';
+import { statementOf, uploadForm } from '../access/world';
 import { balancesOf, expectSoundBooks, record, sendRecord } from './support';
+import { expectTiesOut } from './tie-out';
 
 const reason = 'Wrong customer';
 
@@ -108,4 +110,22 @@ test('the customer is told when a receipt is replaced', async () => {
     title: 'Receipt replaced',
     targetRoute: `/payments/${id}`,
   });
+});
+
+test('one bank line backs every part, follows a move, and is freed by a reversal', async () => {
+  const { portal, owner, branch, son, parts } = await useFamily();
+  const transfer = { method: 'transfer', bankReference: 'TRX-804211', parts: parts(1500, 1000) };
+  const his = await record(owner, son, transfer);
+  const file = statementOf('TRX-804211');
+  ok(await owner.post('/statements', uploadForm({ branchId: branch.id, file })));
+  const deposits = async () => (await expectTiesOut(owner, '')).currencies[0].deposits;
+  expect(await deposits()).toEqual({ matched: 2500, setAside: 0, unclaimed: 0 });
+
+  const { id: customerId } = await portal.addNewCustomer(branch);
+  const moved = ok(await owner.post(`/payments/${his.id}/move`, { customerId, reason }));
+  expect(await deposits()).toMatchObject({ matched: 2500, unclaimed: 0 });
+  ok(await owner.post(`/payments/${moved.id}/reverse`, { reason }));
+  expect(await deposits()).toMatchObject({ matched: 1000, unclaimed: 1500 });
+  await expectTiesOut(owner, '', 50);
+  await expectSoundBooks(portal);
 });

@@ -127,3 +127,15 @@ test("a bank line joins a recorded transfer, before or after it, and never cash 
   expect(items.map((deposit: any) => deposit.text).sort()).toEqual(['TRX-100002', 'TRX-100004']);
   expect(await balancesOf(portal, customer)).toEqual([-7500]);
 });
+
+test('a screenshot of money that was already credited from the statement is questioned', async () => {
+  const { owner, branch, customer } = await useDebtor();
+  const file = statementOf('Deposit at a branch office');
+  ok(await owner.post('/statements', uploadForm({ branchId: branch.id, file })));
+  const [deposit] = (await owner.read(`/deposits?branchId=${branch.id}`)).items;
+  ok(await owner.post(`/deposits/${deposit.id}/record`, { customerId: customer.id }));
+  const careful = { method: 'transfer', bankReference: 'TRX-804211', refuseDuplicate: true };
+  const again = await sendRecord(owner, customer, { ...careful, paidOn: '2027-01-05' });
+  expect(again.body.code).toBe('possible_duplicate');
+  await record(owner, customer, { ...careful, paidOn: '2026-12-05' });
+});

@@ -34,8 +34,8 @@ export async function expectTiesOut(staff: Client, range: string, limit?: number
     if (own) expect(own.reduce((sum, { balance }) => sum + balance, 0)).toBe(closingDebt);
     if (!limit) continue;
 
-    const { creditHeld, debts } = section;
-    const figures = { openingDebt, closingDebt, takings, creditHeld, ...m, ...debts };
+    const { creditHeld, debts, deposits } = section;
+    const figures = { openingDebt, closingDebt, takings, creditHeld, ...m, ...debts, ...deposits };
     const filters = [
       ...Object.entries(figures),
       ...section.byStaff.flatMap(({ staffId, byMethod }) =>

@@ -26,10 +26,12 @@ export const DEBT_AGES = { notDue: 0, upTo30: 30, upTo60: 60, upTo90: 90, over90
 export type DebtAge = keyof typeof DEBT_AGES;
 export const AGES = Object.keys(DEBT_AGES) as DebtAge[];
 
+export const DEPOSIT_FIGURES = ['matched', 'setAside', 'unclaimed'] as const;
+
 /** `takings` is the net of `TAKINGS`. The ages and `creditHeld` are today's, whatever the range. */
 export const reportFigure = z.enum([
   ...(['openingDebt', ...MOVEMENTS, 'closingDebt', 'takings'] as const),
-  ...([...AGES, 'creditHeld'] as const),
+  ...([...AGES, 'creditHeld', ...DEPOSIT_FIGURES] as const),
 ]);
 export type ReportFigure = z.output<typeof reportFigure>;
 
@@ -83,6 +85,8 @@ export const reportSectionSchema = z.object({
   creditHeld: z.int(),
   /** Today's open invoices less credit held, less the debt that all movements so far add up to. */
   difference: z.int(),
+  /** Bank lines dated in the range, as they stand now. An account that branches share counts whole. */
+  deposits: amounts(DEPOSIT_FIGURES),
 });
 export type ReportSection = z.output<typeof reportSectionSchema>;
 

@@ -1,4 +1,6 @@
 export default {
+  sentBefore:
+    'An earlier version of this payment was already received. Check your history before sending it again.',
   receiptAlreadyVoid: 'This receipt is already void.',
   alreadyReversed: 'This payment was already reversed.',
   notApproved: 'Only an approved payment can be reversed or moved.',

@@ -1,6 +1,8 @@
 import type en from '../en/counter';
 
 export default {
+  sentBefore:
+    'Ya se recibió una versión anterior de este pago. Revisa tu historial antes de enviarlo de nuevo.',
   receiptAlreadyVoid: 'Este recibo ya está anulado.',
   alreadyReversed: 'Este pago ya se revirtió.',
   notApproved: 'Solo se puede revertir o mover un pago aprobado.',

@@ -2,7 +2,6 @@ import { dateProblem, type Instant, type RecordPaymentRequest } from '@portal/co
 import { branchTime } from '../../billing/branch-time';
 import { newId } from '../../db/ids';
 import type { CustomerRow } from '../../db/tables/customers';
-import type { PaymentRow } from '../../db/tables/payments';
 import type { Trx } from '../../db/types';
 import type { Reader } from '../../i18n/reader';
 import { invalidFields, Refusal } from '../../refusal';
@@ -10,10 +9,10 @@ import type { StaffCaller } from '../caller';
 import { takeOwnDeposit } from '../deposits/link';
 import { issueAhead } from '../invoices/pay-ahead';
 import { payableInvoices } from '../payments/insert-payment';
-import { flagsOf } from '../proofs/flags';
 import type { StoredPhoto } from '../proofs/proof';
 import { lockParts, reconnect, sortParts, takeOtherParts, takePart } from './parts';
 import { openInvoicesOf, versionOf } from './read-counter';
+import { refuseDuplicate } from './refuse-duplicate';
 
 export interface Recording extends RecordPaymentRequest {
   photo: StoredPhoto;
@@ -29,25 +28,6 @@ async function invoicesToPay(
   const ahead = await issueAhead(trx, now, customer, monthsAhead);
   if (invoiceIds.length > 0 || ahead.length === 0) return [...invoiceIds, ...ahead];
   return [...(await openInvoicesOf(trx, customer.id)).map(({ id }) => id), ...ahead];
-}
-
-/** Runs the review queue's checks. Throwing takes the payment back with its transaction. */
-async function refuseDuplicate(
-  trx: Trx,
-  staff: StaffCaller,
-  payment: PaymentRow,
-  { reader, timezone }: { reader: Reader; timezone: string },
-): Promise<void> {
-  const flags = await flagsOf(trx, staff.scope, payment);
-  if (flags.length === 0) return;
-  throw new Refusal('conflict', 'possible_duplicate', ({ counter }) => {
-    const lines = flags.map(({ customerName, createdAt }) =>
-      customerName && createdAt
-        ? counter.duplicateOf(customerName, reader.day(branchTime(createdAt, timezone).today))
-        : counter.duplicateElsewhere,
-    );
-    return [...new Set(lines)].join(' ');
-  });
 }
 
 /** Records money that staff took, approved at once in their name. Gives the payer's payment's id. */
@@ -85,8 +65,9 @@ export async function recordPayment(
   };
   const invoiceIds = await invoicesToPay(trx, now, customer, recording);
   const payment = await takePart(trx, now, staff, own, money, invoiceIds);
-  if (recording.refuseDuplicate) await refuseDuplicate(trx, staff, payment, { reader, timezone });
   const rest = await takeOtherParts(trx, now, staff, payment, others);
+  if (recording.refuseDuplicate)
+    await refuseDuplicate(trx, staff.scope, [payment, ...rest], { reader, timezone });
   for (const each of [payment, ...rest]) await takeOwnDeposit(trx, now, each);
   return payment.id;
 }

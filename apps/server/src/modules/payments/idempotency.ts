@@ -30,10 +30,7 @@ export async function earlierPayment(
     .where('idempotencyKey', '=', attempt.idempotencyKey)
     .executeTakeFirst();
   if (earlier && earlier.requestHash !== attempt.requestHash) {
-    throw new Refusal('conflict', 'idempotency_conflict', {
-      en: 'An earlier version of this payment was already received. Check your history before sending it again.',
-      es: 'Ya se recibió una versión anterior de este pago. Revisa tu historial antes de enviarlo de nuevo.',
-    });
+    throw new Refusal('conflict', 'idempotency_conflict', words => words.counter.sentBefore);
   }
   return earlier;
 }

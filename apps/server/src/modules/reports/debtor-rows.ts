@@ -5,7 +5,7 @@ import type { Db } from '../../db/types';
 import { inScope } from '../caller';
 import { fetchPage, pageFrom } from '../paging';
 import { dayOf, SOURCES } from './movements';
-import type { Row } from './record-rows';
+import { BLANK_ROW, type Row } from './record-rows';
 
 const CUSTOMERS_PER_QUERY = 250;
 const BY_ID = { table: 'customers', by: 'id', direction: 'asc' } as const;
@@ -49,6 +49,7 @@ export async function debtorRows(
     await setImmediate();
   } while (cursor && debtors.length <= query.limit);
   return pageFrom(debtors, BY_ID, query.limit, ({ id, name, amount }) => ({
+    ...BLANK_ROW,
     id,
     kind: 'customer',
     recordId: id,
@@ -56,9 +57,6 @@ export async function debtorRows(
     day,
     customerId: id,
     customerName: name,
-    detail: null,
-    method: null,
-    staffName: null,
     amount,
   }));
 }

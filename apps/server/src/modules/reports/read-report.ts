@@ -14,6 +14,7 @@ import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import type { Scope } from '../caller';
+import { depositTotals } from '../deposits/totals';
 import { ALL_DAYS, dayOf, recordsOf, SOURCES } from './movements';
 import { type Range, rangeOf } from './range';
 import { readStanding } from './standing';
@@ -60,6 +61,8 @@ async function readSection(db: Db, range: Range): Promise<ReportSection> {
   ) as ReportSection['movements'];
   const standing = await readStanding(db, branches);
   const owed = Object.values(standing.debts).reduce((sum, amount) => sum + amount, 0);
+  const branchIds = branches.map(({ id }) => id);
+  const { matched, setAside, unclaimed } = await depositTotals(db, { branchIds, from, to });
   return {
     currency,
     currencyDigits,
@@ -78,6 +81,7 @@ async function readSection(db: Db, range: Range): Promise<ReportSection> {
       .sort((a, b) => (a.day < b.day ? -1 : 1)),
     ...standing,
     difference: owed - standing.creditHeld - debtOf(history),
+    deposits: { matched: matched.amount, setAside: setAside.amount, unclaimed: unclaimed.amount },
   };
 }
 

@@ -28,7 +28,16 @@ import {
 import type { BranchToday, Range } from './range';
 
 export type Row = Omit<ReportRow, 'currency' | 'currencyDigits'>;
-export type RecordFigure = Movement | DebtAge | 'takings' | 'creditHeld';
+
+export const BLANK_ROW = {
+  customerId: null,
+  customerName: null,
+  detail: null,
+  method: null,
+  staffName: null,
+};
+
+type RecordFigure = Movement | DebtAge | 'takings' | 'creditHeld';
 
 interface Selection {
   figure: ReportFigure;

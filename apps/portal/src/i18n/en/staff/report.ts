@@ -5,7 +5,6 @@ export default {
     to: 'To',
     period: {
       today: 'Today',
-      yesterday: 'Yesterday',
       thisMonth: 'This month',
       lastMonth: 'Last month',
     },

@@ -6,7 +6,7 @@ export default {
     title: 'Informe',
     from: 'Desde',
     to: 'Hasta',
-    period: { today: 'Hoy', yesterday: 'Ayer', thisMonth: 'Este mes', lastMonth: 'Mes pasado' },
+    period: { today: 'Hoy', thisMonth: 'Este mes', lastMonth: 'Mes pasado' },
     none: 'Aún no hay nada que informar',
     noneHint: 'Crea primero una sucursal.',
     mine: 'Recibido por ti',

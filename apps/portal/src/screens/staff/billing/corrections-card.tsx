@@ -1,8 +1,8 @@
 import { type Customer, moveRequest, type PaymentDetail } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow, IconButton } from '../../../components/button';
 import { Banner } from '../../../components/banner';
+import { ButtonRow, IconButton } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { Field } from '../../../components/field';
 import { ListRow } from '../../../components/list-row';
@@ -16,17 +16,14 @@ import { space } from '../../../theme/theme';
 import { useIsOwner } from '../admin/owner-only';
 import { CustomerSearch } from '../counter/customer-search';
 import { FormDialog } from '../parts/form-dialog';
-import { ReasonDialog } from '../parts/reason-dialog';
 import { useStaffNavigation } from '../routes';
+import { type CorrectionProps, ReverseDialog } from './reverse-dialog';
 
-interface CorrectionProps {
-  payment: PaymentDetail;
-  /** The payment's amount and customer, in words. */
-  facts: { amount: string; name: string | undefined };
-  onClose: () => void;
-}
-
-function MoveDialog({ payment, facts, onClose }: CorrectionProps): ReactNode {
+function MoveDialog({
+  payment,
+  facts,
+  onClose,
+}: CorrectionProps & { payment: PaymentDetail }): ReactNode {
   const { t } = useTranslation('staff');
   const navigation = useStaffNavigation();
   const [move] = counterApi.useMovePaymentMutation();
@@ -77,26 +74,6 @@ function MoveDialog({ payment, facts, onClose }: CorrectionProps): ReactNode {
       )}
       <Field label={t('field.reason')} hint={t('move.reasonHint')} {...form.field('reason')} />
     </FormDialog>
-  );
-}
-
-function ReverseDialog({ payment: { id, method }, facts, onClose }: CorrectionProps): ReactNode {
-  const { t } = useTranslation('staff');
-  const [reverse] = counterApi.useReversePaymentMutation();
-  const effect = t('reverse.effect', facts);
-  return (
-    <ReasonDialog
-      danger
-      title={t('reverse.title')}
-      message={method === 'card' ? `${effect} ${t('reverse.notARefund')}` : effect}
-      submitLabel={t('reverse.submit', facts)}
-      send={reason =>
-        reverse({ id, reason })
-          .unwrap()
-          .then(() => showToast(t('reverse.done')))
-      }
-      onClose={onClose}
-    />
   );
 }
 

@@ -22,6 +22,7 @@ const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
 interface CustomerSearchProps {
   label: string;
+  /** What Enter does while the box is empty. Without it, no keys are explained. */
   hint?: string;
   error?: string;
   autoFocus?: boolean;
@@ -77,6 +78,7 @@ export function CustomerSearch(props: CustomerSearchProps): ReactNode {
     <Column gap={space.s}>
       <Field
         {...field}
+        hint={field.hint && typed ? t('counter.enterChooses') : field.hint}
         icon="search"
         placeholder={t('customers.search')}
         inputMode="search"

@@ -56,7 +56,7 @@ const useStyles = makeStyles(colours => ({
     flexDirection: 'column',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: 2,
+    paddingHorizontal: space.s,
     paddingVertical: space.s,
   },
   chosen: { borderColor: colours.fill, backgroundColor: colours.brandTint },

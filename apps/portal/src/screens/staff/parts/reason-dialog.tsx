@@ -12,15 +12,18 @@ interface ReasonDialogProps {
   message: string;
   submitLabel: string;
   danger?: boolean;
+  /** What the field starts with. */
+  reason?: string;
   send: (reason: string) => Promise<unknown>;
   onClose: () => void;
 }
 
 /** Asks for the reason that an action needs, and closes once the action is done. */
-export function ReasonDialog({ message, send, ...dialog }: ReasonDialogProps): ReactNode {
+export function ReasonDialog(props: ReasonDialogProps): ReactNode {
+  const { message, send, reason: suggested = '', ...dialog } = props;
   const { t } = useTranslation('staff');
   const form = useForm({
-    defaults: { reason: '' },
+    defaults: { reason: suggested },
     schema: reasonRequest,
     onSubmit: ({ reason }) => send(reason).then(dialog.onClose),
   });

@@ -1,4 +1,4 @@
-import { addDays, type Day, dueDateInMonth } from '@portal/contract';
+import { type Day, dueDateInMonth } from '@portal/contract';
 
 export interface Period {
   from: Day;
@@ -7,7 +7,6 @@ export interface Period {
 
 export const PERIODS = {
   today: today => ({ from: today, to: today }),
-  yesterday: today => ({ from: addDays(today, -1), to: addDays(today, -1) }),
   thisMonth: today => ({ from: dueDateInMonth(today, 0, 1), to: today }),
   lastMonth: today => ({ from: dueDateInMonth(today, -1, 1), to: dueDateInMonth(today, 0, 0) }),
 } satisfies Record<string, (today: Day) => Period>;

@@ -1,5 +1,6 @@
 import {
   AGES,
+  DEPOSIT_FIGURES,
   type FigureQuery,
   MOVEMENT_SIGNS,
   MOVEMENTS,
@@ -145,6 +146,9 @@ export function ReportCards({
         <Card gap={0} title={t('report.ages', { day: format.day(report.today, 'short') })}>
           {AGES.map(age => row(age, section.debts[age]))}
           {row('creditHeld', section.creditHeld, { sign: -1 })}
+        </Card>
+        <Card gap={0} title={t('report.deposits')}>
+          {DEPOSIT_FIGURES.map(each => row(each, section.deposits[each]))}
         </Card>
       </Column>
     </Row>
