@@ -24,6 +24,7 @@ const deviceLibraries = [
   '@notifee',
   '@react-native-clipboard',
   '@react-native-community',
+  '@react-native-documents',
   '@react-native-vector-icons',
   'expo|expo-[a-z-]+',
   'pdfjs-dist',

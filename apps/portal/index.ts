@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler';
 import { registerRootComponent } from 'expo';
 import { PhoneApp } from './src/phone-app';
-// Android can deliver a tapped notice before any screen exists.
-import './src/platform/push';
+// The system can deliver a tapped notice, or start a poll, before any screen exists.
+import './src/background';
 
 registerRootComponent(PhoneApp);

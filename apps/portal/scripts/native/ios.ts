@@ -1,9 +1,12 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { packageFolder } from './autolinking';
 import { broken, read, ROOT } from './project';
 
 /** vision-camera throws without the first, and the App Store wants the second for image-picker. */
 const USAGE_TEXTS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+
+const TASK_CONSTANTS = 'ios/BackgroundTaskConstants.swift';
 
 export async function iosProblems(): Promise<string[]> {
   const { parse } = await import('plist');
@@ -28,6 +31,11 @@ export async function iosProblems(): Promise<string[]> {
     'each font must be copied into the app': fonts.every(font =>
       project.includes(`${font} in Resources */,`),
     ),
+    "the inbox poll needs the processing mode and the library's task identifier":
+      String(info.UIBackgroundModes) === 'processing' &&
+      read(path.join(packageFolder('expo-background-task'), TASK_CONSTANTS)).includes(
+        `"${info.BGTaskSchedulerPermittedIdentifiers}"`,
+      ),
     'the app must use the scene life cycle': info.UIApplicationSceneManifest,
     "React Native's StatusBar must control the status bar":
       info.UIViewControllerBasedStatusBarAppearance === false,

@@ -1,11 +1,13 @@
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { background } from '../platform/background';
 import { createPollingChannel, deviceToken, onNoticeOpened } from '../platform/push';
 import { syncReminders } from '../platform/push/reminders';
 import { accountApi } from '../store/account-api';
 import { api } from '../store/api';
 import { homeApi } from '../store/home-api';
+import { useNoticePermission } from './use-notice-permission';
 import { POLL_MS } from './use-read';
 import { useAppDispatch } from './use-store';
 
@@ -17,6 +19,7 @@ const untilNextPoll = (): undefined => undefined;
 /** While a customer is signed in: delivers notices, opens tapped ones and keeps reminders current. */
 export function useNoticeSync(openPath: (path: string) => void): void {
   const dispatch = useAppDispatch();
+  const [permission] = useNoticePermission();
   const { language } = useTranslation().i18n;
   const { data: home, fulfilledTimeStamp: readAt } = homeApi.useHomeQuery(undefined, {
     pollingInterval: POLL_MS,
@@ -50,7 +53,12 @@ export function useNoticeSync(openPath: (path: string) => void): void {
 
   useEffect(() => {
     if (home) syncReminders(home).catch(untilNextPoll);
-  }, [home, language]);
+  }, [home, language, permission]);
+
+  // The task stops itself once it finds no customer signed in.
+  useEffect(() => {
+    if (permission === 'granted') background.start().catch(untilNextPoll);
+  }, [permission]);
 
   useEffect(() => {
     // A hidden browser tab stops polling Home, and is where a notice is most wanted.

@@ -1,4 +1,4 @@
-import { addDays, dayAt, type Day, type Home, type Notice } from '@portal/contract';
+import { addDays, dayAt, type Day, dueDateAfter, type Home, type Notice } from '@portal/contract';
 import fc from 'fast-check';
 import { Linking, Platform } from 'react-native';
 import { startI18n } from '../../src/i18n/i18n';
@@ -17,7 +17,10 @@ function owing(dueDates: Day[], changes: object = {}) {
     currency: 'USD',
     currencyDigits: 2,
     utcOffsetMinutes: -300,
-    openInvoices: dueDates.map(dueDate => ({ dueDate })),
+    openInvoices: dueDates.map(dueDate => ({ dueDate, remaining: 2500 })),
+    today: '2000-01-01',
+    plan: { monthlyPrice: 2500 },
+    nextBillDate: null,
     unsettledPayments: [],
     ...changes,
   } as unknown as Home;
@@ -49,14 +52,10 @@ describe('the reminder plan', () => {
     ]);
   });
 
-  it.each([
-    { balance: 0 },
-    { balance: -100 },
-    { customer: { remindersOn: false } },
-    { unsettledPayments: [{ status: 'pending' }] },
-  ])('is empty with %j', changes => {
-    expect(planReminders(owing(['2027-03-20'], changes), now)).toEqual([]);
-  });
+  it.each([{ balance: 0, openInvoices: [] }, { customer: { remindersOn: false } }])(
+    'is empty with %j',
+    changes => expect(planReminders(owing(['2027-03-20'], changes), now)).toEqual([]),
+  );
 
   it("is in the future, on the branch's right day, distinct and within Android's limit", () => {
     const days = fc.array(fc.integer({ min: -10, max: 90 }), { maxLength: 40, size: 'max' });
@@ -90,6 +89,39 @@ describe('scheduled reminders', () => {
     expect(systemTray.alarms.size).toBe(3);
     await forgetDeviceData();
     expect(systemTray.alarms.size).toBe(0);
+  });
+
+  it('go on while a transfer is under review, and say so, with what is late apart', async () => {
+    const late = addDays(soon, -30);
+    await syncReminders(owing([late, soon], { unsettledPayments: [{ status: 'pending' }] }));
+    expect(systemTray.alarms.size).toBe(3);
+    expect(systemTray.alarms.get(`${soon}:0`)?.notification.body).toMatch(
+      /^\$25\.00 is already late\. \$25\.00 is due on .* Your transfer is under review\./,
+    );
+  });
+
+  it('reach months that have no invoice yet, and name no amount for them', async () => {
+    const nextBillDate = dueDateAfter(addDays(soon, 30), 15);
+    await syncReminders(owing([], { balance: 0, nextBillDate, dueDay: 15 }));
+    expect(systemTray.alarms.size).toBe(9);
+    expect(systemTray.alarms.get(`${nextBillDate}:3`)?.notification.body).not.toContain('$');
+  });
+
+  it('are set once permission is given, though Home was read before', async () => {
+    systemTray.permission = 'unasked';
+    await syncReminders(owing([soon]));
+    await syncReminders(owing([soon]));
+    expect(systemTray.alarms.size).toBe(0);
+    systemTray.permission = 'granted';
+    await syncReminders(owing([soon]));
+    expect(systemTray.alarms.size).toBe(3);
+  });
+
+  it('are set again if the system drops them before their time', async () => {
+    await syncReminders(owing([soon]));
+    systemTray.alarms.clear();
+    await syncReminders(owing([soon]));
+    expect(systemTray.alarms.size).toBe(3);
   });
 
   it("silence the server's notice for a step that has fired", async () => {
@@ -139,6 +171,17 @@ describe('the polling channel', () => {
     add('rejected', { body: 'Sent <b>25' });
     await channel.poll();
     expect(systemTray.shown[0]?.body).toBe(Platform.OS === 'ios' ? 'Sent <b>25' : 'Sent &lt;b>25');
+  });
+
+  it('shows notices with a sound, also on a phone that has the earlier, silent channel', async () => {
+    const { channel, add } = channelWithInbox();
+    if (Platform.OS === 'android') systemTray.channels.set('account', { id: 'account', name: '' });
+    add('approved');
+    await channel.poll();
+    const { ios, android } = systemTray.shown[0]!;
+    const through = Platform.OS === 'ios' ? ios : systemTray.channels.get(android!.channelId!);
+    expect(through?.sound).toBe('default');
+    expect(systemTray.channels.has('account')).toBe(false);
   });
 
   it('asks once, then sends the customer to the settings, and still delivers', async () => {

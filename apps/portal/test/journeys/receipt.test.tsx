@@ -1,6 +1,7 @@
 import { groupCode, type PaymentDetail } from '@portal/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { disk } from '../phone/disk';
+import { documents, DOWNLOADS } from '../phone/documents';
 import { clipboard, shareSheet } from '../phone/sheets';
 import { call, returningCustomer } from '../support/accounts';
 import { findWebView, openHome, press, see } from '../support/app';
@@ -40,7 +41,7 @@ it('still offers the file when the preview or the share sheet fails', async () =
   shareSheet.mockRejectedValueOnce(new Error('No app can open it'));
   await press('Share');
   await see('The file could not be shared. Download it instead.');
-  disk.picked = 'content://documents/tree';
+  documents.folder = DOWNLOADS;
   await press('Download receipt');
   await see(/^Saved as receipt-/);
 });

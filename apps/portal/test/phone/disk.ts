@@ -1,12 +1,10 @@
-// Stands in for expo-file-system: a disk in memory, and the system's two pickers.
+// Stands in for expo-file-system: a disk in memory.
 
 const files = new Map<string, Uint8Array>();
 const folders = new Set<string>();
 
 export const disk = {
   files,
-  /** What the customer chooses in a picker. Null cancels it. */
-  picked: null as string | null,
   namesIn: (folder: string) => [...files.keys()].filter(uri => uri.startsWith(folder)),
   read(uri: string) {
     const bytes = files.get(uri);
@@ -16,7 +14,6 @@ export const disk = {
   reset() {
     files.clear();
     folders.clear();
-    disk.picked = null;
   },
 };
 
@@ -29,9 +26,6 @@ class Entry {
 
 export class File extends Entry {
   type = '';
-  static async pickFileAsync() {
-    return { canceled: !disk.picked, result: disk.picked && new File(disk.picked) };
-  }
   get exists() {
     return files.has(this.uri);
   }
@@ -54,17 +48,9 @@ export class File extends Entry {
 }
 
 export class Directory extends Entry {
-  static async pickDirectoryAsync() {
-    if (!disk.picked) throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
-    folders.add(disk.picked);
-    return new Directory(disk.picked);
-  }
   create({ idempotent = false } = {}) {
     if (folders.has(this.uri) && !idempotent) throw new Error('The folder exists');
     folders.add(this.uri);
-  }
-  createFile(name: string) {
-    return new File(this, name);
   }
   delete() {
     for (const uri of disk.namesIn(`${this.uri}/`)) files.delete(uri);

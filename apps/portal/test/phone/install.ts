@@ -3,8 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { backgroundTasks } from './background';
 import { camera } from './camera';
 import { disk } from './disk';
+import { documents, RNDocumentPicker } from './documents';
 import { network, Networking } from './network';
 import { NotifeeApiModule, systemTray } from './notifee';
 import { resetSheets, sheetModules } from './sheets';
@@ -18,6 +20,8 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-background-task', () => require('./background'));
+jest.mock('expo-task-manager', () => require('./background'));
 jest.mock('expo-file-system', () => require('./disk'));
 jest.mock('expo-image-manipulator', () => require('./image-manipulator'));
 jest.mock('react-native-vision-camera', () => require('./camera'));
@@ -35,7 +39,12 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
 }));
 
 const events = { addListener() {}, removeListeners() {} };
-for (const [name, module] of Object.entries({ Networking, NotifeeApiModule, ...sheetModules })) {
+for (const [name, module] of Object.entries({
+  Networking,
+  NotifeeApiModule,
+  RNDocumentPicker,
+  ...sheetModules,
+})) {
   NativeModules[name] = { ...events, ...module };
 }
 
@@ -50,7 +59,7 @@ Object.assign(globalThis, {
 configure({ asyncUtilTimeout: 90_000 });
 
 beforeEach(async () => {
-  for (const part of [camera, disk, network, systemTray]) part.reset();
+  for (const part of [backgroundTasks, camera, disk, documents, network, systemTray]) part.reset();
   resetSheets();
   await AsyncStorage.clear();
 });

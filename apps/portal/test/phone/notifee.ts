@@ -1,5 +1,5 @@
 // Notifee's native module. Its JavaScript, which validates every notice, runs for real.
-import type { Notification } from '@notifee/react-native';
+import type { AndroidChannel, Notification } from '@notifee/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 const STATUS = { unasked: Platform.OS === 'ios' ? -1 : 0, denied: 0, granted: 1 };
@@ -10,6 +10,7 @@ const empty = () => ({
   answer: 'granted' as keyof typeof STATUS,
   shown: [] as Notification[],
   alarms: new Map<string, { notification: Notification; time: number }>(),
+  channels: new Map<string, AndroidChannel>(),
   /** The notice whose tap started the app. */
   launchedBy: null as Notification | null,
 });
@@ -17,8 +18,11 @@ const empty = () => ({
 export const systemTray = {
   ...empty(),
   reset: () => void Object.assign(systemTray, empty()),
+  /** Moves the clock to an alarm's time, and shows it. */
   fire(id: string) {
-    systemTray.shown.push(systemTray.alarms.get(id)!.notification);
+    const { notification, time } = systemTray.alarms.get(id)!;
+    jest.spyOn(Date, 'now').mockReturnValue(time);
+    systemTray.shown.push(notification);
     systemTray.alarms.delete(id);
   },
   tap(notification: Notification) {
@@ -28,6 +32,10 @@ export const systemTray = {
     });
   },
 };
+
+afterEach(() => {
+  if (jest.isMockFunction(Date.now)) jest.mocked(Date.now).mockRestore();
+});
 
 const getNotificationSettings = async () => ({
   authorizationStatus: STATUS[systemTray.permission],
@@ -40,9 +48,15 @@ export const NotifeeApiModule = {
     systemTray.permission = systemTray.answer;
     return getNotificationSettings();
   },
-  createChannel: async () => {},
+  // Android keeps the sound that a channel was first made with.
+  async createChannel(channel: AndroidChannel) {
+    if (!systemTray.channels.has(channel.id)) systemTray.channels.set(channel.id, channel);
+  },
+  deleteChannel: async (id: string) => systemTray.channels.delete(id),
   displayNotification: async (notification: Notification) => systemTray.shown.push(notification),
   async createTriggerNotification(notification: Notification, trigger: { timestamp: number }) {
+    // Without permission, iOS holds no alarm and reports no error.
+    if (Platform.OS === 'ios' && systemTray.permission !== 'granted') return;
     systemTray.alarms.set(notification.id!, { notification, time: trigger.timestamp });
   },
   getTriggerNotificationIds: async () => [...systemTray.alarms.keys()],

@@ -11,6 +11,9 @@ export const gallery = {
   },
 };
 
+/** As the library reports them. It gives the region 419 as UN. */
+export const locales = { tags: ['en-US'] };
+
 export const shareSheet = jest.fn();
 export const androidCalendar = jest.fn();
 export const clipboard = jest.fn();
@@ -20,6 +23,7 @@ export function resetSheets() {
   shareSheet.mockReset().mockResolvedValue({ success: true, message: 'OK' });
   androidCalendar.mockReset().mockResolvedValue({ action: 'dismissedAction' });
   clipboard.mockReset();
+  locales.tags = ['en-US'];
 }
 
 export const sheetModules = {
@@ -33,6 +37,6 @@ export const sheetModules = {
   RNCMaterialTimePicker: {},
   RNCClipboard: { setString: clipboard },
   RNLocalize: {
-    getLocales: () => [{ languageTag: 'en-US', languageCode: 'en', countryCode: 'US' }],
+    getLocales: () => locales.tags.map(tag => ({ languageTag: tag.replace('-419', '-UN') })),
   },
 };

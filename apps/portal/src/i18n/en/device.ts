@@ -29,6 +29,14 @@ export default {
     title_one: 'Your payment is due tomorrow',
     title_other: 'Your payment is due in {{count}} days',
     today: 'Your payment is due today',
-    body: 'Due {{date}}. Your balance was {{balance}} when you last opened the app.',
+    due: '{{amount}} is due on {{date}}.',
+    late: '{{amount}} is already late.',
+    underReview: 'Your transfer is under review.',
+    mayBeOld: 'Open the app for the latest.',
+    foreseen: 'It is due on {{date}}. Open the app to see your invoice.',
+  },
+  ended: {
+    title: 'Sign in again',
+    body: 'Your sign-in has ended. Sign in to keep getting reminders and notices.',
   },
 };

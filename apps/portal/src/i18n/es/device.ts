@@ -31,6 +31,14 @@ export default {
     title_one: 'Tu pago vence mañana',
     title_other: 'Tu pago vence en {{count}} días',
     today: 'Tu pago vence hoy',
-    body: 'Vence el {{date}}. Tu saldo era de {{balance}} la última vez que abriste la app.',
+    due: '{{amount}} vence el {{date}}.',
+    late: '{{amount}} ya está vencido.',
+    underReview: 'Tu transferencia está en revisión.',
+    mayBeOld: 'Abre la app para ver lo más reciente.',
+    foreseen: 'Vence el {{date}}. Abre la app para ver tu factura.',
+  },
+  ended: {
+    title: 'Vuelve a iniciar sesión',
+    body: 'Tu sesión terminó. Inicia sesión para seguir recibiendo recordatorios y avisos.',
   },
 } satisfies typeof en;

@@ -1,6 +1,6 @@
 import { getLocales } from 'react-native-localize';
+import type { DeviceLocales } from './types';
 
-/** The device's language tags, most wanted first. */
-export function deviceLocales(): readonly string[] {
-  return getLocales().map(locale => locale.languageTag);
-}
+// The library calls Latin America UN, which Intl does not know, and so formats as Spain.
+export const deviceLocales: DeviceLocales = () =>
+  getLocales().map(({ languageTag }) => languageTag.replace(/-UN$/, '-419'));

@@ -1,3 +1,3 @@
-export function deviceLocales(): readonly string[] {
-  return navigator.languages;
-}
+import type { DeviceLocales } from './types';
+
+export const deviceLocales: DeviceLocales = () => navigator.languages;

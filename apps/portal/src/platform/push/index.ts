@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { storageKey } from '../../config/storage-keys';
 import { readStored, writeStored } from '../storage';
 import { unschedule, withLedger, type Ledger } from './ledger';
+import { requestPermission } from './permission';
 import { tray } from './tray';
 import type { NoticePermission, OpenedNotice, PushChannel } from './types';
 
@@ -66,7 +67,7 @@ export function createPollingChannel({ registerDevice, fetchInbox }: InboxSource
       return () => void handlers.delete(handler);
     },
     permission: tray.permission,
-    requestPermission: tray.requestPermission,
+    requestPermission,
     async poll() {
       // Fetching in turn keeps a late reply from showing a notice after a sign-out has cleared them.
       const fresh = await withLedger(async ledger => deliver(await fetchInbox(), ledger));

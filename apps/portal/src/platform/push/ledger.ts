@@ -6,8 +6,8 @@ import { tray } from './tray';
 export interface Ledger {
   /** Ids of inbox entries already delivered. Null before the first poll. */
   delivered: string[] | null;
-  /** Keys of the reminders handed to the system. */
-  scheduled: string[];
+  /** The reminders that the system holds, by key. */
+  alarms: Record<string, { time: number; body: string }>;
   /** Keys of the reminders that have appeared, from either source. */
   reminded: string[];
 }
@@ -25,16 +25,17 @@ function inTurn<T>(work: () => Promise<T>): Promise<T> {
 }
 
 async function readLedger(): Promise<Ledger> {
-  const saved = await readStored<Ledger>(KEY);
-  if (!saved) return { delivered: null, scheduled: [], reminded: [] };
-  const { delivered, scheduled, reminded } = saved;
-  // An alarm that the system no longer holds has fired. The clock can't say: alarms run late.
+  const saved = await readStored<Partial<Ledger>>(KEY);
+  const { delivered, alarms = {}, reminded = [] } = saved ?? {};
   const waiting = (await tray.alarms?.waiting()) ?? [];
-  const fired = scheduled.filter(key => !waiting.includes(key));
+  // The clock alone can't say that an alarm has fired, since alarms run late. Nor can its absence,
+  // since the system also drops them. One that is gone before its time is set again.
+  const handed = Object.entries(alarms);
+  const fired = handed.filter(([key, { time }]) => !waiting.includes(key) && time <= Date.now());
   return {
     delivered: delivered?.slice(-KEPT) ?? null,
-    scheduled: waiting,
-    reminded: [...reminded, ...fired].slice(-KEPT),
+    alarms: Object.fromEntries(handed.filter(([key]) => waiting.includes(key))),
+    reminded: [...reminded, ...fired.map(([key]) => key)].slice(-KEPT),
   };
 }
 
@@ -48,7 +49,7 @@ export function withLedger<T>(change: (ledger: Ledger) => Promise<T>): Promise<T
 
 export async function unschedule(ledger: Ledger, key: string): Promise<void> {
   await tray.alarms?.cancel(key);
-  ledger.scheduled = ledger.scheduled.filter(other => other !== key);
+  delete ledger.alarms[key];
 }
 
 export function forgetNotices(): Promise<void> {

@@ -1,10 +1,6 @@
-import { addDays, SCHEDULE, type Day, type Home } from '@portal/contract';
+import { type Home, type PlannedReminder, plannedReminders, SCHEDULE } from '@portal/contract';
 
-export interface Reminder {
-  /** The same as the `reminderKey` of the server's notice for this step. */
-  key: string;
-  dueDate: Day;
-  daysBefore: number;
+export interface TimedReminder extends PlannedReminder {
   time: number;
 }
 
@@ -14,20 +10,11 @@ const MAX_REMINDERS = 48;
 /** Notifee refuses a time that has passed by the moment it is handed over. */
 const LEAD_MS = 5_000;
 
-/** The reminders still to come, earliest first, each at the reminder hour of the branch. */
-export function planReminders(home: Home, now: number): Reminder[] {
-  if (!home.customer.remindersOn || home.balance <= 0 || home.unsettledPayments.length) return [];
+/** The server's own steps that are still to come, each at the reminder hour of the branch. */
+export function planReminders(home: Home, now: number): TimedReminder[] {
   const sinceUtcMidnight = (SCHEDULE.reminderHour * 60 - home.utcOffsetMinutes) * 60_000;
-  return [...new Set(home.openInvoices.map(invoice => invoice.dueDate))]
-    .flatMap(dueDate =>
-      SCHEDULE.reminderDaysBefore.map(daysBefore => ({
-        key: `${dueDate}:${daysBefore}`,
-        dueDate,
-        daysBefore,
-        time: Date.parse(addDays(dueDate, -daysBefore)) + sinceUtcMidnight,
-      })),
-    )
+  return plannedReminders(home)
+    .map(reminder => ({ ...reminder, time: Date.parse(reminder.day) + sinceUtcMidnight }))
     .filter(reminder => reminder.time > now + LEAD_MS)
-    .sort((a, b) => a.time - b.time)
     .slice(0, MAX_REMINDERS);
 }

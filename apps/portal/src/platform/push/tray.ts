@@ -23,8 +23,11 @@ function asText(text: string): string {
 
 async function toNotification({ id, title, body, ...data }: TrayNotice): Promise<Notification> {
   await i18next.loadNamespaces('device');
+  // A channel's sound can never be changed, so the first release's silent one is replaced.
+  await notifee.deleteChannel('account');
   const channelId = await notifee.createChannel({
-    id: 'account',
+    id: 'notices',
+    sound: 'default',
     name: i18next.t('device:noticeChannel'),
     importance: AndroidImportance.HIGH,
   });
@@ -35,6 +38,8 @@ async function toNotification({ id, title, body, ...data }: TrayNotice): Promise
     data,
     android: {
       channelId,
+      // Android 7 has no channels.
+      sound: 'default',
       smallIcon: 'ic_notification',
       color: brand.colour,
       pressAction: { id: 'default' },

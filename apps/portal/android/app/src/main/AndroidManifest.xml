@@ -3,7 +3,7 @@
   <uses-permission android:name="android.permission.CAMERA"/>
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS"/>
 
-  <!-- WorkManager needs these to keep scheduled reminders through sleep and a restart. -->
+  <!-- WorkManager needs these to keep scheduled reminders and the inbox poll through sleep and a restart. -->
   <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE"/>
   <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED"/>
   <uses-permission android:name="android.permission.WAKE_LOCK"/>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CreditApplied } from '../../../components/adjustment-row';
 import { Banner } from '../../../components/banner';
-import { Button } from '../../../components/button';
+import { ButtonRow } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { DetailRow } from '../../../components/detail-row';
 import { Divider, Row } from '../../../components/layout';
@@ -83,12 +83,28 @@ function LinkedPayments({ invoice }: PartProps): ReactNode {
 
 function Download({ invoice: { id, number } }: PartProps): ReactNode {
   const { t } = useTranslation('pay');
-  const { download, busy } = usePdf(
+  const { download, share, busy } = usePdf(
     recordPath('invoices', id, 'pdf'),
     t('file.invoice', { number }),
   );
   return (
-    <Button icon="download" label={t('invoice.download')} busy={Boolean(busy)} onPress={download} />
+    <ButtonRow
+      buttons={[
+        {
+          label: t('invoice.download'),
+          icon: 'download',
+          busy: busy === 'download',
+          onPress: download,
+        },
+        {
+          label: t('receipt.share'),
+          icon: 'share-2',
+          variant: 'secondary',
+          busy: busy === 'share',
+          onPress: share,
+        },
+      ]}
+    />
   );
 }
 

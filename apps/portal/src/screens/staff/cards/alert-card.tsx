@@ -6,8 +6,8 @@ import { ButtonRow } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { DetailRow } from '../../../components/detail-row';
 import { Text } from '../../../components/text';
-import { useAccount } from '../../../hooks/use-account';
 import { useFormat } from '../../../i18n/format';
+import { useIsOwner } from '../admin/owner-only';
 import { useStaffNavigation } from '../routes';
 
 interface AlertCardProps {
@@ -28,7 +28,7 @@ export function AlertCard({ alert, onRemedy, onResolve }: AlertCardProps): React
   const format = useFormat();
   const navigation = useStaffNavigation();
   const { kind, paymentId, expected, remedy } = alert;
-  const allowed = useAccount()?.role === 'owner' || remedy?.action === 'record_refund';
+  const allowed = useIsOwner() || remedy?.action === 'record_refund';
   const takenBack = kind === 'chargeback' || kind === 'outside_refund';
   const goingBack = takenBack || kind === 'refund_unknown';
   const money = (sum: CardAlert['expected']): string | null =>

@@ -6,10 +6,10 @@ import { Card } from '../../../components/card';
 import { ListRow } from '../../../components/list-row';
 import { Pill } from '../../../components/pill';
 import { Text } from '../../../components/text';
-import { useAccount } from '../../../hooks/use-account';
 import { useFormat } from '../../../i18n/format';
 import { cardDeskApi } from '../../../store/card-desk-api';
 import type { Tone } from '../../../theme/palette';
+import { useIsOwner } from '../admin/owner-only';
 import { ReasonDialog } from '../parts/reason-dialog';
 import { RefundDialog, type RefundOffer } from './refund-dialog';
 import { SettleRefundDialog } from './settle-refund-dialog';
@@ -81,7 +81,7 @@ export function RefundsCard({
   detail: CardDetail;
 }): ReactNode {
   const { t } = useTranslation('cardDesk');
-  const owner = useAccount()?.role === 'owner';
+  const owner = useIsOwner();
   const [offer, setOffer] = useState<RefundOffer>();
   if (!room && refunds.length === 0) return null;
 

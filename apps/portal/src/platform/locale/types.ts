@@ -1,0 +1,2 @@
+/** The device's language tags, most wanted first. */
+export type DeviceLocales = () => readonly string[];
