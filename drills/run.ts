@@ -7,6 +7,7 @@ import { backup } from './backup';
 import { badRequests } from './bad-requests';
 import { crash } from './crash';
 import { oversize } from './oversize';
+import { radius } from './radius';
 import { cleanUp, loggedErrors } from './support/processes';
 import type { Options } from './support/server';
 import { twoServers } from './two-servers';
@@ -19,6 +20,7 @@ const DRILLS: Record<string, (options: Options) => Promise<string>> = {
   backup,
   'bad-requests': badRequests,
   oversize,
+  radius,
 };
 
 program

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { ok } from '../apps/server/test/support/portal';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
@@ -32,7 +33,10 @@ test.describe('on a 360 × 640 screen', () => {
       const customer = await portal.addCustomer(await portal.addBranch());
       await arrange(portal, customer);
       await openHome(page, customer);
-      const buttons = button(page, /^(Pay now|Record transfer|Continue|Cancel payment)$/);
+      const buttons = button(
+        page,
+        /^(Pay now|Pay ahead.*|Record transfer|Continue|Cancel payment)$/,
+      );
       await expect(buttons).toHaveText(labels);
       const facts = shows.map(text => page.getByText(text, { exact: true }).first());
       const expectAllInView = async () => {
@@ -64,6 +68,34 @@ test('a status change and an approval appear within 30 seconds, untouched', asyn
   await page.clock.fastForward(20_000);
   await expect(page.getByText('Suspended', { exact: true })).toBeVisible();
   await expect(page.getByTestId('balance')).toHaveText('$0.00');
+});
+
+test('Home leads to the outage, the bank details, a calendar file and all open invoices', async ({
+  page,
+  portal,
+  debtor: { branch, customer },
+}) => {
+  for (let more = 0; more < 6; more++) await portal.addInvoice(customer);
+  ok(await portal.owner.post('/outages', { branchId: branch.id, message: 'A fibre is cut.' }));
+  await openHome(page, customer);
+  const dialog = page.getByRole('dialog');
+  await button(page, /A fibre is cut/).click();
+  await expect(dialog).toContainText('Outage in your area');
+  await expect(dialog.getByRole('button', { name: 'Call +1 555 0100' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await button(page, /^Bank details/).click();
+  await expect(dialog).toContainText('0012 3456 78');
+  await page.keyboard.press('Escape');
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, /^Add due dates/).click(),
+  ]);
+  expect(download.suggestedFilename()).toBe('due-dates.ics');
+  expect(readFileSync(await download.path(), 'utf8')).toContain('DTSTART;VALUE=DATE:20270128');
+
+  await button(page, '1 more in History').click();
+  await expect(page.getByRole('tab', { name: 'Invoices', selected: true })).toBeVisible();
 });
 
 test.describe('with polling held', () => {

@@ -95,7 +95,7 @@ test("an edit keeps a colleague's change, and asks before it is dropped", async 
 
 test('reconnecting shows its charge first', async ({ page, portal }) => {
   const { id } = await portal.addNewCustomer(await portal.addBranch());
-  await portal.owner.patch(`/customers/${id}`, { serviceStatus: 'cut_off' });
+  await portal.owner.patch(`/customers/${id}`, { serviceStatus: 'cut_off', statusCause: 'unpaid' });
   await portal.setClock('2027-02-14T15:00:00Z');
   await openStaff(page, portal.owner);
   await button(page, /^To reconnect 1/).click();

@@ -1,11 +1,14 @@
-import { addDays, type Home, type PaymentSummary } from '@portal/contract';
+import { addDays, type Home, type OutageNews, toInstant } from '@portal/contract';
 import fc from 'fast-check';
 import { branchToday } from '../../src/hooks/use-home';
 import {
   countdownOf,
+  outageStage,
   paymentNewsOf,
   reconnectionStep,
 } from '../../src/screens/customer/home/standing';
+
+type Payment = Home['recentPayments'][number];
 
 const DAY = 86_400_000;
 
@@ -22,14 +25,14 @@ const home = (changes: Partial<Home> = {}) =>
     ...changes,
   }) as Home;
 
-const payment = (changes: Partial<PaymentSummary>) =>
+const payment = (changes: Partial<Payment>) =>
   ({
     amount: 2500,
     createdAt: '2027-03-12T12:00:00.000Z',
     reversedAt: null,
     failureReason: null,
     ...changes,
-  }) as PaymentSummary;
+  }) as Payment;
 
 it("turns the day at the branch's midnight, whatever the device's clock reads", () => {
   const turns = fc.property(fc.integer({ min: 0, max: 4e12 }), fc.nat(400), (fetchedAt, days) => {
@@ -56,23 +59,37 @@ it.each([
   expect(countdownOf(home(changes))).toEqual(countdown);
 });
 
-it('asks for money until what is on its way covers the balance', () => {
-  const waiting = (amount: number) => home({ unsettledPayments: [payment({ amount })] });
-  expect(reconnectionStep(waiting(2499))).toBe('pay');
-  expect(reconnectionStep(waiting(2500))).toBe('confirm');
-  expect(reconnectionStep(home({ balance: 0 }))).toBe('staff');
+it('asks for the arrears until what is on its way covers them, and promises only those who were off for them', () => {
+  const step = (changes: Partial<Home>) =>
+    reconnectionStep(home({ statusCause: 'unpaid', balance: 5000, arrears: 2500, ...changes }));
+  expect(step({ unsettledPayments: [payment({ amount: 2499 })] })).toBe('pay');
+  expect(step({ unsettledPayments: [payment({ amount: 2500 })] })).toBe('confirm');
+  expect(step({ arrears: 0 })).toBe('staff');
+  expect(step({ arrears: 0, statusCause: 'left' })).toBe('left');
+  expect(step({ statusCause: null })).toBe('ask');
 });
 
-it('mentions a setback only while it is the latest payment, recent and still unpaid', () => {
-  const kinds = (recent: Partial<PaymentSummary>[], balance = 2500) =>
+it('mentions a setback only while it is the latest news, recent and still unpaid', () => {
+  const kinds = (recent: Partial<Payment>[], balance = 2500) =>
     paymentNewsOf(home({ balance, recentPayments: recent.map(payment) })).map(news => news.kind);
-  expect(kinds([{ status: 'rejected' }])).toEqual(['rejected']);
-  expect(kinds([{ status: 'failed', failureReason: 'declined' }])).toEqual(['failed']);
-  expect(kinds([{ status: 'approved', reversedAt: '2027-03-13T12:00:00.000Z' }])).toEqual([
-    'reversed',
-  ]);
-  expect(kinds([{ status: 'failed', failureReason: 'cancelled' }])).toEqual([]);
-  expect(kinds([{ status: 'rejected' }], 0)).toEqual([]);
-  expect(kinds([{ status: 'approved' }, { status: 'rejected' }])).toEqual([]);
-  expect(kinds([{ status: 'rejected', createdAt: '2027-02-01T12:00:00.000Z' }])).toEqual([]);
+  const [longAgo, yesterday] = ['2027-02-01T12:00:00.000Z', '2027-03-13T12:00:00.000Z'] as const;
+  expect(kinds([{ label: 'rejected' }])).toEqual(['rejected']);
+  expect(kinds([{ label: 'failed' }])).toEqual(['failed']);
+  expect(kinds([{ label: 'reversed', reversedAt: yesterday }])).toEqual(['reversed']);
+  expect(kinds([{ label: 'cancelled' }])).toEqual([]);
+  expect(kinds([{ label: 'rejected' }], 0)).toEqual([]);
+  expect(kinds([{ label: 'approved' }, { label: 'rejected' }])).toEqual([]);
+  expect(kinds([{ label: 'rejected', createdAt: longAgo, reviewedAt: longAgo }])).toEqual([]);
+  expect(
+    kinds([
+      { label: 'approved' },
+      { label: 'rejected', createdAt: longAgo, reviewedAt: yesterday },
+    ]),
+  ).toEqual(['rejected']);
+});
+
+it('moves planned work on to an outage, and past its expected end, with no reply from the server', () => {
+  const outage = { startsAt: toInstant(DAY), expectedEnd: toInstant(2 * DAY) } as OutageNews;
+  const stages = [DAY - 1, DAY, 2 * DAY + 1].map(now => outageStage(outage, now));
+  expect(stages).toEqual(['planned', 'ongoing', 'overrun']);
 });

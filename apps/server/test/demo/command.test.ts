@@ -42,7 +42,7 @@ test('the demo outlives an interrupted seeding and a restart on another port', a
     CARD_PROCESSOR: join(cwd, 'live-processor.js'),
   });
   expect(readdirSync(cwd)).toEqual(['demo-data']);
-  expect(first.customers).toHaveLength(20);
+  expect(first.customers).toHaveLength(28);
   for (const details of first.customers) await first.signIn('/auth/customer', details);
   const admin = await first.signIn('/auth/staff', first.staff[1]);
   const [processing] = (await admin.read('/payments?status=processing')).items;

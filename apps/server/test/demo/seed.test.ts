@@ -1,4 +1,4 @@
-import type { Home } from '@portal/contract';
+import { daysBetween, type Home } from '@portal/contract';
 import { expect, test } from 'vitest';
 import { OWNER } from '../../src/demo/provider';
 import { seedDemo } from '../../src/demo/seed';
@@ -17,7 +17,7 @@ const STATES: Record<string, (home: Home) => unknown> = {
   'in credit': home => home.balance < 0,
   'part paid': home => home.balance === 1500,
   'due today': home => home.daysUntilDue === 0,
-  'late, with several invoices': home => home.overdue && home.openInvoices.length > 1,
+  'late, with the next invoice coming': home => home.arrears === 2500 && home.balance === 5000,
   'a transfer under review': underReview,
   'a transfer flagged as a duplicate': underReview,
   'a transfer whose picture shows less': underReview,
@@ -27,8 +27,18 @@ const STATES: Record<string, (home: Home) => unknown> = {
   'a card declined': home => home.recentPayments[0]?.failureReason === 'declined',
   suspended: home => suspended(home) && home.overdue,
   'suspended, with a transfer under review': home => suspended(home) && underReview(home),
-  'suspended, paid and waiting to be reconnected': home => suspended(home) && home.balance === 0,
+  'suspended, paid and waiting to be reconnected': home =>
+    suspended(home) && home.arrears === 0 && home.balance > 0,
   'cut off': home => home.serviceStatus === 'cut_off' && home.openInvoices.length === 2,
+  'paid months ahead': home => daysBetween(home.today, home.paidThrough!) > 180,
+  'an outage': home => home.outage!.startsAt <= home.serverTime,
+  'planned work': home => home.outage!.startsAt > home.serverTime,
+  'late, with a promise to pay': home => home.overdue,
+  'late, with a tiny debt': home => home.arrears === 100,
+  'suspended on request': home => suspended(home) && home.statusCause === 'on_request',
+  'has left, and is in credit for the unused days': home =>
+    home.statusCause === 'left' && home.balance < 0,
+  'not yet installed': home => home.statusCause === 'not_installed',
   'must choose a PIN': home => home.recentPayments.length === 0,
   'due soon, in pesos, with no card': home =>
     dueSoon(home) && home.currency === 'CLP' && !home.cardAvailable,
@@ -47,12 +57,17 @@ test.each(['2027-01-28T03:30:00.000Z', '2027-03-31T20:00:00.000Z'] as const)(
 
     const owner = client(url, ok(await stranger.post('/auth/staff', OWNER)).token);
     expect(signIns.map(({ shows }) => shows)).toEqual(Object.keys(STATES));
+    ctx.clock.heldAt = now;
     for (const { id, shows } of signIns)
       expect(STATES[shows]!(await readHome(ctx, id)), shows).toBeTruthy();
 
     const queue = (await owner.read('/payments?status=pending')).items;
     const flagged = queue.filter((payment: any) => payment.possibleDuplicate);
     expect(flagged.map((payment: any) => payment.bankReference)).toEqual(['TRX-804211']);
+    const { items } = await owner.read('/worklist');
+    expect(new Set(items.flatMap((row: any) => row.holds))).toEqual(
+      new Set(['transfer', 'promise', 'tiny_debt']),
+    );
     const dashboard = await owner.read('/dashboard');
     expect(dashboard).toMatchObject({ pendingPayments: 5, awaitingReconnection: 1 });
     expect(dashboard.todayCollections).toContainEqual(expect.objectContaining({ amount: 6000 }));

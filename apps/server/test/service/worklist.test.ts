@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { checkBooks } from '../../src/operations/check-books';
+import { statementOf, uploadForm } from '../access/world';
 import { ok } from '../support/client';
 import { idsOf, noticesOf, useOffice } from './support';
 
@@ -20,9 +21,18 @@ test('the worklist shows arrears alone, the longest late first, with each reason
   await addDebtor({ name: 'Old promise', promisedDate: '2026-12-05' });
   await credit(await addDebtor({ name: 'Tiny' }), 2251);
   await portal.addInvoice(await portal.addNewCustomer(branch, { name: 'Not late' }));
+  const { id, code } = await addDebtor({ name: 'Deposit' });
+  const file = statementOf(`TRANSFER ${code}`);
+  ok(await owner.post('/statements', uploadForm({ branchId: branch.id, file })));
+  expect((await owner.read(`/customers/${id}/standing`)).holds).toEqual(['deposit']);
+  const unseen = await owner.post('/customers/status', {
+    customerIds: [id],
+    serviceStatus: 'suspended',
+  });
+  expect(ok(unseen).skipped).toMatchObject([{ reason: 'deposit' }]);
 
   const { items, total } = await owner.read('/worklist');
-  expect(total).toBe(7);
+  expect(total).toBe(8);
   expect(items[0]).toMatchObject({
     name: 'Plain',
     phone: '555 0111',
@@ -38,6 +48,7 @@ test('the worklist shows arrears alone, the longest late first, with each reason
     'Broken promise': [],
     'Old promise': [],
     Tiny: ['tiny_debt'],
+    Deposit: ['deposit'],
   });
   expect(byName(items, 'promisedDate')).toMatchObject({
     'Broken promise': '2027-01-05',

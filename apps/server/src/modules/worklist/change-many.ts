@@ -18,6 +18,7 @@ import { slicesOf } from '../../runtime/pace';
 import { auditAsOne } from '../audit/record';
 import { lockBranch } from '../branches/lock';
 import { inScope, type Scope, type StaffCaller } from '../caller';
+import { customersWithLikelyDeposit } from '../deposits/suggest';
 import { BILLABLE, type Billable } from '../invoices/cycles';
 import { previewCutOff, previewReconnection } from '../invoices/stop-and-resume';
 import { changeStatuses, type NewStatus, statedCause } from '../service/change-status';
@@ -113,11 +114,14 @@ export async function changeMany(
   { customerIds, listed = [], ...request }: z.output<typeof statusChangeRequest>,
 ): Promise<StatusChange> {
   const customers = await findAll(ctx.db, staff.scope, customerIds);
+  const change = { ...request, statusCause: statedCause(request) ?? 'unpaid' };
+  const forDebt = change.serviceStatus !== 'active' && change.statusCause === 'unpaid';
+  const branchIds = [...new Set(customers.map(customer => customer.branchId))];
   const order: Order = {
     staff,
-    change: { ...request, statusCause: statedCause(request) ?? 'unpaid' },
+    change,
     listed: new Map(listed.map(row => [row.id, row])),
-    withDeposit: new Set(),
+    withDeposit: await customersWithLikelyDeposit(ctx.db, forDebt ? branchIds : []),
   };
 
   const bulkId = newId();

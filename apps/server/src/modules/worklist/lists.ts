@@ -14,6 +14,7 @@ import { branchesToday } from '../branches/queries';
 import type { Scope } from '../caller';
 import { awaitsReconnection } from '../customers/arrears';
 import { customerRow } from '../customers/row';
+import { customersWithLikelyDeposit } from '../deposits/suggest';
 import { worklistRows } from './rows';
 
 const LISTS: Record<WorklistKind, (today: Day) => Expression<SqlBool>> = {
@@ -43,7 +44,10 @@ export async function readWorklist(
     const where = LISTS[list](branch.today);
     const count = await countOf(db, branch.id, where);
     if (count === 0) continue;
-    const withDeposit = new Set<string>();
+    const withDeposit = await customersWithLikelyDeposit(
+      db,
+      list === 'reconnect' ? [] : [branch.id],
+    );
     items.push(...(await worklistRows(db, { branch, where, limit: WORKLIST_SIZE, withDeposit })));
     total += count;
   }
@@ -57,9 +61,11 @@ export async function readStanding(
   scope: Scope,
   id: string,
 ): Promise<WorklistRow> {
-  const { branchId } = await customerRow(db, scope, id);
+  const { branchId, oldestDueDate } = await customerRow(db, scope, id);
   const branch = found((await branchesToday(db, [branchId], clock.now()))[0]);
-  const withDeposit = new Set<string>();
+  // Reading deposits is slow, and only matters to someone who is late.
+  const late = oldestDueDate !== null && oldestDueDate < branch.today;
+  const withDeposit = await customersWithLikelyDeposit(db, late ? [branchId] : []);
   const where = sql<SqlBool>`customers.id = ${id}`;
   return found((await worklistRows(db, { branch, where, limit: 1, withDeposit }))[0]);
 }

@@ -22,9 +22,15 @@ function WhyOff({ home, status }: { home: Home; status: 'suspended' | 'cut_off' 
   const format = useFormat();
   const { statusSince, today } = home;
   const step = reconnectionStep(home);
-  const day = format.day(statusSince, statusSince.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full');
+  const day = format.day(
+    statusSince,
+    statusSince.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full',
+  );
   return (
-    <Text variant="label" tone={step === 'pay' ? (status === 'cut_off' ? 'bad' : 'warning') : 'text'}>
+    <Text
+      variant="label"
+      tone={step === 'pay' ? (status === 'cut_off' ? 'bad' : 'warning') : 'text'}
+    >
       {step !== 'not_installed' && `${t(`service.since.${status}`, { day })} `}
       {t(`service.step.${step}`, { amount: format.money(home.arrears, home) })}
     </Text>
@@ -66,7 +72,7 @@ export function ServiceCard({ home, fetchedAt, spacing }: ServiceCardProps): Rea
           <DetailRow label={t('service.price')} value={price} />
         </>
       )}
-      {!active && phone ? (
+      {!active && phone && !(tight && outage) ? (
         <DetailRow label={t('service.phone')}>
           <Touchable
             aria-label={t('service.call', { phone })}
