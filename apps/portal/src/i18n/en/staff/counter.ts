@@ -84,6 +84,7 @@ export default {
     title: 'Reverse this payment?',
     effect:
       'The {{amount}} is taken back from {{name}}: the invoices that it paid reopen, and its receipt becomes void. The customer is told why. This cannot be undone.',
+    onlyThisPart: 'Other customers keep their parts of this payment until those are reversed too.',
     notARefund: 'No money goes back to the card.',
     submit: 'Reverse {{amount}}',
     done: 'Payment reversed',

@@ -92,6 +92,8 @@ export default {
     title: '¿Revertir este pago?',
     effect:
       'Se le retiran {{amount}} a {{name}}: las facturas que pagó se reabren y su recibo queda anulado. El cliente verá el motivo. No se puede deshacer.',
+    onlyThisPart:
+      'Los otros clientes conservan su parte de este pago hasta que también se revierta.',
     notARefund: 'No se devuelve dinero a la tarjeta.',
     submit: 'Revertir {{amount}}',
     done: 'Pago revertido',

@@ -6,7 +6,7 @@ import { counterApi } from '../../../store/counter-api';
 import { ReasonDialog } from '../parts/reason-dialog';
 
 export interface CorrectionProps {
-  payment: Pick<PaymentDetail, 'id' | 'method'>;
+  payment: Pick<PaymentDetail, 'id' | 'method'> & Partial<Pick<PaymentDetail, 'splitId'>>;
   /** The payment's amount and customer, in words. */
   facts: { amount: string; name: string | undefined };
   onClose: () => void;
@@ -17,13 +17,17 @@ export function ReverseDialog(props: CorrectionProps & { reason?: string }): Rea
   const { payment, facts, ...dialog } = props;
   const { t } = useTranslation('staff');
   const [reverse] = counterApi.useReversePaymentMutation();
-  const effect = t('reverse.effect', facts);
+  const effects = [
+    t('reverse.effect', facts),
+    payment.method === 'card' && t('reverse.notARefund'),
+    payment.splitId && t('reverse.onlyThisPart'),
+  ];
   return (
     <ReasonDialog
       danger
       {...dialog}
       title={t('reverse.title')}
-      message={payment.method === 'card' ? `${effect} ${t('reverse.notARefund')}` : effect}
+      message={effects.filter(Boolean).join(' ')}
       submitLabel={t('reverse.submit', facts)}
       send={reason =>
         reverse({ id: payment.id, reason })
