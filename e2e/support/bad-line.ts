@@ -16,7 +16,7 @@ export const test = base.extend<{ line: BadLine }>({
     const line: BadLine = { url: '', cut: null, sizes: [] };
     const proxy = createServer((incoming, outgoing) => {
       const { method, headers, url = '' } = incoming;
-      const paying = method === 'POST' && url.startsWith('/api/payments/');
+      const paying = method === 'POST' && /^\/api\/(payments\/(?!read-proof)|proofs)/.test(url);
       const cut = paying ? line.cut : null;
       if (paying) line.sizes.push(Number(headers['content-length']));
       const onward = request(portal.url + url, { method, headers, agent: false }, reply => {

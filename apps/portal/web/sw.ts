@@ -1,5 +1,6 @@
 // The service worker. Each release has a cache of its own. A new one takes over as soon as it is
 // complete, and the ones before it stay, so a tab that is still open can load the rest of its code.
+import { SHARE_TARGET } from '../src/config/share-target';
 
 interface WorkerEvent {
   request: Request;
@@ -35,7 +36,9 @@ async function install(): Promise<void> {
 }
 
 async function activate(): Promise<void> {
-  const others = (await caches.keys()).filter(name => name !== release);
+  const others = (await caches.keys()).filter(
+    name => name !== release && name !== SHARE_TARGET.cache,
+  );
   await Promise.all(others.slice(0, 1 - RELEASES_KEPT).map(name => caches.delete(name)));
   await self.clients.claim();
 }
@@ -54,17 +57,28 @@ async function cachedOrFetched(
   return reply;
 }
 
+/** Keeps a file that another app shared, for the transfer form to take after any sign-in. */
+async function receiveShare(request: Request): Promise<Response> {
+  const { action, field, cache, timeHeader } = SHARE_TARGET;
+  // React Native's types for FormData lack the browser's `get`.
+  const file = ((await request.formData()) as unknown as Map<string, unknown>).get(field);
+  const headers = { [timeHeader]: String(Date.now()) };
+  if (file instanceof File)
+    await (await caches.open(cache)).put(action, new Response(file, { headers }));
+  return Response.redirect('/transfer', 303);
+}
+
 self.importScripts('/notice-click.js');
 self.addEventListener('install', event => event.waitUntil(install()));
 self.addEventListener('activate', event => event.waitUntil(activate()));
 self.addEventListener('fetch', event => {
   const { request } = event;
   const { pathname } = new URL(request.url);
+  if (request.method === 'POST' && pathname === SHARE_TARGET.action)
+    event.respondWith(receiveShare(request));
   if (request.method !== 'GET') return;
   if (request.mode === 'navigate' && APP_PAGE.test(pathname))
     event.respondWith(cachedOrFetched(request, '/', release));
   else if (pathname.startsWith('/assets/'))
     event.respondWith(cachedOrFetched(request, request.url));
 });
-
-export {};

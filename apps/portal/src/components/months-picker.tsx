@@ -19,8 +19,8 @@ interface MonthsPickerProps {
   ahead: BillingChange | undefined;
   value: number;
   onChange: (months: number) => void;
-  /** 1 when nothing else is being paid. */
-  least?: 0 | 1;
+  /** At least 1 when nothing else is being paid. */
+  least?: number;
   error?: string;
   disabled?: boolean;
 }

@@ -1,21 +1,33 @@
+import type { Home, ProofField } from '@portal/contract';
 import { photoStore } from '../platform/photo/store';
 import { randomId } from '../platform/random-id';
 import {
   draftChanged,
   draftEdited,
+  draftNoted,
+  type DraftNotes,
   type TransferDraft,
   type TransferEntries,
 } from '../store/transfer-draft';
 import { useAppDispatch, useAppSelector } from './use-store';
 
-export function newDraft(customerId: string, entries: TransferEntries): TransferDraft {
-  return { customerId, entries, idempotencyKey: randomId(), sent: false, rejection: null };
+export function newDraft(home: Home, entries: TransferEntries, typed: ProofField[]): TransferDraft {
+  return {
+    customerId: home.customer.id,
+    entries,
+    typed,
+    knownPayments: home.recentPayments.map(payment => payment.id),
+    idempotencyKey: randomId(),
+    sent: false,
+    rejection: null,
+  };
 }
 
 interface DraftHandle {
   saved: TransferDraft | null;
   replace: (draft: TransferDraft | null) => void;
-  edit: (start: TransferDraft, changes: Partial<TransferEntries>) => void;
+  edit: (start: TransferDraft, changes: Partial<TransferEntries>, typed?: ProofField) => void;
+  note: (notes: DraftNotes) => void;
 }
 
 /** The saved transfer draft. A photo that a change leaves behind is removed from the device. */
@@ -32,6 +44,7 @@ export function useTransferDraft(): DraftHandle {
   return {
     saved: useAppSelector(state => state.transferDraft),
     replace: draft => apply(draftChanged(draft)),
-    edit: (start, changes) => apply(draftEdited({ start, changes })),
+    edit: (start, changes, typed) => apply(draftEdited({ start, changes, typed })),
+    note: notes => void dispatch(draftNoted(notes)),
   };
 }

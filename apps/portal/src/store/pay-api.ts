@@ -8,6 +8,7 @@ import type {
   Receipt,
 } from '@portal/contract';
 import { api, pagedQuery } from './api';
+import { MULTIPART } from './proofs-api';
 
 interface Keyed {
   idempotencyKey: string;
@@ -60,8 +61,7 @@ export const payApi = api.injectEndpoints({
         url: '/payments/transfer',
         method: 'POST',
         data: form,
-        // Without this, axios on a phone labels the form as URL-encoded. A browser replaces it.
-        headers: { 'Idempotency-Key': idempotencyKey, 'Content-Type': 'multipart/form-data' },
+        headers: { 'Idempotency-Key': idempotencyKey, ...MULTIPART },
         onProgress,
       }),
       // A refusal often means that the balance or an invoice has changed meanwhile.

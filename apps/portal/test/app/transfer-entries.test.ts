@@ -2,10 +2,11 @@ import type { Home } from '@portal/contract';
 import fc from 'fast-check';
 import { wouldPayTwice } from '../../src/screens/customer/amounts';
 import {
+  type Payable,
   problemsOf,
   typedAmount,
   usualEntries,
-  withTicks,
+  withChoice,
 } from '../../src/screens/customer/transfer/entries';
 
 const SEEDED = { seed: 20270106 };
@@ -42,7 +43,7 @@ test('after any ticking, the amount is what remains on the ticked invoices', () 
     fc.property(homes, tickings, (home, steps) => {
       let entries = usualEntries(home);
       for (const ids of steps) {
-        entries = { ...entries, ...withTicks(entries, ids, home) };
+        entries = { ...entries, ...withChoice(entries, { invoiceIds: ids }, home) };
         const ticked = ids.map(id => home.openInvoices[Number(id)]?.remaining ?? 0);
         expect(typedAmount(entries, home) ?? 0).toBe(sum(ticked));
       }
@@ -51,9 +52,26 @@ test('after any ticking, the amount is what remains on the ticked invoices', () 
   );
 });
 
+test('with nothing owed, the form opens on the first month that credit does not cover', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 1e8 }), fc.nat(11), fc.nat(), (price, covered, rest) => {
+      const ahead = { charges: Array(12).fill({ amount: price }) } as Payable['ahead'];
+      const home = { ...homeOwing([]), balance: -(covered * price + (rest % price)), ahead };
+      const entries = usualEntries(home);
+      expect([entries.monthsAhead, typedAmount(entries, home)]).toEqual([
+        covered + 1,
+        price - (rest % price),
+      ]);
+      expect(problemsOf(entries, home, String).amount).toBeUndefined();
+    }),
+    SEEDED,
+  );
+});
+
 test('an amount that the customer typed outlasts a tick', () => {
   const home = homeOwing([2500, 6000]);
-  expect(withTicks({ ...usualEntries(home), amount: '30,5' }, ['0'], home).amount).toBe('30,5');
+  const typed = { ...usualEntries(home), amount: '30,5' };
+  expect(withChoice(typed, { invoiceIds: ['0'] }, home)).toEqual({ invoiceIds: ['0'] });
 });
 
 test.each([

@@ -24,6 +24,7 @@ jest.mock('expo-background-task', () => require('./background'));
 jest.mock('expo-task-manager', () => require('./background'));
 jest.mock('expo-file-system', () => require('./disk'));
 jest.mock('expo-image-manipulator', () => require('./image-manipulator'));
+jest.mock('expo-sharing', () => require('./sharing'));
 jest.mock('react-native-vision-camera', () => require('./camera'));
 jest.mock('react-native-webview', () => require('./webview'));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./modal'));

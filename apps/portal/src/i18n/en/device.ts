@@ -4,8 +4,9 @@ export default {
     blocked:
       "The camera is turned off for this app. Choose a photo from the gallery, or allow it in the phone's settings.",
     no_camera: 'This device has no camera. Choose a photo from the gallery instead.',
-    unreadable: 'This photo could not be read. Take it again, or choose a JPEG or PNG.',
-    too_large: 'This photo is too large. Crop it to the receipt and try again.',
+    unreadable:
+      'This photo could not be read. Take it again, or choose a screenshot or a PDF with no password.',
+    too_large: 'This file is too large. Take a screenshot of the receipt alone and try again.',
     failed: 'The photo could not be added. Try again, or choose another from the gallery.',
   },
   camera: { hint: 'Fit the whole receipt in the picture', shoot: 'Take photo' },

@@ -16,6 +16,7 @@ export default {
     saving: 'Saving…',
     sentAway: 'Your transfer was sent.',
     unsentAway: 'Your transfer was not confirmed. Open Record transfer to finish it.',
+    ahead: 'You owe nothing. You can pay the coming months ahead.',
     paidUp: 'You are paid up',
   },
   bank: {
@@ -40,8 +41,8 @@ export default {
   },
   photo: {
     title: 'Receipt photo',
-    hint: 'A photo or a screenshot',
-    dropHint: 'Or drop or paste one here',
+    hint: 'A screenshot, a photo or a PDF. We read the details for you.',
+    dropHint: 'Choose, drop or paste a screenshot, a photo or a PDF. We read the details for you.',
     dropNow: 'Drop it to attach it',
     preparing: 'Preparing…',
     ready: 'Ready · {{size}} kB',
@@ -49,6 +50,7 @@ export default {
     retake: 'Retake',
     gallery: 'Gallery',
     choose: 'Choose photo',
+    pdf: 'PDF',
     chooseAnother: 'Choose another',
     settings: 'Open settings',
     gone: 'The photo is no longer on this device. Add it again.',
@@ -57,8 +59,10 @@ export default {
     reload: 'The photo did not load. Try again',
   },
   draft: {
+    outlived: 'What your earlier draft was for is no longer owed, so this form starts afresh.',
     resumed: 'We kept what you entered last time.',
-    rejected: 'Correct this and send it again. It was rejected because: {{reason}}',
+    rejected:
+      'Add a new photo, correct the details and send it again. It was rejected because: {{reason}}',
     discard: 'Discard this draft',
     discardTitle: 'Discard this draft?',
     discardMessage: 'What you typed and the photo will be removed from this device.',
@@ -68,10 +72,27 @@ export default {
     replace: 'Replace',
     keep: 'Open my draft',
   },
+  correction: {
+    sent: 'This transfer was corrected and sent again.',
+    open: 'See the correction',
+    samePhoto: 'Use the same photo again',
+  },
   received: {
-    title: 'We already have this transfer',
-    message:
-      '{{amount}} with reference {{reference}} reached us on {{when}}, before the connection dropped. Anything you changed after sending it is not included.',
+    arrived: {
+      title: 'We already have this transfer',
+      message:
+        '{{amount}} with reference {{reference}} reached us on {{when}}, before the connection dropped. Anything you changed after sending it is not included.',
+    },
+    rejected: {
+      title: 'This transfer was rejected',
+      message:
+        '{{amount}} with reference {{reference}} reached us on {{when}}, and was rejected. Reason: {{reason}}',
+    },
+    reversed: {
+      title: 'This payment was reversed',
+      message:
+        '{{amount}} with reference {{reference}} reached us on {{when}}, but it no longer counts. Open the payment to see why.',
+    },
     open: 'See the payment',
     another: 'Record another transfer',
   },

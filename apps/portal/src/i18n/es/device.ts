@@ -7,8 +7,10 @@ export default {
     blocked:
       'La cámara está desactivada para esta app. Elige una foto de la galería o actívala en los ajustes del teléfono.',
     no_camera: 'Este dispositivo no tiene cámara. Elige una foto de la galería.',
-    unreadable: 'No se pudo leer esta foto. Tómala de nuevo o elige un JPEG o PNG.',
-    too_large: 'Esta foto es demasiado grande. Recórtala al comprobante e inténtalo de nuevo.',
+    unreadable:
+      'No se pudo leer esta foto. Tómala de nuevo o elige una captura o un PDF sin contraseña.',
+    too_large:
+      'Este archivo es demasiado grande. Haz una captura solo del comprobante e inténtalo de nuevo.',
     failed: 'No se pudo añadir la foto. Inténtalo de nuevo o elige otra de la galería.',
   },
   camera: { hint: 'Encuadra todo el comprobante', shoot: 'Tomar foto' },

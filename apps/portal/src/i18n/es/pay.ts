@@ -19,6 +19,7 @@ export default {
     saving: 'Guardando…',
     sentAway: 'Tu transferencia se envió.',
     unsentAway: 'Tu transferencia no quedó confirmada. Abre Registrar transferencia para terminar.',
+    ahead: 'No debes nada. Puedes pagar por adelantado los próximos meses.',
     paidUp: 'Estás al día',
   },
   bank: {
@@ -43,8 +44,8 @@ export default {
   },
   photo: {
     title: 'Foto del comprobante',
-    hint: 'Una foto o una captura',
-    dropHint: 'O arrástrala o pégala aquí',
+    hint: 'Una captura, una foto o un PDF. Leemos los datos por ti.',
+    dropHint: 'Elige, arrastra o pega una captura, una foto o un PDF. Leemos los datos por ti.',
     dropNow: 'Suéltala para adjuntarla',
     preparing: 'Preparando…',
     ready: 'Lista · {{size}} kB',
@@ -52,6 +53,7 @@ export default {
     retake: 'Repetir',
     gallery: 'Galería',
     choose: 'Elegir foto',
+    pdf: 'PDF',
     chooseAnother: 'Elegir otra',
     settings: 'Abrir ajustes',
     gone: 'La foto ya no está en este dispositivo. Añádela de nuevo.',
@@ -60,8 +62,11 @@ export default {
     reload: 'La foto no se cargó. Reintentar',
   },
   draft: {
+    outlived:
+      'Ya no debes lo que ibas a pagar con tu borrador, así que el formulario empieza de nuevo.',
     resumed: 'Guardamos lo que escribiste la última vez.',
-    rejected: 'Corrígela y envíala de nuevo. Se rechazó por este motivo: {{reason}}',
+    rejected:
+      'Añade una foto nueva, corrige los datos y envíala de nuevo. Se rechazó por este motivo: {{reason}}',
     discard: 'Descartar este borrador',
     discardTitle: '¿Descartar este borrador?',
     discardMessage: 'Lo que escribiste y la foto se borrarán de este dispositivo.',
@@ -71,10 +76,27 @@ export default {
     replace: 'Reemplazar',
     keep: 'Abrir mi borrador',
   },
+  correction: {
+    sent: 'Esta transferencia se corrigió y se envió de nuevo.',
+    open: 'Ver la corrección',
+    samePhoto: 'Usar la misma foto otra vez',
+  },
   received: {
-    title: 'Ya tenemos esta transferencia',
-    message:
-      'Recibimos {{amount}} con la referencia {{reference}} el {{when}}, antes de que se cortara la conexión. No incluye lo que cambiaste después de enviarla.',
+    arrived: {
+      title: 'Ya tenemos esta transferencia',
+      message:
+        'Recibimos {{amount}} con la referencia {{reference}} el {{when}}, antes de que se cortara la conexión. No incluye lo que cambiaste después de enviarla.',
+    },
+    rejected: {
+      title: 'Esta transferencia fue rechazada',
+      message:
+        'Recibimos {{amount}} con la referencia {{reference}} el {{when}}, y se rechazó. Motivo: {{reason}}',
+    },
+    reversed: {
+      title: 'Este pago fue revertido',
+      message:
+        'Recibimos {{amount}} con la referencia {{reference}} el {{when}}, pero ya no cuenta. Abre el pago para ver el motivo.',
+    },
     open: 'Ver el pago',
     another: 'Registrar otra transferencia',
   },

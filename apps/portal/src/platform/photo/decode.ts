@@ -1,5 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { readPdf } from './pdf-bytes';
+import { drawFirstPage } from '../pdf/drawer';
 import type { DecodeImage, Size } from './types';
 
 async function render(source: string | ImageRef, sizes: Size[] = []): Promise<ImageRef> {
@@ -19,8 +21,9 @@ function halvings(from: Size, to: Size): Size[] {
 }
 
 /** The library applies the EXIF orientation as it loads, and writes no metadata. */
-export const decodeImage: DecodeImage = async uri => {
-  const image = await render(uri);
+export const decodeImage: DecodeImage = async ({ uri, type }) => {
+  const pdf = type === 'application/pdf';
+  const image = await render(pdf ? await drawFirstPage(await readPdf(new File(uri))) : uri);
   return {
     width: image.width,
     height: image.height,

@@ -4,20 +4,23 @@ import { fileCache } from '../files/cache';
 import type { LoadBytes } from '../files/types';
 import { compress } from './budget';
 import { decodeImage } from './decode';
-import { openGallery, watchDrops } from './sources';
+import { PdfTooLarge } from './pdf-bytes';
+import { openDocuments, openGallery, watchDrops } from './sources';
 import { photoStore } from './store';
 import type { Original, OriginalOutcome, Photo, PhotoOutcome } from './types';
 
-async function convert(uri: string) {
-  const image = await decodeImage(uri);
+async function convert(original: Original) {
+  const image = await decodeImage(original);
   return compress(image).finally(image.release);
 }
 
 async function prepare(original: Original): Promise<PhotoOutcome> {
-  const converted = await convert(original.uri).catch(() => null);
+  const converted = await convert(original).catch((error: unknown) =>
+    error instanceof PdfTooLarge ? ('too_large' as const) : ('unreadable' as const),
+  );
   try {
     original.release();
-    if (!converted) return { status: 'unreadable' };
+    if (typeof converted === 'string') return { status: converted };
     const { jpeg, width, height } = converted;
     if (jpeg.byteLength > LIMITS.photoBytes) return { status: 'too_large' };
     const id = await photoStore.save(jpeg);
@@ -41,6 +44,10 @@ export async function photoFrom(
 export function pickPhoto(onPreparing?: () => void): Promise<PhotoOutcome> {
   return photoFrom(openGallery(), onPreparing);
 }
+
+/** Null where `pickPhoto` offers PDFs as well. */
+export const pickPdf: typeof pickPhoto | null =
+  openDocuments && (onPreparing => photoFrom(openDocuments!(), onPreparing));
 
 /** Turns a photo on the server back into a draft's photo. Rejects when `load` does. */
 export async function copyPhoto(load: LoadBytes): Promise<PhotoOutcome> {

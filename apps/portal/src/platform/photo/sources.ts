@@ -16,4 +16,13 @@ export const openGallery: OpenGallery = async () => {
   return uri ? chosenCopy(uri) : { status: 'failed' };
 };
 
+/** The file is the customer's own, so it is never removed. */
+export const openDocuments: OpenGallery | null = async () => {
+  const type = 'application/pdf';
+  const { result } = await File.pickFileAsync({ mimeTypes: [type] });
+  return result
+    ? { status: 'chosen', original: { uri: result.uri, type, release() {} } }
+    : { status: 'cancelled' };
+};
+
 export const watchDrops: WatchDrops | null = null;

@@ -3,11 +3,17 @@ import { chooseFile } from '../files/input.web';
 import type { OpenGallery, OriginalOutcome, WatchDrops } from './types';
 
 export async function chooseImage(capture?: 'environment'): Promise<OriginalOutcome> {
-  const file = await chooseFile('image/*', capture);
+  const file = await chooseFile(
+    capture ? 'image/*' : 'image/*,.heic,.heif,application/pdf',
+    capture,
+  );
   return file ? { status: 'chosen', original: blobAddress(file) } : { status: 'cancelled' };
 }
 
 export const openGallery: OpenGallery = () => chooseImage();
+
+/** The browser's one picker offers PDFs too. */
+export const openDocuments: OpenGallery | null = null;
 
 export const watchDrops: WatchDrops | null = (onImage, onDragging) => {
   const watching = new AbortController();

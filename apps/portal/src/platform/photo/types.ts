@@ -17,6 +17,8 @@ export type PhotoOutcome = { status: 'ready'; photo: Photo } | NoPhoto;
 /** An image as the camera or the gallery gave it. Only its compressed copy is ever stored. */
 export interface Original {
   uri: string;
+  /** Its media type, where the system gave one. */
+  type?: string;
   release(): void;
 }
 
@@ -27,13 +29,13 @@ export interface Size {
   height: number;
 }
 
-/** A decoded image, already turned upright. */
+/** A decoded image, already turned upright, or the first page of a PDF. */
 export interface Decoded extends Size {
   toJpeg(size: Size, quality: number): Promise<ArrayBuffer>;
   release(): void;
 }
 
-export type DecodeImage = (uri: string) => Promise<Decoded>;
+export type DecodeImage = (original: Original) => Promise<Decoded>;
 
 export interface PhotoStore {
   /** Returns the new photo's id. */
@@ -47,6 +49,14 @@ export interface PhotoStore {
 }
 
 export type OpenGallery = () => Promise<OriginalOutcome>;
+
+/** Receipts that another app, such as a bank's, shared with this one. */
+export interface SharedProofs {
+  /** The one that is waiting, if any. It is given once. */
+  take(): Promise<Original | null>;
+  /** Calls `open` when one is waiting and no form is there to take it, until the result is called. */
+  watchUnclaimed(open: () => void): () => void;
+}
 
 /** Reports images dropped or pasted on the page, until the returned function is called. */
 export type WatchDrops = (

@@ -14,7 +14,7 @@ export function onItsWay(home: Home): number {
   return home.unsettledPayments.reduce((sum, payment) => sum + payment.amount, 0);
 }
 
-/** An undecided payment reserves nothing, so another one can cover the same debt again. */
-export function wouldPayTwice(home: Home, amount: number): boolean {
-  return onItsWay(home) > 0 && onItsWay(home) + amount > home.balance;
+/** An undecided payment reserves nothing, so another one can cover the same debt again. Months being paid ahead add to that debt. */
+export function wouldPayTwice(home: Home, amount: number, aheadPrice = 0): boolean {
+  return onItsWay(home) > 0 && onItsWay(home) + amount > home.balance + aheadPrice;
 }

@@ -1,11 +1,20 @@
-import { heldProofSchema } from '@portal/contract';
+import {
+  check,
+  heldProofSchema,
+  idParams,
+  proofCheckSchema,
+  proofReadingSchema,
+  readProofRequest,
+} from '@portal/contract';
 import { z } from 'zod';
-import { invalid } from '../../refusal';
+import { invalid, invalidFields } from '../../refusal';
 import { type Route, route } from '../route';
+import { checkProof } from './check-proof';
 import { holdPhoto } from './held-photos';
 import { spendTurn } from './limit';
 import { takeProof } from './proof';
-import { readPhotoUpload } from './read-upload';
+import { readProof } from './read-proof';
+import { PHOTO_PARTS, readPhotoUpload } from './read-upload';
 
 export const proofRoutes: Route[] = [
   route({
@@ -23,5 +32,33 @@ export const proofRoutes: Route[] = [
       if (!proof) throw invalid('photo', 'photoRequired');
       return { proofId: await holdPhoto(ctx, caller.id, proof) };
     },
+  }),
+  route({
+    method: 'POST',
+    url: '/payments/read-proof',
+    retry: 'repeat',
+    summary: "Read a proof's amount, date and reference. Each is null when the reader is unsure",
+    access: 'signedIn',
+    multipart: readProofRequest.extend(PHOTO_PARTS),
+    returns: proofReadingSchema,
+    async handle({ ctx, caller, request }) {
+      await spendTurn(ctx, caller, 'reading');
+      const { fields, ...source } = await readPhotoUpload(request);
+      const named = check(
+        readProofRequest,
+        Object.fromEntries([...fields].filter(([, value]) => value)),
+      );
+      if (!named.ok) throw invalidFields(named.fields);
+      return readProof(ctx, caller, { ...named.value, ...source });
+    },
+  }),
+  route({
+    method: 'GET',
+    url: '/payments/:id/proof',
+    summary: "Compare a payment's photo with its claim, field by field",
+    access: 'staff',
+    params: idParams,
+    returns: proofCheckSchema,
+    handle: ({ ctx, caller, params }) => checkProof(ctx, caller, params.id),
   }),
 ];

@@ -1,4 +1,4 @@
-import type { Home, PaymentDetail, Receipt } from '@portal/contract';
+import type { PaymentDetail, Receipt } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
@@ -8,14 +8,9 @@ import { useReceiptBytes } from '../../../hooks/use-receipt-pdf';
 import UnfinishedCheckout from '../card/unfinished-checkout';
 import { ReceiptButtons } from '../receipt/receipt-buttons';
 import { useCustomerNavigation } from '../routes';
+import { AfterRejection } from '../transfer/after-rejection';
 import { outcomeOf } from './outcome';
 import { PayAgain } from './pay-again';
-import { useCorrection } from './use-correction';
-
-interface StepProps {
-  payment: PaymentDetail;
-  home: Home;
-}
 
 function BackHome(): ReactNode {
   const { t } = useTranslation('pay');
@@ -34,18 +29,10 @@ function KeepReceipt({ receipt }: { receipt: Receipt }): ReactNode {
   return <ReceiptButtons receipt={receipt} />;
 }
 
-function Correct({ payment, home }: StepProps): ReactNode {
-  const { t } = useTranslation('pay');
-  const { correct, busy } = useCorrection(payment, home);
-  return <Button icon="edit-3" label={t('payment.correct')} busy={busy} onPress={correct} />;
-}
-
 function AfterSetback({ payment }: { payment: PaymentDetail }): ReactNode {
   const home = useHome().data;
   if (!home) return <BackHome />;
-  if (payment.status !== 'rejected')
-    return <PayAgain payment={payment} home={home} fallback={<BackHome />} />;
-  return home.balance > 0 ? <Correct payment={payment} home={home} /> : <BackHome />;
+  return <PayAgain payment={payment} home={home} fallback={<BackHome />} />;
 }
 
 function WhileProcessing({ payment }: { payment: PaymentDetail }): ReactNode {
@@ -72,6 +59,8 @@ export function NextSteps({ payment }: { payment: PaymentDetail }): ReactNode {
       return <WhileProcessing payment={payment} />;
     case 'approved':
       return payment.receipt && <KeepReceipt receipt={payment.receipt} />;
+    case 'rejected':
+      return <AfterRejection payment={payment} otherwise={<BackHome />} />;
     default:
       return <AfterSetback payment={payment} />;
   }

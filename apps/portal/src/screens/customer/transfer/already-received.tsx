@@ -1,4 +1,4 @@
-import type { Payment } from '@portal/contract';
+import type { Home, Payment } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
@@ -6,18 +6,20 @@ import { Page } from '../../../components/page';
 import { Empty } from '../../../components/states';
 import { newDraft, useTransferDraft } from '../../../hooks/use-transfer-draft';
 import { useFormat } from '../../../i18n/format';
-import type { TransferDraft } from '../../../store/transfer-draft';
+import { PROOF_FIELDS, type TransferDraft } from '../../../store/transfer-draft';
 import { useCustomerNavigation } from '../routes';
-import { sameReference } from './entries';
+import { sameReference, shownEntries } from './draft-rules';
 
 interface AlreadyReceivedProps {
+  home: Home;
   payment: Payment;
   draft: TransferDraft;
   onStartAgain: () => void;
 }
 
 /** Takes the form's place when its draft turns out to have arrived, though no reply said so. */
-export function AlreadyReceived({ payment, draft, onStartAgain }: AlreadyReceivedProps): ReactNode {
+export function AlreadyReceived(props: AlreadyReceivedProps): ReactNode {
+  const { home, payment, draft, onStartAgain } = props;
   const { t } = useTranslation('pay');
   const format = useFormat();
   const navigation = useCustomerNavigation();
@@ -30,11 +32,14 @@ export function AlreadyReceived({ payment, draft, onStartAgain }: AlreadyReceive
 
   // Under another reference, what is in the form may well be a second transfer, so it is kept.
   function recordAnother(): void {
-    const { customerId, entries } = draft;
-    replace(sameReference(entries, payment) ? null : newDraft(customerId, entries));
+    const second = newDraft(home, shownEntries(draft, home), PROOF_FIELDS);
+    replace(sameReference(draft, payment) ? null : second);
     onStartAgain();
   }
 
+  const { label } = payment;
+  const outcome = label === 'rejected' || label === 'reversed' ? label : 'arrived';
+  const arrived = outcome === 'arrived';
   const footer = (
     <>
       <Button label={t('received.open')} onPress={open} />
@@ -44,10 +49,11 @@ export function AlreadyReceived({ payment, draft, onStartAgain }: AlreadyReceive
   return (
     <Page title={t('transfer.title')} footer={footer}>
       <Empty
-        icon="check"
-        tone="good"
-        title={t('received.title')}
-        message={t('received.message', {
+        icon={arrived ? 'check' : 'x'}
+        tone={arrived ? 'good' : 'bad'}
+        title={t(`received.${outcome}.title`)}
+        message={t(`received.${outcome}.message`, {
+          reason: payment.rejectionReason,
           amount: format.money(payment.claimedAmount, payment),
           reference: payment.bankReference,
           when: format.dateTime(payment.createdAt),

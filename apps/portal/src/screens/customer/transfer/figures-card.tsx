@@ -1,4 +1,4 @@
-import { addDays, type Home, LIMITS } from '@portal/contract';
+import { addDays, LIMITS } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -6,17 +6,18 @@ import { Banner } from '../../../components/banner';
 import { Card } from '../../../components/card';
 import { Field } from '../../../components/field';
 import { FieldFrame } from '../../../components/field-frame';
-import { Row } from '../../../components/layout';
+import { Column, Row } from '../../../components/layout';
+import { MonthsPicker } from '../../../components/months-picker';
 import { Text } from '../../../components/text';
 import { useFormat } from '../../../i18n/format';
 import { DateInput } from '../../../platform/date-input';
 import { space } from '../../../theme/theme';
-import { openAmong, remainingOn } from '../amounts';
 import { InvoiceTicks } from '../invoice-ticks';
-import { typedAmount, withTicks } from './entries';
+import { chosenTotal, leastMonths, type Payable, typedAmount } from './entries';
+import { ReadingNote } from './reading-note';
 import type { TransferForm } from './use-transfer-form';
 
-export function FiguresCard({ home, form }: { home: Home; form: TransferForm }): ReactNode {
+export function FiguresCard({ home, form }: { home: Payable; form: TransferForm }): ReactNode {
   const { t } = useTranslation('pay');
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
@@ -32,20 +33,30 @@ export function FiguresCard({ home, form }: { home: Home; form: TransferForm }):
   const amountError = amount.error ?? (typingAmount ? undefined : early('amount'));
   const dateError = date.error ?? early('transferDate');
 
-  const ticked = remainingOn(openAmong(home, entries.invoiceIds));
+  const ticked = chosenTotal(entries, home);
   const typed = typedAmount(entries, home);
   const differs = typed && ticked && typed !== ticked && !form.problem('amount');
   // In pesos or rupiah an amount is too long to share its row on a small phone.
-  const amountWidth = Math.max(100, 48 + 10 * String(home.balance).length);
+  const amountWidth = Math.max(100, 48 + 10 * String(Math.max(home.balance, ticked)).length);
   return (
     <Card gap={space.m} style={styles.card}>
-      <InvoiceTicks
-        home={home}
-        disabled={submitting}
-        value={entries.invoiceIds}
-        onChange={ids => form.edit(withTicks(entries, ids, home))}
-      />
+      {home.openInvoices.length > 0 && (
+        <InvoiceTicks
+          home={home}
+          disabled={submitting}
+          value={entries.invoiceIds}
+          onChange={invoiceIds => form.choose({ invoiceIds })}
+        />
+      )}
       <Banner tone="bad" message={form.field('invoiceIds').error} />
+      <MonthsPicker
+        ahead={home.ahead}
+        value={entries.monthsAhead ?? 0}
+        least={leastMonths(home)}
+        error={form.field('monthsAhead').error}
+        disabled={submitting}
+        onChange={monthsAhead => form.choose({ monthsAhead })}
+      />
       <Row wrap style={styles.pair}>
         {/* A message about the amount is too long for half a row. */}
         <View style={[styles.half, { flexBasis: amountError ? '100%' : amountWidth * fontScale }]}>
@@ -59,6 +70,7 @@ export function FiguresCard({ home, form }: { home: Home; form: TransferForm }):
             onFocus={() => setTypingAmount(true)}
             onBlur={() => setTypingAmount(false)}
           />
+          <ReadingNote name="amount" {...{ home, form }} />
         </View>
         <View style={[styles.half, { flexBasis: 164 * fontScale }]}>
           <FieldFrame label={t('transfer.date')} error={dateError}>
@@ -71,6 +83,7 @@ export function FiguresCard({ home, form }: { home: Home; form: TransferForm }):
               invalid={Boolean(dateError)}
             />
           </FieldFrame>
+          <ReadingNote name="transferDate" {...{ home, form }} />
         </View>
       </Row>
       {differs ? (
@@ -80,16 +93,19 @@ export function FiguresCard({ home, form }: { home: Home; form: TransferForm }):
           })}
         </Text>
       ) : null}
-      <Field
-        {...reference}
-        label={t('transfer.reference')}
-        placeholder={t('transfer.referenceHint')}
-        error={reference.error ?? early('bankReference')}
-        autoCapitalize="characters"
-        autoComplete="off"
-        enterKeyHint="done"
-        editable={!submitting}
-      />
+      <Column gap={6}>
+        <Field
+          {...reference}
+          label={t('transfer.reference')}
+          placeholder={t('transfer.referenceHint')}
+          error={reference.error ?? early('bankReference')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          enterKeyHint="done"
+          editable={!submitting}
+        />
+        <ReadingNote name="bankReference" {...{ home, form }} />
+      </Column>
     </Card>
   );
 }
@@ -97,5 +113,5 @@ export function FiguresCard({ home, form }: { home: Home; form: TransferForm }):
 const styles = StyleSheet.create({
   card: { paddingTop: space.m },
   pair: { alignItems: 'flex-start' },
-  half: { flexGrow: 1, flexShrink: 1 },
+  half: { flexGrow: 1, flexShrink: 1, gap: 6 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, Linking, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
@@ -9,10 +9,11 @@ import { Column, Row } from '../../../components/layout';
 import { PhotoThumb } from '../../../components/photo-thumb';
 import { Text } from '../../../components/text';
 import type { FieldBinding } from '../../../hooks/use-form';
+import type { ProofHandle } from '../../../hooks/use-proof';
 import { useAnnounce } from '../../../platform/announce';
 import { canDropPhoto, usePhotoUri } from '../../../platform/photo';
 import type { Photo } from '../../../platform/photo/types';
-import { makeStyles, radius, space } from '../../../theme/theme';
+import { makeStyles, radius, space, useTheme } from '../../../theme/theme';
 import type { ReceiptPhoto } from './use-receipt-photo';
 
 const THUMB = 100;
@@ -23,15 +24,19 @@ interface PhotoCardProps {
   field: FieldBinding<Photo | null>;
   source: ReceiptPhoto;
   disabled: boolean;
+  /** Shows the photo being sent and read. */
+  proof?: ProofHandle;
+  children?: ReactNode;
 }
 
-export function PhotoCard({ field, source, disabled }: PhotoCardProps): ReactNode {
-  const { t } = useTranslation(['pay', 'device']);
+export function PhotoCard({ field, source, disabled, proof, children }: PhotoCardProps): ReactNode {
+  const { t } = useTranslation(['pay', 'proof', 'device']);
   const styles = useStyles();
+  const { colours } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { uri, missing } = usePhotoUri(field.value);
   const photo = missing ? null : field.value;
-  const { take, pick, preparing, dragging, failure } = source;
+  const { take, pick, pickPdf, preparing, dragging, failure } = source;
   const error = field.error ?? (missing ? t('photo.gone') : undefined);
 
   function status(): string {
@@ -65,6 +70,16 @@ export function PhotoCard({ field, source, disabled }: PhotoCardProps): ReactNod
             <Text role="status" aria-live="polite" variant="caption" tone="quiet">
               {status()}
             </Text>
+            {(proof?.status === 'uploading' || proof?.status === 'reading') && (
+              <Row gap={6}>
+                <ActivityIndicator aria-hidden size={14} color={colours.fill} />
+                <Text variant="caption" tone="brand">
+                  {t(`proof:reading.${proof.status}`, {
+                    percent: Math.floor((proof.progress ?? 0) * 100),
+                  })}
+                </Text>
+              </Row>
+            )}
             <Row wrap gap={6} style={styles.buttons}>
               {take && (
                 <Button
@@ -79,6 +94,7 @@ export function PhotoCard({ field, source, disabled }: PhotoCardProps): ReactNod
                 label={t(take ? 'photo.gallery' : photo ? 'photo.chooseAnother' : 'photo.choose')}
                 onPress={pick}
               />
+              {pickPdf && <Button {...button} label={t('photo.pdf')} onPress={pickPdf} />}
             </Row>
           </Column>
         </Row>
@@ -95,6 +111,7 @@ export function PhotoCard({ field, source, disabled }: PhotoCardProps): ReactNod
             {error}
           </Text>
         ) : null}
+        {children}
       </Card>
       {source.view}
     </View>

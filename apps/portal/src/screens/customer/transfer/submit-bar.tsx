@@ -11,11 +11,12 @@ import { typedAmount } from './entries';
 import type { TransferForm } from './use-transfer-form';
 
 const FIELD_LABELS = [
+  ['photo', 'photo.title'],
   ['invoiceIds', 'ticks.title'],
+  ['monthsAhead', 'ahead.title'],
   ['amount', 'transfer.amount'],
   ['transferDate', 'transfer.date'],
   ['bankReference', 'transfer.reference'],
-  ['photo', 'photo.title'],
 ] as const;
 
 function UploadBar({ percent }: { percent: number }): ReactNode {

@@ -1,25 +1,34 @@
-import type { Home, TransferField } from '@portal/contract';
+import type { ProofField, TransferField } from '@portal/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/confirm';
+import { priceAhead } from '../../../components/months-picker';
 import { showToast } from '../../../components/toast';
 import { type FieldBinding, useForm } from '../../../hooks/use-form';
+import { type ProofHandle, useProof } from '../../../hooks/use-proof';
 import { newDraft, useTransferDraft } from '../../../hooks/use-transfer-draft';
 import { useFormat } from '../../../i18n/format';
-import { appendPhoto } from '../../../platform/photo';
 import type { ApiError } from '../../../services/http';
 import { payApi } from '../../../store/pay-api';
-import type { TransferDraft, TransferEntries } from '../../../store/transfer-draft';
+import {
+  PROOF_FIELDS,
+  type TransferDraft,
+  type TransferEntries,
+} from '../../../store/transfer-draft';
 import { usePayingTwice } from '../paying-twice';
 import { useCustomerNavigation } from '../routes';
-import { formOf, problemsOf, typedAmount, usualEntries } from './entries';
+import { shownEntries } from './draft-rules';
+import { formOf, type Payable, problemsOf, typedAmount, usualEntries, withChoice } from './entries';
+
+type Name = keyof TransferEntries;
 
 export interface TransferForm {
   entries: TransferEntries;
-  field: <Name extends keyof TransferEntries>(name: Name) => FieldBinding<TransferEntries[Name]>;
-  edit: (changes: Partial<TransferEntries>) => void;
+  field: <Field extends Name>(name: Field) => FieldBinding<TransferEntries[Field]>;
+  choose: (change: Partial<Pick<TransferEntries, 'invoiceIds' | 'monthsAhead'>>) => void;
   /** What a submission would say about a field, for showing it sooner. */
   problem: (name: TransferField) => string | undefined;
+  proof: ProofHandle;
   /** Set when earlier payments, still undecided, cover the same debt. */
   payingTwice: string | undefined;
   submit: () => void;
@@ -30,39 +39,52 @@ export interface TransferForm {
 }
 
 /** `onSentBefore`: the server holds an earlier version of this draft, whose reply never came. */
-export function useTransferForm(home: Home, onSentBefore: () => void): TransferForm {
+export function useTransferForm(home: Payable, onSentBefore: () => void): TransferForm {
   const navigation = useCustomerNavigation();
   const { t } = useTranslation(['pay', 'problems']);
   const format = useFormat();
   const confirm = useConfirm();
   const drafts = useTransferDraft();
   const [record] = payApi.useRecordTransferMutation();
+  const [findSent] = payApi.useLazyPaymentWithKeyQuery();
   const [progress, setProgress] = useState<number>();
 
   // Until the first edit nothing is saved, so the form follows a fresher Home.
-  const entries = drafts.saved?.entries ?? usualEntries(home);
-  const current = (): TransferDraft => drafts.saved ?? newDraft(home.customer.id, entries);
+  const { saved } = drafts;
+  const entries = saved ? shownEntries(saved, home) : usualEntries(home);
+  const current = (): TransferDraft => saved ?? newDraft(home, entries, []);
   const problems = problemsOf(entries, home, amount => format.money(amount, home));
-  const payingTwice = usePayingTwice(home, typedAmount(entries, home) ?? 0);
+  const aheadPrice = priceAhead(home.ahead, entries.monthsAhead ?? 0);
+  const payingTwice = usePayingTwice(home, typedAmount(entries, home) ?? 0, aheadPrice);
+
+  /** On a retry, the payment on its way may be this very transfer. */
+  async function meansToPayAgain({ sent, idempotencyKey }: TransferDraft): Promise<boolean> {
+    if (!payingTwice || (sent && (await findSent(idempotencyKey).unwrap()))) return true;
+    return confirm({
+      title: t('twice.title'),
+      confirmLabel: t('twice.confirm'),
+      message: payingTwice,
+    });
+  }
 
   async function send(): Promise<void> {
     const draft = current();
-    // On a retry, the payment on its way may be this very transfer.
-    if (payingTwice && !draft.sent) {
-      const question = { title: t('twice.title'), confirmLabel: t('twice.confirm') };
-      if (!(await confirm({ ...question, message: payingTwice }))) return;
-    }
-    const upload = formOf(entries, home);
-    if (!entries.photo || !(await appendPhoto(upload, entries.photo))) {
-      drafts.edit(draft, { photo: null });
-      const message = t('photo.gone');
-      throw { status: 422, code: 'invalid', message, fields: { photo: message } } as ApiError;
-    }
-    drafts.replace({ ...draft, sent: true });
-    setProgress(0);
-    const { idempotencyKey } = draft;
-    const { data, error } = await record({ form: upload, idempotencyKey, onProgress: setProgress });
-    setProgress(undefined);
+    const { idempotencyKey, corrects } = draft;
+    if (!(await meansToPayAgain(draft))) return;
+    const { data, error } = await proof
+      .sendWith(
+        () => formOf(entries, home, corrects),
+        upload => {
+          drafts.note({ sent: true });
+          setProgress(0);
+          return record({ form: upload, idempotencyKey, onProgress: setProgress });
+        },
+      )
+      .catch((gone: ApiError) => {
+        drafts.edit(draft, { photo: null });
+        throw gone;
+      })
+      .finally(() => setProgress(undefined));
     // The customer may have gone to another screen during a slow upload, which is then left alone.
     const watching = navigation.isFocused();
     if (error) {
@@ -78,28 +100,50 @@ export function useTransferForm(home: Home, onSentBefore: () => void): TransferF
   // The draft holds the values, since two tabs may show it at once. The form holds the messages.
   const form = useForm({ defaults: entries, problems: () => problems, onSubmit: send });
 
-  function edit(changes: Partial<TransferEntries>): void {
-    drafts.edit(current(), changes);
-    for (const name of Object.keys(changes) as (keyof TransferEntries)[])
-      form.set(name, changes[name] ?? null);
+  function clearMessages(values: Partial<TransferEntries>): void {
+    for (const name of Object.keys(values) as Name[]) form.set(name, values[name] ?? null);
   }
+
+  function edit(changes: Partial<TransferEntries>, typed?: ProofField): void {
+    drafts.edit(current(), changes, typed);
+    clearMessages(changes);
+  }
+
+  const proof = useProof({
+    photo: entries.photo,
+    known: { proofId: saved?.proofId, read: saved?.reading !== undefined },
+    onHeld: proofId => drafts.note({ proofId }),
+    onRead(reading) {
+      // What is being sent stays as the customer saw it.
+      if (!saved || form.submitting) return;
+      drafts.note({ reading });
+      const filled = shownEntries({ ...saved, reading }, home);
+      for (const name of PROOF_FIELDS)
+        if (filled[name] !== entries[name]) clearMessages({ [name]: filled[name] });
+    },
+  });
 
   return {
     entries,
-    edit,
     field: name => ({
       ...form.field(name),
       value: entries[name],
-      onChange: value => edit({ [name]: value }),
+      onChange: value =>
+        edit(
+          { [name]: value },
+          PROOF_FIELDS.find(field => field === name),
+        ),
     }),
+    choose: change => edit(withChoice(saved?.entries ?? entries, change, home)),
     problem(name) {
       const problem = problems[name];
       return problem && t(`problems:${problem.key}`, { ...problem.params });
     },
+    proof,
     payingTwice,
     submit: form.submit,
     submitting: form.submitting,
-    progress,
+    progress: progress ?? (form.submitting ? proof.progress : undefined),
     error: form.error,
   };
 }
