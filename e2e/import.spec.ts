@@ -38,6 +38,8 @@ test('staff import a list, print its slips and export it', async ({ page, portal
 
   await press(page, 'Make 3 slips');
   await expect(shown(page, '3 slips are ready.')).toBeVisible();
+  page.on('dialog', question => question.accept());
+  await page.reload();
   await press(page, 'Done');
   await press(dialog(page), 'Cancel');
   const slips = await slipsIn(await savedBy(page, 'Download the PDF'));
@@ -45,12 +47,63 @@ test('staff import a list, print its slips and export it', async ({ page, portal
   expect((await portal.stranger.post('/auth/customer', slips[0])).body.mustChangePin).toBe(true);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('oneTimePin');
   await press(page, 'Done');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(sessionStorage)))
+    .not.toContain('oneTimePin');
 
   await expect(
     page.getByRole('button', { name: 'New slips for all 3 who have not signed in' }),
   ).toBeVisible();
   await expectAccessible(page);
   expect((await savedBy(page, 'Customers')).toString()).toContain(",'=Peña,");
+});
+
+test('a list that is imported again is asked about, and is one entry in the log', async ({
+  page,
+  portal,
+}) => {
+  const list = (...rows: string[]) =>
+    ['Name,Phone,Plan,Due day,Balance,Address', ...rows].join('\n');
+  await tableCalls(portal.owner, await portal.addBranch()).importFile(
+    list(
+      'Jhon Diaz,3001234567,Fibre 100,5,50,',
+      'Maria Lopez,,Fibre 100,5,10,',
+      'Ana Ruiz,5550100,Fibre 100,5,,Hill 1',
+    ),
+  );
+  await openStaff(page, portal.owner, '/import');
+  await chooseFile(
+    page,
+    list(
+      'John Diaz,3001234567,Fibre 100,5,50,',
+      'Maria Lopez,,Fibre 100,20,70,',
+      'Ana Ruiz,5550100,Fibre 100,5,9,Hill 2',
+    ),
+  );
+  await page
+    .getByRole('radio', { name: /^The same customer/ })
+    .first()
+    .click();
+  await expect(shown(page, /^1 possible duplicate has no answer/)).toBeVisible();
+  await page
+    .getByRole('radio', { name: /^Another customer/ })
+    .last()
+    .click();
+  await page.getByRole('checkbox', { name: /^Ana Ruiz/ }).click();
+  await expectAccessible(page);
+  await press(page, 'Import 1 customer · Update 2');
+  await expect(shown(page, '1 customer imported. 2 customers updated.')).toBeVisible();
+  expect((await portal.owner.read('/customers')).items).toMatchObject([
+    { name: 'Ana Ruiz', address: 'Hill 2', balance: 0 },
+    { name: 'John Diaz', balance: 5000 },
+    { name: 'Maria Lopez' },
+    { name: 'Maria Lopez' },
+  ]);
+
+  await page.goto('/staff/audit');
+  await expect(shown(page, 'Edited a customer: 2 at once')).toBeVisible();
+  await press(page, 'Show all 3');
+  await expect(page.getByRole('article')).toHaveCount(3);
 });
 
 test('an import whose reply is lost goes on, and doubles nobody', async ({ page, portal }) => {

@@ -14,7 +14,7 @@ import {
   shown,
 } from './support/staff';
 
-const SEARCH = 'Search by code or name';
+const SEARCH = 'Search customers';
 
 test('Acceptance check 11: a branch admin finds no customer of another branch', async ({
   page,
@@ -76,21 +76,71 @@ test('a new customer gets a code and a PIN that shows once', async ({ page, port
   await expect(button(page, /^Panadería Peña/)).toBeVisible();
 });
 
-test("an edit keeps a colleague's change, and asks before it is dropped", async ({
+test("an edit shows a colleague's change and keeps it, and asks before it is dropped", async ({
   page,
   portal,
   debtor,
 }) => {
   const { id } = debtor.customer;
   await openStaff(page, portal.owner, `/customers/${id}`);
+  await expectRow(page, 'Due day', '28');
+  await portal.owner.patch(`/customers/${id}`, { dueDay: 12, serviceStatus: 'suspended' });
   await press(page, 'Edit details');
+  await expect(field(page, 'Due day')).toHaveValue('12');
   await fill(page, { Name: 'Corner Bakery' });
   await portal.owner.patch(`/customers/${id}`, { phone: '555 0199' });
   await press(page, 'Back');
   await press(page, 'Keep editing');
   await press(page, 'Save');
+  await expect(field(page, 'Phone')).toHaveValue('555 0199');
+  await press(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Corner Bakery' })).toBeVisible();
   await expectRow(page, 'Phone', '555 0199');
+});
+
+test('the record takes details, notes and a price from today, and the log shows them', async ({
+  page,
+  portal,
+}) => {
+  const branch = await portal.addBranch({ monthlyPrice: 3100 });
+  const { id } = await portal.addNewCustomer(branch, { dueDay: 10 });
+  await portal.addNewCustomer(branch, { name: 'Hill School', routerUser: 'school' });
+  await portal.setClock('2027-01-20T15:00:00Z');
+  await portal.runJobs();
+  await openStaff(page, portal.owner, `/customers/${id}`);
+  await press(page, 'Edit details');
+  await expect(page.getByLabel('First due date')).toHaveCount(0);
+  await fill(page, {
+    'Own price (USD)': '62',
+    Address: 'Calle 5 #12-34',
+    'Router username': 'School',
+  });
+  await page.getByRole('checkbox', { name: /^Apply the new price from today/ }).click();
+  await expectRow(page, 'Old price, Jan 20 – Feb 9', '-$21.00');
+  await expectRow(page, 'More to pay', '$21.00');
+  await expectAccessible(page);
+  await press(page, 'Save');
+  await expectError(page, 'Router username', /Another customer already has/);
+  await fill(page, { 'Router username': 'sample' });
+  await press(page, 'Save');
+  await expectRow(page, 'Balance', '$52.00');
+  await expectRow(page, 'Own price', '$62.00');
+
+  await press(page, 'Add note');
+  await fill(dialog(page), { Note: 'Has a dog' });
+  await press(dialog(page), 'Save');
+  await expect(button(page, 'Remove note')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.goto('/staff/audit');
+  await expect(shown(page, 'Created a customer: Hill School')).toBeVisible();
+  await fill(page, { Customer: 'calle 5' });
+  await press(page, /^Sample Customer/);
+  await expect(shown(page, 'Created a customer: Hill School')).toHaveCount(0);
+  await expectRow(page, 'Note', 'Has a dog');
+  await expectAccessible(page);
+  await fill(page, { Day: '2027-01-02' });
+  await expect(shown(page, 'No entry matches')).toBeVisible();
 });
 
 test('reconnecting shows its charge first', async ({ page, portal }) => {
@@ -113,7 +163,13 @@ test('reconnecting shows its charge first', async ({ page, portal }) => {
 test.describe('at a desk', () => {
   test.use(DESK);
 
-  test('a PIN is reset beside the list', async ({ page, portal, debtor }) => {
+  test('a PIN is reset beside the list, survives a stray click, and can be shared', async ({
+    page,
+    portal,
+    debtor,
+    context,
+  }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
     await openStaff(page, portal.owner, '/customers');
     await button(page, /^Sample Customer/).click();
     await expect(button(page, /^Sample Customer/)).toHaveAttribute('aria-current', 'page');
@@ -122,6 +178,13 @@ test.describe('at a desk', () => {
     await press(page, 'Reset PIN');
     await press(dialog(page), 'Reset PIN');
     const pin = await page.getByTestId('one-time-pin').innerText();
+    await page.mouse.click(5, 5);
+    await page.keyboard.press('Escape');
+    await press(dialog(page), 'Share message');
+    await expect(button(page, 'Message copied')).toBeVisible();
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+      new RegExp(`one-time PIN is ${pin}.*/sign-in\\?code=${debtor.customer.code}$`),
+    );
     await press(page, 'Done');
     await expect(shown(page, 'Has not replaced the one-time PIN yet.')).toBeVisible();
     expect((await debtor.customer.api.get('/home')).status).toBe(401);

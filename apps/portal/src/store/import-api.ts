@@ -4,8 +4,11 @@ import type {
   ImportCustomersRequest,
   ImportOutcome,
   ImportPreview,
+  ImportUpdatesRequest,
+  IssuePinsRequest,
   Slip,
   SlipAudience,
+  UpdatesOutcome,
 } from '@portal/contract';
 import { api } from './api';
 import {
@@ -25,12 +28,15 @@ export const importApi = api.injectEndpoints({
     importCustomers: build.mutation<ImportOutcome, ImportCustomersRequest>({
       query: postTo('/imports/customers'),
     }),
+    updateImported: build.mutation<UpdatesOutcome, ImportUpdatesRequest>({
+      query: data => ({ ...postTo('/imports/updates')(data), timeoutMs: LONG_MS }),
+    }),
     slipAudience: build.query<{ customerIds: string[] }, OneBranch & { who: SlipAudience }>({
       query: params => ({ url: '/slips', params, save: false }),
       providesTags: ['Customer'],
     }),
-    issuePins: build.mutation<{ slips: Slip[] }, string[]>({
-      query: customerIds => ({ ...postTo('/slips')({ customerIds }), timeoutMs: LONG_MS }),
+    issuePins: build.mutation<{ slips: Slip[] }, IssuePinsRequest>({
+      query: data => ({ ...postTo('/slips')(data), timeoutMs: LONG_MS }),
     }),
     slipsPdf: build.mutation<ArrayBuffer, Slip[]>({
       query: slips => ({ ...postTo('/slips/pdf')({ slips }), ...FILE }),

@@ -4,6 +4,7 @@ import { readStored, writeStored } from '../platform/storage';
 import { tabStorage } from '../platform/tab-storage';
 import type { SavedReads } from './saved-reads';
 import type { Session } from './session';
+import type { SlipRun } from './slip-run';
 import type { AppStore, RootState } from './store';
 
 /** Replies to writes, which carry one-time PINs, live in the `api` slice and are never saved. */
@@ -17,6 +18,15 @@ const SAVED_SLICES = [
 ] as const;
 
 const READS = storageKey('savedReads');
+const SLIP_RUN = storageKey('slipRun');
+
+/** Its one-time PINs outlive a reload, but never the tab or the sign-in. */
+function loadSlipRun(session: Session | null | undefined): SlipRun | null {
+  const run = tabStorage.read<SlipRun>(SLIP_RUN);
+  if (run && run.staffId === session?.account?.id) return run;
+  tabStorage.write(SLIP_RUN, null);
+  return null;
+}
 
 /** Staff read about other people, often on a shared computer, so a browser keeps that per tab. */
 function readsGoWithTab(session: Session | null): boolean {
@@ -45,6 +55,7 @@ export async function loadSavedState(): Promise<Partial<RootState>> {
     SAVED_SLICES.map(async name => [name, await readStored(storageKey(name))] as const),
   );
   const state: Partial<RootState> = Object.fromEntries(slices.filter(([, value]) => value));
+  state.slipRun = loadSlipRun(state.session);
   if (state.session?.account?.id) return { ...state, savedReads: await loadReads(state.session) };
   saveReads(null, null);
   return { ...state, session: null, savedReads: null };
@@ -57,6 +68,7 @@ export function keepStateSaved(store: AppStore): void {
     for (const name of SAVED_SLICES)
       if (state[name] !== saved[name]) void writeStored(storageKey(name), state[name]);
     if (state.savedReads !== saved.savedReads) saveReads(state.session, state.savedReads);
+    if (state.slipRun !== saved.slipRun) tabStorage.write(SLIP_RUN, state.slipRun);
     saved = state;
   });
 }

@@ -3,6 +3,8 @@ import type {
   CustomerCreateRequest,
   CustomerEditRequest,
   CustomerFilter,
+  CustomerNote,
+  CustomerNoteRequest,
   NewCustomer,
   OneTimePin,
   Page,
@@ -38,6 +40,28 @@ export const customersApi = api.injectEndpoints({
     reconnection: build.query<BillingChange, string>({
       query: id => ({ url: recordUrl('/customers', id, 'reconnection'), save: false }),
       keepUnusedDataFor: 0,
+    }),
+    planChange: build.query<BillingChange, About<{ planId: string; monthlyPrice?: number }>>({
+      query: ({ id, ...params }) => ({
+        url: recordUrl('/customers', id, 'plan-change'),
+        params,
+        save: false,
+      }),
+      keepUnusedDataFor: 0,
+    }),
+    notes: build.infiniteQuery<Page<CustomerNote>, About<{ limit: number }>, string>({
+      ...pagedQuery(''),
+      query: ({ queryArg: { id, limit }, pageParam }) =>
+        pagedQuery(recordUrl('/customers', id, 'notes')).query({ queryArg: { limit }, pageParam }),
+      providesTags: ['Customer'],
+    }),
+    addNote: build.mutation<CustomerNote, About<CustomerNoteRequest>>({
+      query: postToRecord('/customers', 'notes'),
+      invalidatesTags: ['Customer'],
+    }),
+    removeNote: build.mutation<unknown, About>({
+      query: postToRecord('/notes', 'remove'),
+      invalidatesTags: ['Customer'],
     }),
     createCustomer: build.mutation<NewCustomer, CustomerCreateRequest>({
       query: postTo('/customers'),

@@ -14,6 +14,7 @@ import { preferencesSlice } from './preferences';
 import { savedReadsSlice } from './saved-reads';
 import { savedReceiptsSlice } from './saved-receipts';
 import { lastSignOutSlice, sessionSlice } from './session';
+import { slipRunSlice } from './slip-run';
 import { staffChoicesSlice } from './staff-choices';
 import { transferDraftSlice } from './transfer-draft';
 
@@ -27,6 +28,7 @@ const reducer = combineSlices(
   savedReceiptsSlice,
   transferDraftSlice,
   staffChoicesSlice,
+  slipRunSlice,
   decisionsSlice,
 );
 

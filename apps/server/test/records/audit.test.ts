@@ -1,4 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import words from '../../../portal/src/i18n/en/audit';
 import { useBranch } from '../spreadsheets/use-branch';
 import { ok } from '../support/client';
 
@@ -46,4 +48,17 @@ test('the calls of one import are one entry, which opens to all of them', async 
   expect(each.map((row: any) => row.customerName)).toEqual(['Cruz', 'Ben', 'Ana']);
   expect(await imports(`customerId=${each[0].customerId}`)).toMatchObject([{ bulk: { count: 3 } }]);
   expect(await imports('each=true')).toHaveLength(4);
+});
+
+test("every action that the server's source names has words in the app", () => {
+  const source = new URL('../../src/', import.meta.url);
+  const actions = readdirSync(source, { recursive: true, encoding: 'utf8' })
+    .filter(path => path.endsWith('.ts'))
+    .flatMap(path => readFileSync(new URL(path, source), 'utf8').match(/\baction(:| =) .*/g) ?? [])
+    .flatMap(line =>
+      [...line.matchAll(/'(\w+)\.(\w+)'/g)].map(([, record, verb]) => `${record}_${verb}`),
+    );
+  const worded = Object.values(words.areas).flatMap(area => Object.keys(area.action));
+  expect(actions).toContain('payment_approve');
+  expect(actions.filter(action => !worded.includes(action))).toEqual([]);
 });

@@ -110,6 +110,14 @@ test('an update changes details, erases nothing, leaves money and status, and sk
   expect((await owner.read(`/customers/${ana.id}/notes`)).items).toHaveLength(1);
 });
 
+test('an old number is the same however a spreadsheet saved it', async () => {
+  const { importFile, previewImport } = await useImports();
+  const file = (number: string) => `Name,Plan,Due day,Old number\nAna Ruiz,Fibre 100,5,"${number}"`;
+  await importFile(file('01042'));
+  for (const number of ['1042', '1,042', '1 042', '1042.0'])
+    expect(await previewImport(file(number))).toMatchObject({ ...NOTHING_TO_DO, known: 1 });
+});
+
 test('a Branch column is obeyed, and Total Fitness is a customer', async () => {
   const { portal, branch, previewImport } = await useImports();
   await portal.addBranch({ name: 'South' });

@@ -179,3 +179,20 @@ test('slips sign in, are stored nowhere, and are replaced only for those who hav
     await signIn(1, again[0].oneTimePin),
   ]).toEqual([200, 401, 200]);
 });
+
+test("a slip fits the widest code, and gives the branch's phone", async () => {
+  const { portal, owner, branch } = await useBranch();
+  const { id: customerId } = await portal.addNewCustomer(branch);
+  await portal.ctx.db.updateTable('customers').set({ code: 'WWWWWWWW' }).execute();
+  const slips = [{ customerId, oneTimePin: '404040' }];
+  const { text } = await readPdf(
+    ok(await owner.post('/slips/pdf', { slips }, { 'accept-language': 'es' })),
+  );
+  for (const fact of [
+    'WWWW-WWWW 404040',
+    'PIN de un solo uso',
+    'tu propio PIN.',
+    'Ayuda: +1 555 0100',
+  ])
+    expect(text).toContain(fact);
+});

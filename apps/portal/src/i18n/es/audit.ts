@@ -4,6 +4,7 @@ import cards from './audit/cards';
 import core from './audit/core';
 import counter from './audit/counter';
 import operations from './audit/operations';
+import records from './audit/records';
 import service from './audit/service';
 import statements from './audit/statements';
 
@@ -31,6 +32,7 @@ export default {
     core,
     operations,
     counter,
+    records,
     service,
     statements,
   },

@@ -16,6 +16,8 @@ const SLIPS_PER_PAGE = GRID.across * GRID.down;
 const PAGES_PER_QUERY = 25;
 
 const QR_SIDE = 64;
+/** Room for the widest code, WWWW-WWWW. */
+const CODE_WIDTH = 107;
 
 interface Wording {
   words: Catalogue['records']['slips'];
@@ -44,19 +46,18 @@ function drawSlip(
     pdf.text(text, left + GRID.padding + x, top + y, { width, height, ellipsis: true });
   };
   const beside = full - QR_SIDE - GRID.padding;
-  const pinAt = beside * 0.6;
   pdf.font('bold').fontSize(9).fillColor(INK.brand);
   write(provider, 0, 12, beside, 12);
   pdf.fontSize(11).fillColor(INK.text);
   write(holder.name, 0, 26, full, 30);
-  pdf.fontSize(13);
-  write(groupCode(holder.code), 0, 71, pinAt, 18);
-  write(pin, pinAt, 71, beside - pinAt, 18);
+  pdf.fontSize(12);
+  write(groupCode(holder.code), 0, 71, CODE_WIDTH, 18);
+  write(pin, CODE_WIDTH, 71, beside - CODE_WIDTH, 18);
   pdf.font('regular').fontSize(7).fillColor(INK.quiet);
   if (holder.legacyNumber)
     write(`${words.number} ${holder.legacyNumber}`, beside, 13, full - beside, 10);
-  write(words.code, 0, 60, pinAt, 10);
-  write(words.pin, pinAt, 60, beside - pinAt + GRID.padding / 2, 10);
+  write(words.code, 0, 60, CODE_WIDTH, 10);
+  write(words.pin, CODE_WIDTH, 60, beside - CODE_WIDTH + GRID.padding, 10);
   write(words.steps(publicUrl), 0, 94, beside, 30);
   pdf.font('bold').fontSize(8).fillColor(INK.text);
   if (holder.branchPhone) write(words.help(holder.branchPhone), 0, 126, beside, 11);

@@ -36,15 +36,20 @@ export function routerKeyOf(routerUser: string): string {
   return routerUser.replace(/[A-Z]/g, letter => letter.toLowerCase());
 }
 
-/** Leading zeros don't count, since a spreadsheet drops them when it saves the file again. */
+/** Saving a file again, a spreadsheet may drop a number's leading zeros, or write 1042 as 1,042 or 1042.0. */
+function figuresOf(text: string): string {
+  return text
+    .replace(/^(\d+)[.,]0$/, '$1')
+    .replace(/^[1-9]\d{0,2}([., ]\d{3})+$/, grouped => grouped.replace(/\D/g, ''))
+    .replace(/^0+(?=\d)/, '');
+}
+
 export function identityOf({ name, phone, legacyNumber, idNumber, routerUser }: Person): Identity {
   return {
-    numberKey: legacyNumber ? fold(legacyNumber).replace(/^0+(?=\d)/, '') : null,
+    numberKey: legacyNumber ? figuresOf(fold(legacyNumber)) : null,
     nameKey: fold(name),
     phoneKey: (phone ?? '').replace(/\D/g, '').replace(/^0+/, ''),
-    idKey: wordsOf(idNumber ?? '')
-      .join('')
-      .replace(/^0+/, ''),
+    idKey: wordsOf(figuresOf(idNumber ?? '')).join(''),
     routerKey: routerKeyOf(routerUser ?? ''),
     soundKey: soundOf(name),
   };

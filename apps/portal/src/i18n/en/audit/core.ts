@@ -24,7 +24,7 @@ export default {
     statement_withdraw: 'Withdrew a bank statement',
     payment_match_deposit: 'Matched a transfer to a deposit',
     deposit_set_aside: 'Set a deposit aside, or brought it back',
-    customer_import: 'Imported customers',
+    customer_import: 'Imported a customer',
     export_customers: 'Exported customers',
     export_invoices: 'Exported invoices',
     export_payments: 'Exported payments',

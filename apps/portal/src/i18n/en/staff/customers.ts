@@ -5,7 +5,8 @@ export default {
     create: 'Create customer',
     created: 'Customer created',
     another: 'Add another',
-    search: 'Search by code or name',
+    search: 'Search customers',
+    searchBy: 'Name, phone, address, code…',
     view: {
       all: 'All',
       overdue: 'Overdue',
@@ -19,7 +20,8 @@ export default {
     },
     noneHint: {
       all: 'Add one, or import a spreadsheet from More.',
-      search: 'Check the spelling, the branch and the tab.',
+      search:
+        'Check the spelling, the branch and the tab. An ID, an invoice number or a bank reference works too.',
       overdue: 'Customers who fall behind appear here.',
       reconnect: 'Suspended and cut-off customers appear here once they have paid up.',
     },
@@ -38,7 +40,40 @@ export default {
     noPayments: 'No payments yet',
     dueDayHint: 'The day of each month, from 1 to 28.',
     dueDayChange: 'From 1 to 28. After a change, one prorated invoice bridges to the new day.',
+    firstDueChange: 'It can change until it is billed. Nothing earlier is billed.',
     firstDueHint: 'Leave empty for the next due day. Nothing earlier is billed.',
+  },
+  record: {
+    address: 'Address',
+    sector: 'Sector',
+    idNumber: 'ID number',
+    routerUser: 'Router username',
+    ownPrice: 'Own price',
+    ownPriceHint: "Optional. It takes the place of the plan's monthly price.",
+    hint: {
+      address: 'Optional.',
+      sector: 'Optional. An outage can be posted for one sector.',
+      idNumber: 'Optional.',
+      routerUser: 'Optional. The name by which your routers know this customer.',
+    },
+  },
+  prorate: {
+    label: 'Apply the new price from today',
+    hint: 'Otherwise it starts with the next invoice.',
+    credits: 'Old price, {{days}}',
+    charges: 'New price, {{days}}',
+    more: 'More to pay',
+    less: 'Less to pay',
+    nothing: 'No day from today on is invoiced yet, so there is no difference.',
+    unseen: 'Wait for the difference to show, or untick this.',
+  },
+  notes: {
+    title: 'Notes',
+    add: 'Add note',
+    text: 'Note',
+    private: 'Only staff see it.',
+    remove: 'Remove note',
+    removeTitle: 'Remove this note?',
   },
   share: {
     label: 'Share message',
@@ -49,6 +84,8 @@ export default {
     oneTime: 'One-time PIN',
     shownOnce:
       'This PIN is shown only now. Give both to the customer, who chooses a new PIN at the first sign-in.',
+    message:
+      'Hello {{name}}. Your {{provider}} customer code is {{code}}, and your one-time PIN is {{pin}}. Sign in and choose a PIN of your own: {{address}}',
     reset: 'Reset PIN',
     resetTitle: 'Reset the PIN?',
     resetMessage:

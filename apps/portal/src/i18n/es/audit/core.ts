@@ -27,7 +27,7 @@ export default {
     statement_withdraw: 'Retiró un extracto bancario',
     payment_match_deposit: 'Asoció una transferencia a un depósito',
     deposit_set_aside: 'Apartó o recuperó un depósito',
-    customer_import: 'Importó clientes',
+    customer_import: 'Importó un cliente',
     export_customers: 'Exportó clientes',
     export_invoices: 'Exportó facturas',
     export_payments: 'Exportó pagos',

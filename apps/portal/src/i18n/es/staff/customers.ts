@@ -8,7 +8,8 @@ export default {
     create: 'Crear cliente',
     created: 'Cliente creado',
     another: 'Añadir otro',
-    search: 'Buscar por código o nombre',
+    search: 'Buscar clientes',
+    searchBy: 'Nombre, teléfono, dirección…',
     view: {
       all: 'Todos',
       overdue: 'En mora',
@@ -22,7 +23,8 @@ export default {
     },
     noneHint: {
       all: 'Añade uno o importa una hoja de cálculo desde Más.',
-      search: 'Revisa la ortografía, la sucursal y la pestaña.',
+      search:
+        'Revisa la ortografía, la sucursal y la pestaña. También sirve un documento, un número de factura o una referencia bancaria.',
       overdue: 'Aquí aparecen los clientes que se atrasan.',
       reconnect: 'Los clientes suspendidos o cortados aparecen aquí cuando se ponen al día.',
     },
@@ -41,7 +43,40 @@ export default {
     noPayments: 'Aún no hay pagos',
     dueDayHint: 'El día de cada mes, del 1 al 28.',
     dueDayChange: 'Del 1 al 28. Tras un cambio, una factura prorrateada cubre hasta el nuevo día.',
+    firstDueChange: 'Se puede cambiar hasta que se facture. No se factura nada anterior.',
     firstDueHint: 'Déjalo vacío para usar el próximo día de pago. No se factura nada anterior.',
+  },
+  record: {
+    address: 'Dirección',
+    sector: 'Sector',
+    idNumber: 'Documento de identidad',
+    routerUser: 'Usuario del router',
+    ownPrice: 'Precio propio',
+    ownPriceHint: 'Opcional. Sustituye al precio mensual del plan.',
+    hint: {
+      address: 'Opcional.',
+      sector: 'Opcional. Se puede avisar de una avería a un solo sector.',
+      idNumber: 'Opcional.',
+      routerUser: 'Opcional. El nombre con el que tus routers conocen a este cliente.',
+    },
+  },
+  prorate: {
+    label: 'Aplicar el precio nuevo desde hoy',
+    hint: 'Si no, empieza con la próxima factura.',
+    credits: 'Precio anterior, {{days}}',
+    charges: 'Precio nuevo, {{days}}',
+    more: 'Diferencia por pagar',
+    less: 'Diferencia a favor',
+    nothing: 'Aún no hay días facturados desde hoy, así que no hay diferencia.',
+    unseen: 'Espera a que aparezca la diferencia o desmarca esta casilla.',
+  },
+  notes: {
+    title: 'Notas',
+    add: 'Añadir nota',
+    text: 'Nota',
+    private: 'Solo la ve el personal.',
+    remove: 'Quitar nota',
+    removeTitle: '¿Quitar esta nota?',
   },
   share: {
     label: 'Compartir mensaje',
@@ -52,6 +87,8 @@ export default {
     oneTime: 'PIN de un solo uso',
     shownOnce:
       'Este PIN solo se muestra ahora. Entrega ambos datos al cliente, que elegirá un PIN nuevo al entrar.',
+    message:
+      'Hola, {{name}}. Tu código de cliente de {{provider}} es {{code}} y tu PIN de un solo uso es {{pin}}. Entra y elige tu propio PIN: {{address}}',
     reset: 'Restablecer PIN',
     resetTitle: '¿Restablecer el PIN?',
     resetMessage:

@@ -10,20 +10,23 @@ import { DetailRow } from '../../../components/detail-row';
 import { Dialog } from '../../../components/dialog';
 import { Divider } from '../../../components/layout';
 import { ServicePill } from '../../../components/status-pills';
+import { useDiscardGuard } from '../../../hooks/use-discard-guard';
 import { useFormat } from '../../../i18n/format';
 import { customersApi } from '../../../store/staff-customers-api';
 import { useBalanceText } from '../parts/use-balance-text';
 import { useStaffNavigation } from '../routes';
 import { StandingCard } from '../service/standing-card';
 import { CustomerLedger } from './customer-ledger';
-import { SignInDetails } from './sign-in-details';
+import { NotesCard } from './notes-card';
+import { type Credentials, SignInDetails } from './sign-in-details';
 import { StatusDialog } from './status-dialog';
+import { OPTIONAL_TEXTS } from './use-customer-form';
 
 function Facts({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation('staff');
   const format = useFormat();
   const balanceText = useBalanceText();
-  const { code, plan, nextDueDate, overdue, lockedUntil } = customer;
+  const { code, plan, monthlyPrice, nextDueDate, overdue, lockedUntil } = customer;
   const due = nextDueDate && format.day(nextDueDate);
   return (
     <Card title={customer.name} action={<ServicePill status={customer.serviceStatus} />}>
@@ -32,10 +35,17 @@ function Facts({ customer }: { customer: Customer }): ReactNode {
       </DetailRow>
       <DetailRow label={t('field.legacyNumber')} value={customer.legacyNumber} />
       <DetailRow label={t('field.phone')} value={customer.phone} />
+      {OPTIONAL_TEXTS.map(name => (
+        <DetailRow key={name} label={t(`record.${name}`)} value={customer[name]} />
+      ))}
       <DetailRow label={t('field.branchId')} value={customer.branchName} />
       <DetailRow
         label={t('field.planId')}
         value={`${plan.name} · ${format.money(plan.monthlyPrice, customer)}`}
+      />
+      <DetailRow
+        label={t('record.ownPrice')}
+        value={monthlyPrice === null ? null : format.money(monthlyPrice, customer)}
       />
       <DetailRow label={t('field.dueDay')} value={String(customer.dueDay)} />
       <DetailRow label={t('customer.statusSince')} value={format.day(customer.statusSince)} />
@@ -68,6 +78,9 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
   const confirm = useConfirm();
   const [changingStatus, setChangingStatus] = useState(false);
   const [resetPin, pin] = customersApi.useResetPinMutation();
+  // Kept with its own name and code, since the page beside the list can turn to another customer.
+  const [issued, setIssued] = useState<Credentials>();
+  useDiscardGuard(issued !== undefined);
   const { id, name, code } = customer;
   const askToResetPin = async (): Promise<void> => {
     const agreed = await confirm({
@@ -75,7 +88,11 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
       message: t('pin.resetMessage', { name }),
       confirmLabel: t('pin.reset'),
     });
-    if (agreed) void resetPin({ id });
+    if (!agreed) return;
+    const { data } = await resetPin({ id });
+    if (!data) return;
+    setIssued({ name, code, ...data });
+    pin.reset();
   };
   const look = { variant: 'secondary', compact: true } as const;
   return (
@@ -117,18 +134,18 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
       />
       <Banner tone="bad" message={pin.error?.message} />
       <StandingCard customer={customer} />
+      <NotesCard key={id} customerId={id} />
       <CustomerLedger customerId={id} />
       {changingStatus && (
         <StatusDialog customer={customer} onClose={() => setChangingStatus(false)} />
       )}
-      {pin.data && (
+      {issued && (
         <Dialog
           open
           title={t('pin.newTitle')}
-          onClose={pin.reset}
-          footer={<Button label={t('common:action.done')} onPress={pin.reset} />}
+          footer={<Button label={t('common:action.done')} onPress={() => setIssued(undefined)} />}
         >
-          <SignInDetails code={code} oneTimePin={pin.data.oneTimePin} />
+          <SignInDetails {...issued} />
         </Dialog>
       )}
     </>

@@ -1,46 +1,28 @@
-import {
-  type Branch,
-  type Customer,
-  customerCreateRequest,
-  customerEditRequest,
-  type Day,
-  type NewCustomer,
-  serviceStatus,
-  type ServiceStatus,
-  type StatusCause,
-} from '@portal/contract';
+import { type Plan, serviceStatus } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../../components/field';
+import { Divider } from '../../../components/layout';
+import type { Read } from '../../../components/read';
 import { Select } from '../../../components/select';
-import { showToast } from '../../../components/toast';
 import type { FieldBinding } from '../../../hooks/use-form';
-import { usePagedRead } from '../../../hooks/use-read';
 import { useFormat } from '../../../i18n/format';
-import { adminApi } from '../../../store/staff-admin-api';
-import { customersApi } from '../../../store/staff-customers-api';
-import { useLikelyBranch } from '../branch-choice';
 import { BranchSelect } from '../parts/branch-select';
 import { DayField } from '../parts/day-field';
 import { FormScreen } from '../parts/form-screen';
-import { typedNumber } from '../parts/typed-values';
-import { useEveryPage } from '../parts/use-every-page';
-import { useRecordForm } from '../parts/use-record-form';
-import { useStaffNavigation } from '../routes';
 import { CauseSelect } from '../service/cause-select';
+import { PlanChange } from './plan-change';
+import { type CustomerFormOptions, OPTIONAL_TEXTS, useCustomerForm } from './use-customer-form';
 
 interface PlanSelectProps extends FieldBinding<string | null> {
-  branchId: string | null;
+  plans: Read<Plan[]>;
   /** Stays on offer even when it has been deactivated. */
   currentId: string | undefined;
 }
 
-function PlanSelect({ branchId, currentId, ...field }: PlanSelectProps): ReactNode {
+function PlanSelect({ plans, currentId, ...field }: PlanSelectProps): ReactNode {
   const { t } = useTranslation('staff');
   const format = useFormat();
-  const plans = useEveryPage(
-    usePagedRead(adminApi.endpoints.plans, { branchId: branchId ?? '' }, { skip: !branchId }),
-  );
   const offered = plans.data?.filter(plan => plan.active || plan.id === currentId);
   return (
     <Select
@@ -57,53 +39,18 @@ function PlanSelect({ branchId, currentId, ...field }: PlanSelectProps): ReactNo
   );
 }
 
-interface CustomerFormProps {
-  title: string;
-  branches: Branch[];
-  customer?: Customer;
-  onCreated?: (customer: NewCustomer) => void;
-}
-
-export function CustomerForm(props: CustomerFormProps): ReactNode {
-  const { title, branches, customer, onCreated } = props;
+export function CustomerForm({
+  title,
+  ...options
+}: CustomerFormOptions & { title: string }): ReactNode {
+  const { branches, customer } = options;
   const { t } = useTranslation(['staff', 'common']);
-  const navigation = useStaffNavigation();
-  const [create] = customersApi.useCreateCustomerMutation();
-  const [edit] = customersApi.useEditCustomerMutation();
-  const likely = useLikelyBranch(branches);
-  const form = useRecordForm({
-    defaults: {
-      name: customer?.name ?? '',
-      phone: customer?.phone ?? '',
-      branchId: customer?.branchId ?? likely?.id ?? null,
-      planId: customer?.planId ?? null,
-      dueDay: customer ? String(customer.dueDay) : '',
-      firstDueDate: '' as Day | '',
-      serviceStatus: 'active' as ServiceStatus,
-      statusCause: 'not_installed' as StatusCause,
-    },
-    toInput: values => ({
-      ...values,
-      dueDay: typedNumber(values.dueDay),
-      firstDueDate: values.firstDueDate || undefined,
-    }),
-    create: {
-      schema: customerCreateRequest,
-      send: input => create(input).unwrap().then(onCreated),
-    },
-    edit: customer && {
-      schema: customerEditRequest,
-      send: changes => edit({ id: customer.id, ...changes }).unwrap(),
-    },
-    onSaved() {
-      if (!customer) return;
-      showToast(t('saved'));
-      navigation.goBack();
-    },
-  });
-  const { branchId } = form.values;
+  const { form, branch, plans, planChange } = useCustomerForm(options);
   const moveTo = (chosen: string): void => {
-    if (chosen !== branchId) form.set('planId', null);
+    if (chosen !== form.values.branchId) form.set('planId', null);
+    // The same figure would be another price.
+    if (branch && branches.find(({ id }) => id === chosen)?.currency !== branch.currency)
+      form.set('monthlyPrice', '');
     form.set('branchId', chosen);
   };
   const submitLabel = customer ? t('common:action.save') : t('customers.create');
@@ -117,20 +64,29 @@ export function CustomerForm(props: CustomerFormProps): ReactNode {
         {...form.field('phone')}
       />
       <BranchSelect branches={branches} {...form.field('branchId')} onChange={moveTo} />
-      <PlanSelect branchId={branchId} currentId={customer?.planId} {...form.field('planId')} />
+      <PlanSelect plans={plans} currentId={customer?.planId} {...form.field('planId')} />
+      <Field
+        label={`${t('record.ownPrice')}${branch ? ` (${branch.currency})` : ''}`}
+        hint={t('record.ownPriceHint')}
+        inputMode="decimal"
+        {...form.field('monthlyPrice')}
+      />
+      {planChange && <PlanChange bill={planChange} {...form.field('prorate')} />}
       <Field
         label={t('field.dueDay')}
         hint={t(customer ? 'customer.dueDayChange' : 'customer.dueDayHint')}
         inputMode="numeric"
         {...form.field('dueDay')}
       />
+      {customer?.firstDueDate !== null && (
+        <DayField
+          label={t('field.firstDueDate')}
+          hint={t(customer ? 'customer.firstDueChange' : 'customer.firstDueHint')}
+          {...form.field('firstDueDate')}
+        />
+      )}
       {!customer && (
         <>
-          <DayField
-            label={t('field.firstDueDate')}
-            hint={t('customer.firstDueHint')}
-            {...form.field('firstDueDate')}
-          />
           <Select
             label={t('field.serviceStatus')}
             options={serviceStatus.options.map(value => ({
@@ -142,6 +98,16 @@ export function CustomerForm(props: CustomerFormProps): ReactNode {
           <CauseSelect status={form.values.serviceStatus} {...form.field('statusCause')} />
         </>
       )}
+      <Divider />
+      {OPTIONAL_TEXTS.map(name => (
+        <Field
+          key={name}
+          label={t(`record.${name}`)}
+          hint={t(`record.hint.${name}`)}
+          autoCapitalize={name === 'routerUser' ? 'none' : 'words'}
+          {...form.field(name)}
+        />
+      ))}
     </FormScreen>
   );
 }

@@ -46,7 +46,7 @@ export default function CustomersScreen({
         hideLabel
         icon="search"
         label={t('customers.search')}
-        placeholder={t('customers.search')}
+        placeholder={t('customers.searchBy')}
         inputMode="search"
         autoCapitalize="none"
         maxLength={100}

@@ -1,9 +1,10 @@
 import type { NewCustomer } from '@portal/contract';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { Page } from '../../../components/page';
+import { useDiscardGuard } from '../../../hooks/use-discard-guard';
 import { space } from '../../../theme/theme';
 import { useBranches } from '../branch-choice';
 import { PageOnceLoaded } from '../parts/form-screen';
@@ -17,6 +18,12 @@ export default function NewCustomerScreen({
   const { t } = useTranslation(['staff', 'common']);
   const branches = useBranches();
   const [created, setCreated] = useState<NewCustomer>();
+  const [done, setDone] = useState(false);
+  useDiscardGuard(created !== undefined && !done);
+  // Only once the guard is off.
+  useEffect(() => {
+    if (done && created) navigation.replace('Customer', { id: created.id });
+  }, [done, created, navigation]);
   const title = t('customers.new');
   if (!created) {
     return (
@@ -29,7 +36,7 @@ export default function NewCustomerScreen({
   return (
     <Page title={t('customers.created')} subtitle={created.name}>
       <Card gap={space.l}>
-        <SignInDetails code={created.code} oneTimePin={created.oneTimePin} />
+        <SignInDetails {...created} />
       </Card>
       <ButtonRow
         buttons={[
@@ -40,7 +47,7 @@ export default function NewCustomerScreen({
           },
           {
             label: t('common:action.done'),
-            onPress: () => navigation.replace('Customer', { id: created.id }),
+            onPress: () => setDone(true),
           },
         ]}
       />

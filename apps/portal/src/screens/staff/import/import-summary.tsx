@@ -1,6 +1,7 @@
-import type { Currency, ImportPreview } from '@portal/contract';
+import type { Currency, ImportedCustomer, ImportPreview } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/banner';
 import { Card } from '../../../components/card';
 import { DetailRow } from '../../../components/detail-row';
 import { Divider } from '../../../components/layout';
@@ -14,22 +15,27 @@ const CUSTOMERS_SHOWN = 3;
 /** Who a file would add, with its first customers as they were read. */
 export function ImportSummary({
   preview,
+  customers,
   unit,
 }: {
   preview: ImportPreview;
+  /** The new rows, with those in doubt that staff have called new. */
+  customers: ImportedCustomer[];
   unit: Currency;
 }): ReactNode {
   const { t } = useTranslation(['spreadsheets', 'common']);
   const format = useFormat();
   const balanceText = useBalanceText();
-  const { customers, known, debt, credit } = preview;
+  const { known, otherBranches } = preview;
+  const total = (sign: number): number =>
+    customers.reduce((sum, row) => sum + Math.max(0, sign * row.openingBalance), 0);
   return (
     <Card title={t('import.ready', { count: customers.length })}>
       <DetailRow label={t('import.known')} value={known ? t('number', { number: known }) : null} />
       {customers.length > 0 && (
         <>
-          <DetailRow label={t('import.debt')} value={format.money(debt, unit)} />
-          <DetailRow label={t('import.credit')} value={format.money(credit, unit)} />
+          <DetailRow label={t('import.debt')} value={format.money(total(1), unit)} />
+          <DetailRow label={t('import.credit')} value={format.money(total(-1), unit)} />
           <Divider />
         </>
       )}
@@ -47,6 +53,13 @@ export function ImportSummary({
           />
         );
       })}
+      {otherBranches.map(({ name, rows }) => (
+        <Banner
+          key={name}
+          tone="warning"
+          message={t('import.otherBranch', { name, count: rows })}
+        />
+      ))}
     </Card>
   );
 }

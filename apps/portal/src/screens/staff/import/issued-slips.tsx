@@ -25,14 +25,14 @@ export function IssuedSlips({ slips }: { slips: Slips }): ReactNode {
   const download = useDownload();
   const action = useAction();
   const [saved, setSaved] = useState<string[]>([]);
-  const { issued, running, error } = slips;
+  const { issued, running, error, unfinished } = slips;
   const parts = Array.from({ length: Math.ceil(issued.length / slipsPerPdf) }, (_, index) => {
     const from = index * slipsPerPdf;
     const to = Math.min(from + slipsPerPdf, issued.length);
     return { from, to, name: `${t('slips.fileName')}-${from + 1}-${to}.pdf` };
   });
   const unsaved = parts.some(({ name }) => !saved.includes(name));
-  useDiscardGuard(running || unsaved);
+  useDiscardGuard(running || unsaved, slips.forget);
 
   async function save({ from, to, name }: (typeof parts)[number]): Promise<void> {
     const call = importApi.endpoints.slipsPdf.initiate(issued.slice(from, to), { track: false });
@@ -64,12 +64,12 @@ export function IssuedSlips({ slips }: { slips: Slips }): ReactNode {
           <Text>{t('slips.ready', { count: issued.length })}</Text>
           {parts.length > 0 && <Banner tone="warning" message={t('slips.once')} />}
           <Banner tone="bad" message={error ?? action.error} />
-          {error && <Button label={t('slips.resume')} onPress={slips.resume} />}
+          {unfinished && <Button label={t('slips.resume')} onPress={slips.resume} />}
           {parts.map(part => (
             <Button
               key={part.name}
               icon="download"
-              variant={error ? 'secondary' : 'primary'}
+              variant={unfinished ? 'secondary' : 'primary'}
               label={
                 parts.length > 1
                   ? t('slips.downloadPart', { from: part.from + 1, to: part.to })

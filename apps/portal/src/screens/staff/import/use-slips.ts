@@ -1,46 +1,52 @@
 import { type Slip, SPREADSHEET_LIMITS } from '@portal/contract';
-import { useState } from 'react';
-import { useAppDispatch } from '../../../hooks/use-store';
+import { useAccount } from '../../../hooks/use-account';
+import { useAppDispatch, useAppSelector } from '../../../hooks/use-store';
+import { randomId } from '../../../platform/random-id';
 import { importApi } from '../../../store/import-api';
+import { type SlipRun, slipRunEnded, slipRunStarted, slipsIssued } from '../../../store/slip-run';
 import { type Batches, useBatches } from '../spreadsheets/use-batches';
 
 export interface Slips extends Omit<Batches, 'run'> {
   /** From `start` until `forget`. */
   open: boolean;
-  /** The only copy of the PINs. It stays out of the store, and goes with the screen. */
   issued: Slip[];
+  /** A failure or a reload stopped the run before its end. */
+  unfinished: boolean;
   start: (customerIds: string[]) => void;
-  /** Goes on after a failure. The batch that failed gets new PINs, since its reply was lost. */
+  /** The batch that was under way gets new PINs, since its reply was lost. */
   resume: () => void;
   forget: () => void;
 }
 
 export function useSlips(): Slips {
   const dispatch = useAppDispatch();
+  const staffId = useAccount()?.id ?? '';
+  const current = useAppSelector(state => state.slipRun);
   const { run, ...batches } = useBatches();
-  const [wanted, setWanted] = useState<string[]>();
-  const [issued, setIssued] = useState<Slip[]>([]);
 
-  async function issue(batch: string[]): Promise<void> {
-    const { slips } = await dispatch(
-      importApi.endpoints.issuePins.initiate(batch, { track: false }),
-    ).unwrap();
-    setIssued(earlier => [...earlier, ...slips]);
+  function issueRest({ id, customerIds, done }: SlipRun): void {
+    async function issue(batch: string[]): Promise<void> {
+      const call = importApi.endpoints.issuePins.initiate(
+        { customerIds: batch, run: id },
+        { track: false },
+      );
+      const { slips } = await dispatch(call).unwrap();
+      dispatch(slipsIssued({ id, asked: batch.length, slips }));
+    }
+    void run(customerIds, SPREADSHEET_LIMITS.pinsPerCall, issue, done);
   }
 
   return {
     ...batches,
-    open: wanted !== undefined,
-    issued,
+    open: current !== null,
+    issued: current?.issued ?? [],
+    unfinished: current !== null && current.done < current.customerIds.length,
     start(customerIds) {
-      setWanted(customerIds);
-      void run(customerIds, SPREADSHEET_LIMITS.pinsPerCall, issue);
+      const fresh = { id: randomId(), staffId, customerIds, done: 0, issued: [] };
+      dispatch(slipRunStarted(fresh));
+      issueRest(fresh);
     },
-    resume: () =>
-      void run(wanted ?? [], SPREADSHEET_LIMITS.pinsPerCall, issue, batches.progress.done),
-    forget() {
-      setWanted(undefined);
-      setIssued([]);
-    },
+    resume: () => current && issueRest(current),
+    forget: () => void dispatch(slipRunEnded()),
   };
 }
