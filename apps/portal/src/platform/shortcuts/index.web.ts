@@ -8,6 +8,7 @@ const screens = new Set<() => Shortcuts>();
 const waiting = new Set<() => void>();
 let last = { key: '', at: -Infinity };
 let restUntil = 0;
+let buttonEnteredAt = -Infinity;
 
 function rest(): void {
   restUntil = performance.now() + PAUSE_MS;
@@ -40,10 +41,13 @@ function onKeyDown(event: KeyboardEvent): void {
   const again = key === last.key;
   const earlier = [...waiting];
   if ((event.target as Element).matches('input, textarea')) {
+    // A second Enter on a button would otherwise submit the dialog that the first one opened.
+    const doubled = last.at < buttonEnteredAt && performance.now() - buttonEnteredAt < PAUSE_MS;
+    if (key === 'enter' && doubled) swallow(event);
     rest();
   } else if (key === ' ' || key === 'enter') {
     // These press whichever button has the focus, but not in the middle of a sentence.
-    if (!inRun) return;
+    if (!inRun) return void (buttonEnteredAt = performance.now());
     swallow(event);
     rest();
   } else if (tryShortcut(key, again)) {

@@ -31,7 +31,7 @@ function KeyShown({ made, onClose }: { made: NewFeedKey; onClose: () => void }):
   ] as const;
   const done = <Button label={t('common:action.done')} onPress={onClose} />;
   return (
-    <Dialog open title={made.name} onClose={onClose} footer={done}>
+    <Dialog open title={made.name} footer={done}>
       <Banner tone="warning" message={t('routers.shownOnce')} />
       {facts.map(([label, value]) => (
         <DetailRow key={label} {...{ label, value }}>
