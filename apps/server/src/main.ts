@@ -5,7 +5,7 @@ import { listenToCardProcessor } from './modules/cards/callbacks';
 import { openContext } from './open-context';
 import type { Context } from './runtime/context';
 import type { Settings } from './runtime/settings';
-import { listenInWorkers } from './runtime/workers';
+import { listenInWorkers, workerCount } from './runtime/workers';
 
 export interface Server {
   ctx: Context;
@@ -19,16 +19,17 @@ export interface RunningPortal extends Server {
 }
 
 /** Fastify is loaded only by a process that answers requests. */
-async function listenOn(ctx: Context, settings: Settings, workers: number): Promise<Listener> {
+async function listenOn(ctx: Context, mayFork: boolean): Promise<Listener> {
+  const workers = mayFork ? await workerCount(ctx) : 1;
   return workers > 1
     ? listenInWorkers(ctx, workers)
-    : (await import('./http/listen')).listen(ctx, settings);
+    : (await import('./http/listen')).listen(ctx, ctx.settings);
 }
 
 /** Serves the API and the web app, in this process or in several. */
-export async function startServer(settings: Settings, workers = 1): Promise<Server> {
+export async function startServer(settings: Settings, mayFork = false): Promise<Server> {
   const ctx = await openContext(settings);
-  const { url, close } = await listenOn(ctx, settings, workers).catch(async (error: unknown) => {
+  const { url, close } = await listenOn(ctx, mayFork).catch(async (error: unknown) => {
     await ctx.db.destroy();
     throw error;
   });
@@ -45,8 +46,8 @@ export async function startServer(settings: Settings, workers = 1): Promise<Serv
 }
 
 /** The server and the jobs. With workers, the jobs have this process to themselves. */
-export async function startPortal(settings: Settings, workers = 1): Promise<RunningPortal> {
-  const server = await startServer(settings, workers);
+export async function startPortal(settings: Settings, mayFork = false): Promise<RunningPortal> {
+  const server = await startServer(settings, mayFork);
   const setupToken = await issueSetupToken(server.ctx.db, settings.SETUP_TOKEN);
   const stopJobs = scheduleJobs(server.ctx);
   return { ...server, setupToken, stop: () => stopJobs().then(server.stop) };

@@ -1,18 +1,19 @@
 import cluster from 'node:cluster';
 import { scheduleBackups } from '../jobs/schedule';
 import { type RunningPortal, startPortal, startServer } from '../main';
+import { STOP_SIGNALS } from '../runtime/lean';
 import type { Settings } from '../runtime/settings';
-import { workerCount, type WorkerReport } from '../runtime/workers';
+import type { WorkerReport } from '../runtime/workers';
 import { inOwnProcess } from './nightly';
 
 function stopOnSignal(stop: () => Promise<void>): void {
   let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+  for (const signal of STOP_SIGNALS) process.on(signal, () => (stopping ??= stop()));
 }
 
 /** Starts the portal, says where it is, and stops it cleanly on a signal. */
-export async function serve(settings: Settings, workers = 1): Promise<RunningPortal> {
-  const portal = await startPortal(settings, workers);
+export async function serve(settings: Settings, mayFork = false): Promise<RunningPortal> {
+  const portal = await startPortal(settings, mayFork);
   const stopBackups = scheduleBackups(portal.ctx, inOwnProcess);
   stopOnSignal(() => stopBackups().then(portal.stop));
   console.log(`The portal (${settings.PORTAL_MODE}) is at ${portal.url}`);
@@ -39,5 +40,8 @@ async function work(settings: Settings): Promise<void> {
 }
 
 export async function serveWithWorkers(settings: Settings): Promise<void> {
-  await (cluster.isWorker ? work(settings) : serve(settings, workerCount(settings)));
+  if (cluster.isWorker) return work(settings);
+  // If the process that started this one is killed outright, the port must not stay taken.
+  process.once('disconnect', () => process.exit(1)).channel?.unref();
+  await serve(settings, true);
 }

@@ -1,10 +1,8 @@
 import { type Dialect, PostgresDialect } from 'kysely';
-import pg from 'pg';
+import type { Pool, PoolConfig } from 'pg';
 
-export function postgresDialect(
-  config: pg.PoolConfig,
-  onError: (error: Error) => void = () => {},
-): Dialect {
+async function openPool(config: PoolConfig, onError: (error: Error) => void): Promise<Pool> {
+  const { default: pg } = await import('pg');
   // pg gives bigint, counts and sums as strings. Every number here is a safe integer.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -14,5 +12,13 @@ export function postgresDialect(
   // A connection that drops with no listener would end the process.
   pool.on('error', onError);
   pool.on('connect', client => client.on('error', onError));
-  return new PostgresDialect({ pool });
+  return pool;
+}
+
+/** The driver is loaded at the first query, so an installation on SQLite never holds it. */
+export function postgresDialect(
+  config: PoolConfig,
+  onError: (error: Error) => void = () => {},
+): Dialect {
+  return new PostgresDialect({ pool: () => openPool(config, onError) });
 }

@@ -17,6 +17,8 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma('foreign_keys = ON');
   // Otherwise each insert of many rows writes its undo log to a temporary file.
   database.pragma('temp_store = MEMORY');
+  // The system's own cache holds the file too, and shares it between processes.
+  database.pragma('cache_size = -2000');
   return {
     createDriver: () => new SharedFileDriver(database),
     createAdapter: () => new TransactionalAdapter(),

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import type { Listener } from '../http/listen';
 import type { Context } from './context';
-import type { Settings } from './settings';
 import { StartError } from './start-error';
 
 /** What a worker tells the main process, once. */
@@ -15,10 +14,20 @@ const RESTART_MS = 1000;
 /** A request's garbage is small and short-lived. V8's default for it costs each worker about 40 MB. */
 const WORKER_FLAGS = ['--max-semi-space-size=2'];
 
-/** A database in memory cannot be shared. */
-export function workerCount({ WORKERS, DATABASE_URL }: Settings): number {
-  if (DATABASE_URL === ':memory:') return 1;
-  return WORKERS ?? Math.min(DEFAULT_MOST, availableParallelism());
+/** One process serves thousands of calls a second, and each further one costs its own memory. */
+const CUSTOMERS_FOR_WORKERS = 10_000;
+
+export async function workerCount({ db, settings }: Context): Promise<number> {
+  // A database in memory cannot be shared.
+  if (settings.DATABASE_URL === ':memory:') return 1;
+  if (settings.WORKERS) return settings.WORKERS;
+  const many = await db
+    .selectFrom('customers')
+    .select('id')
+    .limit(1)
+    .offset(CUSTOMERS_FOR_WORKERS - 1)
+    .executeTakeFirst();
+  return many ? Math.min(DEFAULT_MOST, availableParallelism()) : 1;
 }
 
 /** Answers requests in worker processes that share the port, and replaces any that dies. */

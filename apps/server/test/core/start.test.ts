@@ -86,3 +86,12 @@ test('SQLite syncs every commit to disk, each time that it is opened', async () 
     await db.destroy();
   }
 });
+
+test('a default start stops cleanly on a signal, and frees its port when killed outright', async () => {
+  const settings = { ...freshSettings(), WORKERS: '' };
+  expect(await (await startProcess(settings)).stop()).toMatchObject({ code: 0, stderr: '' });
+  const { child, url, ended } = await startProcess(settings);
+  child.kill('SIGKILL');
+  await ended;
+  await expect(client(url).get('/health')).rejects.toThrow();
+});

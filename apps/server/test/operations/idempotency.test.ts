@@ -5,8 +5,10 @@ import { samplesFor } from '../access/samples';
 import { uploadForm, useWorld } from '../access/world';
 import { client, ok, type Reply } from '../support/client';
 import { OWNER, type TestPortal } from '../support/portal';
+import { startProcess } from '../support/process';
 import { PIN } from '../support/seeding';
 import { useDebtor } from '../support/use-portal';
+import { usePaidServer, useSettings } from './installation';
 
 const newKey = () => ({ 'idempotency-key': randomUUID() });
 
@@ -155,4 +157,20 @@ test('a change of PIN or password whose reply was lost succeeds again, and count
   const passwords = { currentPassword: OWNER.password, newPassword: 'another-password' };
   ok(await owner.post('/auth/password', passwords));
   ok(await owner.post('/auth/password', passwords));
+});
+
+test('tries that reach different processes at once make one record', async () => {
+  const settings = await useSettings();
+  const { url, owner, customer } = await usePaidServer(settings);
+  const { DATA_DIR, DATABASE_URL = '', PORTAL_MODE } = settings;
+  const other = await startProcess({ DATA_DIR, DATABASE_URL, PORTAL_MODE, PORT: '0' });
+  const key = newKey();
+  const credit = { customerId: customer.id, amount: 100, reason: 'Outage' };
+  const replies = await Promise.all(
+    [url, other.url, url, other.url].map(at =>
+      client(at, owner.token).post('/credits', credit, key),
+    ),
+  );
+  expect(new Set(replies.map(reply => ok(reply).id)).size).toBe(1);
+  expect((await owner.read(`/customers/${customer.id}`)).balance).toBe(1400);
 });

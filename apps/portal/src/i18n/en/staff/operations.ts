@@ -25,6 +25,7 @@ export default {
       advice:
         'If the date is wrong, have the clock mended, and billing resumes by itself. Card payments wait meanwhile, and none is lost.',
       confirm: 'The date is right',
+      confirmed: 'Date confirmed',
       question: 'Is it really {{time}}?',
       effect: 'Every invoice up to that date will be issued, and customers will be told.',
     },

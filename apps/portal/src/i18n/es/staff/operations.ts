@@ -27,6 +27,7 @@ export default {
       advice:
         'Si la fecha está mal, pide que corrijan el reloj y la facturación se reanudará sola. Mientras tanto, los pagos con tarjeta esperan y ninguno se pierde.',
       confirm: 'La fecha es correcta',
+      confirmed: 'Fecha confirmada',
       question: '¿De verdad es {{time}}?',
       effect: 'Se emitirán todas las facturas hasta esa fecha y se avisará a los clientes.',
     },

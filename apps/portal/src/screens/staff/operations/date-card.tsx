@@ -31,7 +31,7 @@ export function DateCard({
       });
       if (!agreed) return;
       await confirmDate({ serverTime }).unwrap();
-      showToast(t('operations.resumed'));
+      showToast(t('operations.date.confirmed'));
     },
   });
   return (
