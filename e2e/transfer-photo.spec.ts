@@ -86,7 +86,7 @@ test('a photo can be enlarged and replaced, and a bad replacement leaves it', as
 
 for (const way of ['drop', 'paste'] as const) {
   test(`a photo is attached by ${way}`, async ({ page }) => {
-    await expect(page.getByText('Or drop or paste one here')).toBeVisible();
+    await expect(page.getByText(/^Choose, drop or paste/)).toBeVisible();
     const bytes = [...(await plainReceipt()).buffer];
     await page.evaluate(
       ([type, content]) => {

@@ -18,7 +18,7 @@ test('Acceptance check 4: a transfer without a photo is blocked', async ({
   expect(await paymentsOf(customer)).toEqual([]);
 });
 
-test('the form opens filled in, and needs only the reference and the photo', async ({
+test('the form opens filled in, and with no reader needs only the reference and the photo', async ({
   page,
   context,
   debtor: { customer, invoice },
@@ -156,20 +156,24 @@ test('a second transfer for the same debt is sent only after a warning', async (
   expect(await paymentsOf(customer)).toHaveLength(2);
 });
 
-test('a rejected transfer is corrected from a filled-in form', async ({
+test('a rejected transfer asks for a new photo, and then links to its correction', async ({
   page,
   portal,
   debtor: { customer },
 }) => {
   const rejected = await portal.addTransfer(customer, { amount: 2000, transferDate: '2027-01-04' });
-  ok(await portal.owner.post(`/payments/${rejected.id}/reject`, { reason: 'Wrong reference' }));
+  ok(await portal.owner.post(`/payments/${rejected.id}/reject`, { reason: 'Unreadable photo' }));
   await openAs(page, customer, `/payments/${rejected.id}`);
   await button(page, 'Correct and send again').click();
-  await expect(shown(page, /rejected because: Wrong reference$/)).toBeVisible();
+  await expect(shown(page, /^Add a new photo.*rejected because: Unreadable photo$/)).toBeVisible();
   const reference = page.getByRole('textbox', { name: 'Bank reference' });
   await expect(reference).toHaveValue(rejected.bankReference);
   await reference.fill('TRX-2');
-  await submitTransfer(page);
+  await button(page, /^Submit/).click();
+  await expect(page.getByRole('alert')).toHaveText('Add a photo of the receipt.');
+  await button(page, 'Use the same photo again').click();
+  await expect(page.getByText(/^Ready · /)).toBeVisible();
+  const id = await submitTransfer(page);
   expect(await paymentsOf(customer)).toMatchObject([
     { status: 'pending', amount: 2000, transferDate: '2027-01-04', bankReference: 'TRX-2' },
     { id: rejected.id, status: 'rejected' },
@@ -179,12 +183,57 @@ test('a rejected transfer is corrected from a filled-in form', async ({
   await expect(page).toHaveURL('/home');
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(page).toHaveURL('/history');
+
+  ok(await portal.owner.post(`/payments/${id}/approve`));
+  await page.goto(`/payments/${rejected.id}`);
+  await button(page, 'See the correction').click();
+  await expect(heading(page, 'Payment approved')).toBeVisible();
+  await expect(page).toHaveURL(`/payments/${id}`);
 });
 
-test('with nothing owed there is no form', async ({ page, portal, debtor: { customer } }) => {
+test('a draft, and the offer to correct, end with their debt', async ({
+  page,
+  portal,
+  debtor: { customer },
+}) => {
+  const rejected = await portal.addTransfer(customer);
+  ok(await portal.owner.post(`/payments/${rejected.id}/reject`, { reason: 'Wrong amount' }));
+  await openAs(page, customer, `/payments/${rejected.id}`);
+  await button(page, 'Correct and send again').click();
+  await page.getByLabel('Transfer date').fill('2027-01-02');
+  await fillTransfer(page);
+  await button(page, 'Back').click();
+
+  await portal.addApprovedTransfer(customer);
+  await portal.addInvoice(customer, { amount: 4000 });
+  await page.goto('/transfer');
+  await expect(page.getByText(/this form starts afresh\.$/)).toBeVisible();
+  await expect(page.getByLabel('Amount')).toHaveValue('40.00');
+  await expect(page.getByLabel('Transfer date')).toHaveValue('2027-01-06');
+  await expect(page.getByLabel('Bank reference')).toHaveValue('');
+  await expect(button(page, 'Choose photo')).toBeVisible();
+  await expect(page.getByText(/rejected because/)).toHaveCount(0);
+
+  await page.goto(`/payments/${rejected.id}`);
+  await expect(button(page, 'Back to Home')).toBeVisible();
+});
+
+test('with nothing owed, the form shows the bank details and pays months ahead', async ({
+  page,
+  portal,
+  debtor: { customer },
+}) => {
   await portal.addApprovedTransfer(customer);
   await openAs(page, customer, '/transfer');
-  await expect(page.getByText('You are paid up')).toBeVisible();
-  await button(page, 'Go back').click();
-  await expect(page).toHaveURL('/home');
+  await expect(shown(page, '0012 3456 78')).toBeVisible();
+  await expect(page.getByLabel('Amount')).toHaveValue('25.00');
+  await expect(button(page, 'One month fewer')).toBeDisabled();
+  await button(page, 'One month more').click();
+  await button(page, 'One month more').click();
+  await expect(page.getByText('$75.00 · until Apr 27, 2027')).toBeVisible();
+  await fillTransfer(page);
+  await expectAccessible(page);
+  const id = await submitTransfer(page);
+  ok(await portal.owner.post(`/payments/${id}/approve`));
+  expect(await customer.api.read('/home')).toMatchObject({ balance: 0, paidThrough: '2027-04-27' });
 });

@@ -4,9 +4,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
+import { receipt as bankReceipt } from '../../apps/server/test/proofs/pictures';
 import { client, ok } from '../../apps/server/test/support/client';
 import { startProcess } from '../../apps/server/test/support/process';
-import { seeding } from '../../apps/server/test/support/seeding';
+import { seeding, transferForm } from '../../apps/server/test/support/seeding';
 
 /** An operator's shell has none of the variables that `npm run` adds, except npm's own settings. */
 const env = Object.fromEntries(
@@ -57,6 +58,8 @@ test.each([
   const seed = seeding(server.url, owner);
   const customer = await seed.addCustomer(await seed.addBranch());
   await seed.addInvoice(customer);
+  const proof = transferForm({ photo: await bankReceipt() });
+  expect(ok(await customer.api.post('/payments/read-proof', proof)).amount).toBe(2500);
   const { receipt } = await seed.addApprovedTransfer(customer);
   expect((await owner.read(`/receipts/${receipt.id}/pdf`)).subarray(0, 5).toString()).toBe('%PDF-');
   await server.stop();

@@ -26,11 +26,13 @@ export async function choosePhoto(page: Page, file: ReceiptFile) {
   await (await chooser).setFiles(file);
 }
 
-/** Adds the two things that the transfer form cannot fill in. */
+/** Fills the form as it is filled when the reader fails, which also spares the reader's time. */
 export async function fillTransfer(page: Page, file?: ReceiptFile) {
-  await page.getByLabel('Bank reference').fill('TRX-804211');
+  await page.route('**/api/payments/read-proof', route => route.fulfill({ status: 503 }));
+  await page.getByRole('textbox', { name: 'Bank reference' }).fill('TRX-804211');
   await choosePhoto(page, file ?? (await plainReceipt()));
   await expect(page.getByText(/^Ready · \d+ kB$/)).toBeVisible();
+  await expect(page.getByText(/^(Sending|Reading)/)).toHaveCount(0);
 }
 
 /** Submits the transfer form, and gives the id of the payment that it leads to. */

@@ -88,7 +88,7 @@ async function recognise(image, mode) {
   );
 }
 
-/** Reads one word by itself and drawn wider, which parts narrow digits and seldom repeats a mistake. */
+/** Reads one word by itself, at another size and `stretch` times as wide, which seldom repeats a mistake. */
 async function lookAt(ink, { x0, y0, x1, y1 }, stretch) {
   const [left, top] = [Math.max(0, x0 - 5), Math.max(0, y0 - 5)];
   const width = Math.min(ink.info.width, x1 + 5) - left;
@@ -104,9 +104,11 @@ async function lookAt(ink, { x0, y0, x1, y1 }, stretch) {
 
 /** Where the second look differs, a third decides. If it agrees with neither, the word stays in doubt. */
 async function lookAgain(ink, word) {
-  word.again = await lookAt(ink, word, 1.15);
+  // Stretching parts ones, and makes other letters read twice.
+  const stretches = word.text.includes('1') ? [1.55, 1.8] : [1, 1.2];
+  word.again = await lookAt(ink, word, stretches[0]);
   if (word.again === word.text) return;
-  const third = await lookAt(ink, word, 1.35);
+  const third = await lookAt(ink, word, stretches[1]);
   if (third === word.text) word.again = third;
   else if (third === word.again && third) word.text = third;
 }

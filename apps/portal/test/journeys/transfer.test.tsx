@@ -1,11 +1,23 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { camera } from '../phone/camera';
 import { disk } from '../phone/disk';
 import { network } from '../phone/network';
+import { incoming } from '../phone/sharing';
 import { gallery } from '../phone/sheets';
 import { request, returningCustomer, today } from '../support/accounts';
-import { openHome, press, pressBack, restart, see, type } from '../support/app';
+import {
+  findWebView,
+  launch,
+  signIn,
+  openHome,
+  press,
+  pressBack,
+  restart,
+  returnToApp,
+  see,
+  type,
+} from '../support/app';
 import { isUpright, NOT_AN_IMAGE, sidewaysPhoto } from '../support/pictures';
 
 async function startTransfer() {
@@ -88,6 +100,37 @@ it('makes one payment when the reply is lost and the customer tries again', asyn
   await see('Transfer under review');
   expect(await customer.payments()).toHaveLength(1);
 });
+
+it("draws a PDF's first page in a WebView, and attaches that", async () => {
+  await startTransfer();
+  disk.picked = 'content://bank/receipt.pdf';
+  disk.files.set(disk.picked, Buffer.from('%PDF-1.4'));
+  await press('PDF');
+  const webView = await findWebView();
+  expect(webView.props.source.html).toContain(`data-pages="1" data-pdf="${btoa('%PDF-1.4')}"`);
+  const data = `data:image/jpeg;base64,${(await sidewaysPhoto()).toString('base64')}`;
+  fireEvent(webView, 'message', { nativeEvent: { data } });
+  await see(/^Ready · \d+ kB/);
+  expect(disk.files.has(disk.picked)).toBe(true);
+});
+
+(Platform.OS === 'android' ? it : it.skip)(
+  'opens the form on a picture that was shared before the sign-in, or later',
+  async () => {
+    const value = 'content://bank/receipt.jpg';
+    disk.files.set(value, await sidewaysPhoto());
+    incoming.push({ value, mimeType: 'image/jpeg' });
+    launch();
+    await signIn((await returningCustomer()).code);
+    await see(/^Ready · \d+ kB/);
+
+    disk.files.set(value, NOT_AN_IMAGE);
+    incoming.push({ value, mimeType: 'image/jpeg' });
+    await returnToApp();
+    await see(/^This photo could not be read/);
+    expect(incoming).toEqual([]);
+  },
+);
 
 it('goes back to Home and keeps what was typed', async () => {
   await startTransfer();

@@ -8,6 +8,9 @@ type Pixels = { data: Buffer; info: OutputInfo };
 const open = ({ data, info: { width, height, channels } }: Pixels) =>
   sharp(data, { raw: { width, height, channels } });
 
+const bytesAt = (uri: string) =>
+  uri.startsWith('data:') ? Buffer.from(uri.split(',')[1]!, 'base64') : disk.read(uri);
+
 function imageRef(pixels: Pixels) {
   return {
     pixels,
@@ -32,7 +35,7 @@ export const ImageManipulator = {
       resize: (wanted: typeof size) => void (size = wanted),
       async renderAsync() {
         const image =
-          typeof source === 'string' ? sharp(disk.read(source)).autoOrient() : open(source.pixels);
+          typeof source === 'string' ? sharp(bytesAt(source)).autoOrient() : open(source.pixels);
         if (size) image.resize({ ...size, fit: 'fill' });
         return imageRef(await image.raw().toBuffer({ resolveWithObject: true }));
       },

@@ -5,9 +5,9 @@ export default {
     all: 'We filled in the details from your receipt. Check them before you send.',
     some: 'We read some details from your receipt. Check the others.',
     none: 'We could not read the details. Fill them in below.',
-    read: 'Read from the receipt',
+    read: 'From the photo',
     unread: 'Not read. Check it',
-    differs: 'The receipt shows {{value}}. Use that',
+    differs: 'The photo shows {{value}}. Use that',
   },
   check: {
     title: 'The photo',

@@ -8,9 +8,9 @@ export default {
     all: 'Completamos los datos con tu comprobante. Revísalos antes de enviar.',
     some: 'Leímos algunos datos de tu comprobante. Revisa los demás.',
     none: 'No pudimos leer los datos. Escríbelos abajo.',
-    read: 'Leído del comprobante',
+    read: 'De la foto',
     unread: 'Sin leer. Revísalo',
-    differs: 'El comprobante dice {{value}}. Usarlo',
+    differs: 'La foto dice {{value}}. Usarlo',
   },
   check: {
     title: 'La foto',

@@ -83,11 +83,13 @@ export function readAccount(page: Page, account: string | null): ProofVerdict {
       (!masked && digits.length < WHOLE_ACCOUNT && !numbers.includes(digits))
     )
       return [];
+    // A mask's marks are easily read as more digits.
+    const clear = isSure(find.words, digitsOf) && (!masked || digits.length <= 4);
     // An international form holds the local number.
     const ours = numbers.some(one =>
       masked ? one.endsWith(digits) : digits.includes(one) || one.includes(digits),
     );
-    return { ours, destination: side === 'destination' && isSure(find.words, digitsOf) };
+    return { ours, destination: side === 'destination' && clear };
   });
   if (shown.some(({ ours }) => ours)) return 'agrees';
   return shown.some(({ destination }) => destination) ? 'differs' : 'unread';
