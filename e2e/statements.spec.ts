@@ -80,8 +80,6 @@ test('staff choose the branch and unknown columns, and can withdraw the upload',
   await expect(page.getByRole('alert')).toContainText('The file has no rows');
 
   await chooseFile(page, 'Päivä;Viesti;Määrä\n2027-01-04;TRX-1;25,00\n2027-01-04;TRX-2;25,OO');
-  await pick(page, 'Date', /Päivä/);
-  await pick(page, 'Description', /Viesti/);
   await pick(page, 'Amount', /Määrä/);
   await expect(shown(page, 'Row 3, Määrä: 25,OO')).toBeVisible();
   await press(page, 'Add 1 deposit');
@@ -90,6 +88,85 @@ test('staff choose the branch and unknown columns, and can withdraw the upload',
   await press(page, 'Withdraw');
   await press(dialog(page), 'Withdraw');
   await expect(shown(page, 'Withdrawn')).toBeVisible();
+
+  await press(page, 'Add account');
+  await field(dialog(page), 'Name').fill('Savings');
+  await press(dialog(page), 'Save');
+  await page.getByRole('radio', { name: 'Savings' }).click();
+  await chooseFile(page, statement('2027-01-04,Cash,9.00'));
+  await expect(shown(page, 'South · Savings')).toBeVisible();
+  await expect(shown(page, /Nothing in this file tells/)).toBeVisible();
+  await press(page, 'Add 1 deposit');
+  await expect(shown(page, '1 new deposit added')).toBeVisible();
+});
+
+test('staff answer a question once, record the sure deposits together and split another', async ({
+  page,
+  portal,
+}) => {
+  const branch = await portal.addBranch();
+  const debtor = async (name: string) => {
+    const customer = await portal.addNewCustomer(branch, { name });
+    return { ...customer, invoice: (await portal.addInvoice(customer)).number };
+  };
+  const [ana, pedro, rosa] = [
+    await debtor('Ana Díaz'),
+    await debtor('Pedro Ruiz'),
+    await debtor('Rosa Ruiz'),
+  ];
+  for (const letter of 'ABCD') await portal.addNewCustomer(branch, { name: `${letter}bel Ruiz` });
+  const balanceOf = async ({ id }: any) => (await portal.owner.read(`/customers/${id}`)).balance;
+
+  await openStaff(page, portal.owner, '/statements/upload');
+  await chooseFile(
+    page,
+    `Fecha,Concepto,Monto,Tipo,Estado
+2027-01-04,Transferencia ANA DIAZ ${ana.invoice},25.00,A,Aplicado
+2027-01-05,Transferencia PEDRO RUIZ,50.00,A,Aplicado
+2027-01-05,Arriendo torre,400.00,C,Aplicado
+2027-01-06,Cheque 4410,80.00,A,Pendiente`,
+  );
+  const answer = (value: RegExp, name: string) =>
+    page.getByRole('radiogroup', { name: value }).getByRole('radio', { name }).click();
+  await answer(/^A · 2 rows/, 'Money in');
+  await expect(page.getByRole('button', { name: 'Add the statement' })).toBeDisabled();
+  await answer(/^C · 1 row/, 'Money out');
+  await expect(shown(page, 'Row 5: not completed (Pendiente)')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Add 2 deposits');
+
+  await expect(shown(page, `Invoice ${ana.invoice} · Their name`)).toBeVisible();
+  const tops = await page
+    .getByRole('tab', { name: /\(\d\)/ })
+    .evaluateAll(tabs => tabs.map(tab => tab.getBoundingClientRect().top));
+  expect(tops).toEqual(Array(3).fill(tops[0]));
+  await press(page, 'Record 1 sure deposit · $25.00');
+  expect(await balanceOf(ana)).toBe(2500);
+  await press(dialog(page), 'Record');
+  await expect(shown(page, '1 deposit recorded.')).toBeVisible();
+
+  await press(page, /PEDRO RUIZ/);
+  await expect(dialog(page).getByRole('radio', { name: /Pedro Ruiz/ })).toBeChecked();
+  await field(dialog(page), 'Customer').fill('ruiz');
+  await expect(dialog(page).getByRole('radio')).toHaveCount(6);
+  await dialog(page)
+    .getByRole('radio', { name: /Pedro Ruiz/ })
+    .click();
+  await press(dialog(page), 'Also pay for another customer');
+  await page.keyboard.type('rosa');
+  await press(dialog(page), /Rosa Ruiz/);
+  await expectAccessible(page);
+  await press(dialog(page), 'Split $50.00');
+  await expect(shown(page, 'Every deposit is accounted for')).toBeVisible();
+  expect(await Promise.all([ana, pedro, rosa].map(balanceOf))).toEqual([0, 0, 0]);
+
+  await tableCalls(portal.owner, branch).upload(statement('2027-01-06,Devolución ANA DIAZ,-25.00'));
+  await page.goto('/staff');
+  await press(page, '1 bank alert needs attention');
+  await expect(shown(page, 'A credited deposit was taken back')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, /Ana Díaz/);
+  await expect(shown(page, 'The bank took this deposit back.')).toBeVisible();
 });
 
 test.describe('the review screen', () => {
@@ -125,5 +202,14 @@ test.describe('the review screen', () => {
     await press(page, /already backs another payment/);
     await expect(page).toHaveURL(`/staff/payments/${first.id}`);
     await expect(shown(page, 'Transfer TRX-804211')).toBeVisible();
+
+    const late = await addClaim(portal, branch, 'River Clinic', '88');
+    await calls.upload(statement('2027-01-06,Deposit 88,25.00'));
+    await page.goto(`/staff/review/${late.id}`);
+    await press(page, 'Approve with this line');
+    await portal.owner.post(`/payments/${late.id}/approve`);
+    await press(dialog(page), 'Approve');
+    await expect(shown(page, /already approved/).first()).toBeVisible();
+    expect((await calls.evidence(late)).backedBy).toBeNull();
   });
 });

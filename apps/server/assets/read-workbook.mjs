@@ -30,7 +30,15 @@ function plain(SSF, cell, date1904) {
   return Number.isInteger(cell.v) ? day : `${day} ${time}`;
 }
 
-/** A workbook's first filled sheet. A web page's tables are one list, cut up for layout. */
+/** Adds a row unless it is empty. Gives the limit that it passes, if it does. */
+function keep(rows, number, cells) {
+  cells.length = cells.findLastIndex(cell => String(cell).trim() !== '') + 1;
+  if (cells.length > limits.columns) return 'columns';
+  if (cells.length > 0) rows.push({ number, cells });
+  return rows.length > limits.rows ? 'rows' : undefined;
+}
+
+/** A workbook's first filled sheet. */
 async function readSheets(input) {
   const { read, SSF } = await import('@e965/xlsx');
   const book = read(input, {
@@ -44,17 +52,58 @@ async function readSheets(input) {
   const date1904 = book.Workbook?.WBProps?.date1904;
   const rows = [];
   for (const name of book.SheetNames) {
-    if (rows.length > 0 && format !== 'html') break;
-    const above = rows.at(-1)?.number ?? 0;
     for (const [index, row] of Object.entries(book.Sheets[name]?.['!data'] ?? [])) {
       const cells = Array.from(row ?? [], cell => plain(SSF, cell, date1904));
-      cells.length = cells.findLastIndex(cell => String(cell).trim() !== '') + 1;
-      if (cells.length > limits.columns) return { refused: 'columns' };
-      if (cells.length > 0) rows.push({ number: above + Number(index) + 1, cells });
-      if (rows.length > limits.rows) return { refused: 'rows' };
+      const refused = keep(rows, Number(index) + 1, cells);
+      if (refused) return { refused };
     }
+    if (rows.length > 0) break;
   }
   return { rows };
+}
+
+/** A web page's tables as one list, since banks cut it up for layout. A cell spans as it says. */
+async function readTables(html) {
+  const { Parser } = await import('htmlparser2');
+  const rows = [];
+  const open = [];
+  let [number, hidden, refused, spanned] = [0, 0, undefined, []];
+  const write = text => {
+    const row = open.at(-1);
+    if (row?.at !== undefined && hidden === 0) row.cells[row.at] += text;
+  };
+  new Parser({
+    ontext: write,
+    onopentag(name, { colspan, rowspan }) {
+      const row = open.at(-1);
+      if (name === 'script' || name === 'style') hidden++;
+      else if (name === 'table') spanned = [];
+      else if (name === 'tr') open.push({ number: ++number, cells: [] });
+      else if (row && (name === 'td' || name === 'th')) {
+        while (spanned[row.cells.length]?.through >= row.number) {
+          const { cells, at } = spanned[row.cells.length];
+          row.cells.push(cells[at]);
+        }
+        row.at = row.cells.length;
+        spanned[row.at] = {
+          cells: row.cells,
+          at: row.at,
+          through: row.number + Number(rowspan) - 1,
+        };
+        row.cells.push(
+          ...Array(Math.min(parseInt(colspan) > 1 ? parseInt(colspan) : 1, limits.columns)).fill(
+            '',
+          ),
+        );
+      } else if (['br', 'p', 'div'].includes(name)) write(' ');
+    },
+    onclosetag(name) {
+      if (name === 'script' || name === 'style') hidden--;
+      const row = name === 'tr' && open.pop();
+      if (row) refused ??= keep(rows, row.number, row.cells);
+    },
+  }).end(html);
+  return refused ? { refused } : { rows };
 }
 
 const listOf = value => [value ?? []].flat();
@@ -95,9 +144,10 @@ async function readOfx(text) {
 
 async function readFile(bytes) {
   if (format === 'ofx') return readOfx(bytes.toString());
+  if (format === 'html') return readTables(bytes.toString());
   if (format === 'zip' && (await unpackedBytes(bytes)) > limits.unpackedBytes)
     return { refused: 'unpackedBytes' };
-  return readSheets(format === 'html' || format === 'xml' ? bytes.toString() : bytes);
+  return readSheets(format === 'xml' ? bytes.toString() : bytes);
 }
 
 process.stdout.write(JSON.stringify(await readFile(await buffer(process.stdin))));

@@ -30,7 +30,6 @@ export function readText(
     return readWorkbook(text, 'ofx', maxRows);
   if (!/^<[!?a-z]/i.test(start)) return readCsv(Buffer.from(text), maxRows, vocabulary);
   if (/<(ss:)?Workbook/.test(start)) return readWorkbook(text, 'xml', maxRows);
-  const table = text.search(/<table/i);
-  if (table < 0) throw notASpreadsheet();
-  return readWorkbook(`<html>${text.slice(table)}`, 'html', maxRows);
+  if (!/<table/i.test(text)) throw notASpreadsheet();
+  return readWorkbook(text, 'html', maxRows);
 }

@@ -82,7 +82,8 @@ export class Sheet<Field extends string> {
   }
 
   text(row: SpreadsheetRow, field: Field): string {
-    return textOf(this.cell(row, field));
+    const cell = this.cell(row, field);
+    return cell === '' ? cell : textOf(cell);
   }
 
   /** Empty, or the dash that stands for nothing. */

@@ -8,7 +8,8 @@ export const statement = (...lines: string[]) => [HEADINGS, ...lines].join('\n')
 function tableForm(branch: any, file: string | Buffer, parts: Record<string, unknown> = {}) {
   const form = new FormData();
   form.set('branchId', branch.id);
-  for (const [name, value] of Object.entries(parts)) form.set(name, JSON.stringify(value));
+  for (const [name, value] of Object.entries(parts))
+    form.set(name, typeof value === 'string' ? value : JSON.stringify(value));
   form.set('file', new Blob([typeof file === 'string' ? file : new Uint8Array(file)]), 'upload');
   return form;
 }

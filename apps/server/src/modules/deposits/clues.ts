@@ -3,7 +3,7 @@ import type { CustomerRow } from '../../db/tables/customers';
 import type { InvoiceRow } from '../../db/tables/invoices';
 import { NameIndex } from './name-index';
 import { textKeyOf } from './references';
-import { numberKeyOf, numbersOf, payerKeysOf } from './wording';
+import { numberKeyOf, readWording, type Wording } from './wording';
 
 export type Person = Pick<
   CustomerRow,
@@ -36,8 +36,11 @@ function file<Key, Value>(index: Map<Key, Value[]>, key: Key, value: Value): voi
   else index.set(key, [value]);
 }
 
-function invoicesQuoted(text: string): { prefix: string | null; sequence: number }[] {
-  const prefixed = [...text.normalize('NFKC').toUpperCase().matchAll(PREFIXED_INVOICE)].flatMap(
+function invoicesQuoted({
+  folded,
+  numbers,
+}: Wording): { prefix: string | null; sequence: number }[] {
+  const prefixed = [...folded.toUpperCase().matchAll(PREFIXED_INVOICE)].flatMap(
     ([all, prefix = '', digits = '']) => {
       // N2000123 is branch N's invoice 2000123, or branch N2's invoice 123.
       const glued = all === prefix + digits && digits.length > 6;
@@ -45,23 +48,19 @@ function invoicesQuoted(text: string): { prefix: string | null; sequence: number
       return [{ prefix, sequence: Number(digits) }, ...(glued ? [split] : [])];
     },
   );
-  const labelled = numbersOf(text)
+  const labelled = numbers
     .filter(({ label, key }) => INVOICE_LABEL.test(label) && key.length < 10)
     .map(({ key }) => ({ prefix: null, sequence: Number(key) }));
   return [...prefixed, ...labelled];
 }
 
 /** Whole words, and two in a row, since people write a code with a space or a hyphen in it. */
-function codesQuoted(text: string): string[] {
-  const words =
-    text
-      .normalize('NFKC')
-      .toUpperCase()
-      .match(/[\p{L}\p{N}]+/gu) ?? [];
+function codesQuoted(folded: string): string[] {
+  const words = folded.toUpperCase().match(/[\p{L}\p{N}]+/gu) ?? [];
   return words.flatMap((word, at) => [word, word + (words[at + 1] ?? '')]);
 }
 
-/** Everything by which a line can point at a customer. Each line is read once, with no I/O. */
+/** Everything by which a line can point at a customer. It does no I/O. */
 export class Directory {
   private readonly people = new Map<string, Person>();
   private readonly names = new NameIndex<Person>();
@@ -75,10 +74,11 @@ export class Directory {
   /** The invoice numbers that the lines may quote, to be looked up and added. */
   readonly sequences = new Set<number>();
 
-  addLine(text: string): void {
-    const keys = new Set([...payerKeysOf(text), ...numbersOf(text).map(({ key }) => key)]);
+  addLine(line: Wording): void {
+    const { payerKeys, numbers } = line;
+    const keys = new Set([...payerKeys, ...numbers.map(({ key }) => key)]);
     for (const key of keys) this.mentions.set(key, (this.mentions.get(key) ?? 0) + 1);
-    for (const { sequence } of invoicesQuoted(text)) this.sequences.add(sequence);
+    for (const { sequence } of invoicesQuoted(line)) this.sequences.add(sequence);
   }
 
   addPerson(person: Person): void {
@@ -98,26 +98,26 @@ export class Directory {
 
   /** A line that backs one of the customer's payments. Add the unclaimed lines first. */
   addPaid(text: string, customerId: string): void {
-    for (const key of payerKeysOf(text))
+    for (const key of readWording(text).payerKeys)
       if (this.mentions.has(key)) file(this.payers, key, customerId);
   }
 
-  cluesIn(text: string): Clue[] {
-    const named = this.names.find(text).map(({ person, whole }): Clue => ({
+  cluesIn(line: Wording): Clue[] {
+    const named = this.names.find(line.words).map(({ person, whole }): Clue => ({
       person,
       kind: whole ? 'name' : 'part_of_name',
       value: person.name,
       firm: false,
     }));
-    return [...this.byInvoice(text), ...this.byNumber(text), ...this.byPayer(text), ...named];
+    return [...this.byInvoice(line), ...this.byNumber(line), ...this.byPayer(line), ...named];
   }
 
   private isCommon(key: string): boolean {
     return (this.mentions.get(key) ?? 0) > COMMON_ABOVE;
   }
 
-  private byInvoice(text: string): Clue[] {
-    return invoicesQuoted(text).flatMap(({ prefix, sequence }) =>
+  private byInvoice(line: Wording): Clue[] {
+    return invoicesQuoted(line).flatMap(({ prefix, sequence }) =>
       (this.invoices.get(sequence) ?? []).flatMap(({ customerId, number, status }): Clue[] => {
         const person = this.people.get(customerId);
         if (!person || (prefix && !number.startsWith(`${prefix}-`))) return [];
@@ -127,16 +127,16 @@ export class Directory {
     );
   }
 
-  private byNumber(text: string): Clue[] {
+  private byNumber({ folded, numbers }: Wording): Clue[] {
     const clues: Clue[] = [];
     const add = (people: Person[] = [], kind: ClueKind, value: string, firm: boolean): void =>
       void clues.push(...people.map(person => ({ person, kind, value, firm })));
-    for (const code of codesQuoted(text)) {
+    for (const code of codesQuoted(folded)) {
       const person = this.codes.get(code);
       if (person) add([person], 'code', code, true);
       add(this.oldCodes.get(code), 'old_number', code, false);
     }
-    for (const { key, label, written } of numbersOf(text)) {
+    for (const { key, label, written } of numbers) {
       const labelled = CUSTOMER_LABEL.test(label);
       const bare = written.length >= BARE_OLD_NUMBER && !/\D/.test(written) && !this.isCommon(key);
       if (labelled || (bare && label.length !== 1 && !INVOICE_LABEL.test(label)))
@@ -147,8 +147,8 @@ export class Directory {
     return clues;
   }
 
-  private byPayer(text: string): Clue[] {
-    return payerKeysOf(text).flatMap(key => {
+  private byPayer({ payerKeys }: Wording): Clue[] {
+    return payerKeys.flatMap(key => {
       const paidFor = this.payers.get(key) ?? [];
       const customers = [...new Set(paidFor)];
       if (this.isCommon(key) || customers.length > COMMON_ABOVE) return [];

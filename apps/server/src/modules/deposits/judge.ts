@@ -22,6 +22,8 @@ export interface Lead {
   /** The amount is what they owe: their balance, one invoice, or their oldest few. */
   owesIt: boolean;
   score: number;
+  /** They lead only because other lines fit their rivals better. */
+  byElimination?: boolean;
 }
 
 const has = ({ clues }: Lead, ...kinds: ClueKind[]): boolean =>
@@ -62,7 +64,30 @@ function contests(rival: Lead, first: Lead): boolean {
 
 /** Why the first lead is not sure, going by the line alone. A name by itself never is. */
 export function cautionOf(first: Lead, rivals: Lead[]): CautionKind | null {
-  if (rivals.some(rival => contests(rival, first))) return 'other_customer';
+  if (first.byElimination || rivals.some(rival => contests(rival, first))) return 'other_customer';
   if (!first.owesIt) return 'other_amount';
   return first.clues.length > 1 || first.clues.some(clue => clue.firm) ? null : 'weak_clue';
+}
+
+/**
+ * A customer whom another line fits better gives way to a rival who owes the amount and has no
+ * line yet. That settles a namesake or a mistyped number, though never for sure.
+ */
+export function giveWay(lines: Iterable<Lead[]>): void {
+  const all = [...lines];
+  const best = new Map<Person, number>();
+  for (const [lead, rival] of all) {
+    if (lead && lead.score !== rival?.score)
+      best.set(lead.person, Math.max(lead.score, best.get(lead.person) ?? 0));
+  }
+  for (const leads of all) {
+    const [lead] = leads;
+    const waiting = leads.filter(one => one.owesIt && !best.has(one.person) && !isChance(one));
+    const [heir, second] = waiting;
+    if (!lead || !heir || heir.score === second?.score) continue;
+    const ahead = leads.filter(one => one !== heir && one.score >= heir.score);
+    if (!ahead.every(one => (best.get(one.person) ?? 0) > one.score)) continue;
+    if (ahead.length > 0) Object.assign(heir, { score: lead.score + 1, byElimination: true });
+    leads.sort((one, other) => other.score - one.score);
+  }
 }

@@ -41,9 +41,8 @@ export class NameIndex<Person extends { name: string }> {
     }
   }
 
-  /** Those with the most words of their name in the text. More than one are namesakes. */
-  find(text: string): NameMatch<Person>[] {
-    const line = wordsOf(text);
+  /** Those with the most words of their name among a line's. More than one are namesakes. */
+  find(line: string[]): NameMatch<Person>[] {
     const entries = new Set<Entry<Person>>();
     for (const [at, word] of line.entries()) {
       const keys = line.slice(at + 1, at + 1 + SPAN).map(next => pairKey(word, next));

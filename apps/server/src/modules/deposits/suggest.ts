@@ -5,7 +5,7 @@ import { eachPaced, slicesOf } from '../../runtime/pace';
 import { scan, scanAll } from '../scan';
 import { accountIdsIn, branchesSharingWith } from './accounts';
 import { type Clue, Directory, type Person } from './clues';
-import { cautionOf, type Lead, leadsOf } from './judge';
+import { cautionOf, giveWay, type Lead, leadsOf } from './judge';
 import {
   BY_DAY,
   BY_TRANSFER_DATE,
@@ -16,6 +16,7 @@ import {
   transfersOf,
 } from './queries';
 import { isTelling, ReferenceSet } from './references';
+import { readWording, type Wording } from './wording';
 
 /** Long enough to know a payer who pays once a quarter. */
 const PAYER_MEMORY_DAYS = 130;
@@ -38,9 +39,13 @@ interface Lines {
   last: Day;
 }
 
-async function readDirectory(db: Db, { deposits, branchIds, last }: Lines): Promise<Directory> {
+async function readDirectory(
+  db: Db,
+  { branchIds, last }: Lines,
+  wordings: Iterable<Wording>,
+): Promise<Directory> {
   const directory = new Directory();
-  await eachPaced(deposits, ({ text }) => directory.addLine(text));
+  await eachPaced(wordings, wording => directory.addLine(wording));
   const customers = db
     .selectFrom('customers')
     .select(['id', 'branchId', 'name', 'code', 'legacyNumber', 'idNumber', 'balance'])
@@ -124,15 +129,18 @@ async function sameMoneyTest(
 }
 
 async function readLeads(db: Db, lines: Lines): Promise<Map<StoredDeposit, Lead[]>> {
-  const directory = await readDirectory(db, lines);
+  const wordings = new Map<StoredDeposit, Wording>();
+  await eachPaced(lines.deposits, deposit => wordings.set(deposit, readWording(deposit.text)));
+  const directory = await readDirectory(db, lines, wordings.values());
   const clues = new Map<StoredDeposit, Clue[]>();
-  await eachPaced(lines.deposits, deposit => clues.set(deposit, directory.cluesIn(deposit.text)));
+  await eachPaced(wordings, ([deposit, wording]) => clues.set(deposit, directory.cluesIn(wording)));
   const owed = await amountsOwed(db, new Set([...clues.values()].flat().map(clue => clue.person)));
   const leads = new Map<StoredDeposit, Lead[]>();
   await eachPaced(clues, ([deposit, found]) => {
     const owes = ({ id }: Person): boolean => owed.get(id)?.includes(deposit.remaining) ?? false;
     leads.set(deposit, leadsOf(found, owes));
   });
+  giveWay(leads.values());
   return leads;
 }
 

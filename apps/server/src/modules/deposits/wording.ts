@@ -18,13 +18,14 @@ const BANK_WORDS = listOf(`
   january february march april may june july august september october november december
   enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre`);
 
+function wordsIn(folded: string): string[] {
+  const words = folded.replaceAll("'", '').match(/[\p{L}\p{N}]+/gu) ?? [];
+  return words.filter(word => word.length > 1 && !/\d/.test(word) && !PARTICLES.has(word));
+}
+
 /** A text's words, without case or accents. One that holds a digit is no word. */
 export function wordsOf(text: string): string[] {
-  const words =
-    fold(text)
-      .replaceAll("'", '')
-      .match(/[\p{L}\p{N}]+/gu) ?? [];
-  return words.filter(word => word.length > 1 && !/\d/.test(word) && !PARTICLES.has(word));
+  return wordsIn(fold(text));
 }
 
 export function isBankWord(word: string): boolean {
@@ -39,23 +40,32 @@ export interface WrittenNumber {
   label: string;
 }
 
-const NUMBER = /(?:([a-z]+)[\s.:#°-]*(?:(?:no|nro|num|n)[\s.:#°]+)?)?(\d+(?:[.,/:-]\d+)*)/g;
+const NUMBER =
+  /(?:(?<![a-z])([a-z]+)[\s.:#°-]*(?:(?:no|nro|num|n)[\s.:#°]+)?)?(\d+(?:[.,/:-]\d+)*)/g;
 
 export function numberKeyOf(text: string): string {
   return text.replace(/\D/g, '').replace(/^0+/, '');
 }
 
-export function numbersOf(text: string): WrittenNumber[] {
-  return [...fold(text).matchAll(NUMBER)]
-    .map(([, label = '', written = '']) => ({ key: numberKeyOf(written), written, label }))
-    .filter(({ key, written }) => key && !/[/:,]/.test(written));
-}
-
 const ACCOUNT_DIGITS = 7;
 
-/** What would be the same on a payer's next line: their name, and any long number. */
-export function payerKeysOf(text: string): string[] {
-  const name = wordsOf(text).filter(word => !isBankWord(word));
-  const numbers = numbersOf(text).filter(({ key }) => key.length >= ACCOUNT_DIGITS);
-  return [...(name.length > 0 ? [name.join(' ')] : []), ...numbers.map(({ key }) => key)];
+/** A bank line, taken apart once. */
+export interface Wording {
+  /** Without case or accents. */
+  folded: string;
+  words: string[];
+  numbers: WrittenNumber[];
+  /** What would be the same on the payer's next line: their name, and any long number. */
+  payerKeys: string[];
+}
+
+export function readWording(text: string): Wording {
+  const folded = fold(text);
+  const words = wordsIn(folded);
+  const numbers = [...folded.matchAll(NUMBER)]
+    .map(([, label = '', written = '']) => ({ key: numberKeyOf(written), written, label }))
+    .filter(({ key, written }) => key && !/[/:,]/.test(written));
+  const name = words.filter(word => !isBankWord(word)).join(' ');
+  const accounts = numbers.map(({ key }) => key).filter(key => key.length >= ACCOUNT_DIGITS);
+  return { folded, words, numbers, payerKeys: name ? [name, ...accounts] : accounts };
 }

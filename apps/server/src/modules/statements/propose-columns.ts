@@ -53,8 +53,11 @@ function proposeMoney(money: Profile[]): Chosen {
         return { credit: credit.position, debit: debit.position };
     }
   }
-  const [only, second] = money.length === 1 ? money : full.filter(goesBelowZero);
-  return only && !second ? { amount: only.position } : {};
+  const [only, ...rest] = money.length === 1 ? money : full.filter(goesBelowZero);
+  // A card's statement may repeat each amount in its original currency.
+  return only && rest.every(one => one.figures.join() === only.figures.join())
+    ? { amount: only.position }
+    : {};
 }
 
 /** Fills in the date, the money and the wording from the columns' contents, where no heading gave them. */

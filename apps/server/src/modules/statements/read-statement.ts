@@ -47,7 +47,7 @@ export interface ReadStatement extends ReadTable {
 const isComplete = (sheet: StatementSheet): boolean =>
   sheet.has('date') &&
   (sheet.has('amount') || sheet.has('credit')) &&
-  (sheet.has('description') || sheet.has('reference'));
+  (sheet.has('description') || sheet.has('reference') || sheet.has('details'));
 
 const byDay = (one: { day: Day }, other: { day: Day }): number =>
   one.day < other.day ? -1 : Number(one.day > other.day);

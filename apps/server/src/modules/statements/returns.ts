@@ -43,16 +43,18 @@ export async function findReturns<Deposit extends Line, Out extends Withdrawal>(
 ): Promise<Returns<Deposit, Out>> {
   const amounts = new Set(withdrawals.map(({ amount }) => amount));
   const filed = new Map<string, Deposit[]>();
-  await eachPaced(deposits, deposit => {
-    const { amount, day, text } = deposit;
-    if (!amounts.has(amount)) return;
-    const keys = ['', `${day} ${textKeyOf(text)}`, ...referencesOf(text), ...wordsOf(text)];
-    for (const key of new Set(keys.map(key => `${amount} ${key}`))) {
-      const shelf = filed.get(key);
-      if (shelf) shelf.push(deposit);
-      else filed.set(key, [deposit]);
-    }
-  });
+  const fileUnder = (keysOf: (deposit: Deposit) => string[]): Promise<void> =>
+    eachPaced(deposits, deposit => {
+      if (!amounts.has(deposit.amount)) return;
+      for (const key of new Set(keysOf(deposit).map(key => `${deposit.amount} ${key}`))) {
+        const shelf = filed.get(key);
+        if (shelf) shelf.push(deposit);
+        else filed.set(key, [deposit]);
+      }
+    });
+  await fileUnder(({ text }) => referencesOf(text));
+  if (withdrawals.some(({ kind }) => kind === 'undone'))
+    await fileUnder(({ day, text }) => [`${day} ${textKeyOf(text)}`]);
 
   const returned = new Map<Deposit, Out>();
   const under = ({ amount }: Out, key: string): Deposit[] => filed.get(`${amount} ${key}`) ?? [];
@@ -78,6 +80,7 @@ export async function findReturns<Deposit extends Line, Out extends Withdrawal>(
   });
 
   const unplaced: Out[] = [];
+  if (nameless.length > 0) await fileUnder(({ text }) => ['', ...wordsOf(text)]);
   await eachPaced(nameless, out => {
     const [rarest, ...others] = wordsOf(out.text)
       .filter(word => !isBankWord(word) && !RETURN_WORD.test(word))

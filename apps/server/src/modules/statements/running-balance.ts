@@ -24,15 +24,15 @@ function provenIn<Line extends Step>(lines: Line[]): Directions<Line> {
 
 /**
  * Which way each line moved the balance, for those that show it. Banks list lines oldest first or
- * newest first, and a run of equal amounts fits both, so the dates break a tie, and then the signs.
+ * newest first, and a run of equal amounts fits both, so the dates decide, then the fit, then the signs.
  */
 export function proveByBalance<Line extends Step>(lines: Line[]): Directions<Line> {
   const [forwards, backwards] = [provenIn(lines), provenIn(lines.toReversed())];
   const dated = lines.filter(line => line.day);
   const [first = '', last = ''] = [dated[0], dated.at(-1)].map(one => `${one?.day} ${one?.time}`);
+  if (first !== last) return first < last ? forwards : backwards;
   if (forwards.size !== backwards.size)
     return forwards.size > backwards.size ? forwards : backwards;
-  if (first !== last) return first < last ? forwards : backwards;
   if (!lines.some(line => line.amount < 0)) return new Map();
   const agreeing = (proven: Directions<Line>): number =>
     [...proven].filter(([line, way]) => line.amount > 0 === (way === 'in')).length;
