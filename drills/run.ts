@@ -8,6 +8,7 @@ import { badRequests } from './bad-requests';
 import { crash } from './crash';
 import { oversize } from './oversize';
 import { radius } from './radius';
+import { spreadsheets, workbook } from './spreadsheets';
 import { cleanUp, loggedErrors } from './support/processes';
 import type { Options } from './support/server';
 import { twoServers } from './two-servers';
@@ -19,6 +20,8 @@ const DRILLS: Record<string, (options: Options) => Promise<string>> = {
   unwritable,
   backup,
   'bad-requests': badRequests,
+  spreadsheets,
+  workbook,
   oversize,
   radius,
 };

@@ -6,6 +6,7 @@ import { Button } from '../../../components/button';
 import { Column } from '../../../components/layout';
 import { ListRow } from '../../../components/list-row';
 import { useFormat } from '../../../i18n/format';
+import { space } from '../../../theme/theme';
 
 interface SameMoneyProps {
   claims: Claim[];
@@ -33,7 +34,7 @@ export function SameMoney({ claims, remaining, unit, busy, onMatch }: SameMoneyP
         ];
         const short = { amount: format.money(amount - remaining, unit) };
         return (
-          <Column key={id} gap={2}>
+          <Column key={id} gap={space.s}>
             <ListRow
               title={`${customerName} · ${format.money(amount, unit)}`}
               subtitle={facts.filter(Boolean).join(' · ')}
