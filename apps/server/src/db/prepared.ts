@@ -1,4 +1,5 @@
 import type { Compilable, CompiledQuery } from 'kysely';
+import { keepPlanOf } from './kept-plans';
 import type { Db } from './types';
 
 /** Stands for a value while a query is compiled. */
@@ -22,6 +23,7 @@ export function prepared<Values extends object, Row>(
     if (!query) {
       query = build(db, SLOTS as Values).compile();
       compiled.set(executor.adapter, query);
+      keepPlanOf(query.sql);
     }
     const parameters = query.parameters.map(value =>
       value instanceof Slot ? values[value.name as keyof Values] : value,

@@ -37,24 +37,24 @@ test('the feed follows status and speed, as JSON and CSV, and is 304 while nothi
   expect(String(ok(await api.get('/service-feed', { accept: 'text/csv' })))).toBe(csv);
 });
 
-test('a username that several customers share is listed once, with the best status', async () => {
+test('a feed longer than one read of the database comes whole', async () => {
   const { portal, branch, addKey } = await useFeed();
   const { db } = portal.ctx;
   await portal.addNewCustomer(branch);
   const sample = await db.selectFrom('customers').selectAll().executeTakeFirstOrThrow();
-  const statuses = ['cut_off', 'active', 'suspended'] as const;
-  // Threes, so that one username lies across the end of the first page that is read.
   const rows = Array.from({ length: 1050 }, (_, at) => ({
     ...sample,
     id: newId(),
     code: `CODE${at}`,
-    routerUser: `user${1000 + Math.floor(at / 3)}`,
-    serviceStatus: statuses[at % 3]!,
+    routerUser: `user${1000 + at}`,
   }));
   await transact(db, trx => insertMany(trx, 'customers', rows));
-  const { items } = await (await addKey()).api.read('/service-feed');
-  expect(items).toHaveLength(350);
-  expect(items.filter((item: any) => item.serviceStatus !== 'active')).toEqual([]);
+  const { api } = await addKey();
+  const names = rows.map(row => row.routerUser);
+  expect((await api.read('/service-feed')).items.map((item: any) => item.routerUser)).toEqual(
+    names,
+  );
+  expect(String(await api.read('/service-feed?format=csv')).match(/^user\d+/gm)).toEqual(names);
 });
 
 test('a key is shown once, keeps to its branch, and stops when it is revoked', async () => {

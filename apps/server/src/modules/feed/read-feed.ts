@@ -1,19 +1,10 @@
-import type { FeedItem, ServiceStatus } from '@portal/contract';
+import type { FeedItem } from '@portal/contract';
 import { stringify } from 'csv-stringify/sync';
 import { sha256 } from '../../adapters/secrets';
 import type { Db } from '../../db/types';
-import { found } from '../../refusal';
 import { inScope, type Scope } from '../caller';
 import { scan } from '../scan';
 
-const BEST_FIRST: ServiceStatus[] = ['active', 'suspended', 'cut_off'];
-
-const rank = (item: FeedItem): number => BEST_FIRST.indexOf(item.serviceStatus);
-
-/**
- * One item for each router username, in pages. Where customers share one, as a new tenant may with
- * someone who left, the best status counts, so that nobody is off for another's debt.
- */
 async function* feedPages(db: Db, scope: Scope): AsyncGenerator<FeedItem[]> {
   const customers = db
     .selectFrom('customers')
@@ -22,18 +13,14 @@ async function* feedPages(db: Db, scope: Scope): AsyncGenerator<FeedItem[]> {
     .where('routerUser', 'is not', null)
     .where(inScope(scope, 'customers.branchId'))
     .$narrowType<{ routerUser: string }>();
-  let items: FeedItem[] = [];
   for await (const rows of scan(customers, { table: 'customers', by: 'routerUser' })) {
-    for (const { routerUser, serviceStatus, speedMbps } of rows) {
-      const item = { routerUser, serviceStatus, speedMbps };
-      if (items.at(-1)?.routerUser !== routerUser) items.push(item);
-      else if (rank(item) < rank(found(items.at(-1)))) items[items.length - 1] = item;
-    }
-    // The last username may go on in the next page.
-    if (items.length > 1) yield items.slice(0, -1);
-    items = items.slice(-1);
+    if (rows.length > 0)
+      yield rows.map(({ routerUser, serviceStatus, speedMbps }) => ({
+        routerUser,
+        serviceStatus,
+        speedMbps,
+      }));
   }
-  if (items.length > 0) yield items;
 }
 
 const COLUMNS = ['routerUser', 'serviceStatus', 'speedMbps'];

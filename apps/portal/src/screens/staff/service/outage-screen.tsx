@@ -95,6 +95,11 @@ function OutageForm({ outage, branches }: { outage?: Outage; branches: Branch[] 
       form.set('expectedEnd', momentOf(Date.parse(from) + 2 * HOUR));
   }
 
+  function plan(later: boolean): void {
+    form.set('planned', later);
+    if (later) moveStart(form.values.startsAt);
+  }
+
   return (
     <FormScreen
       form={form}
@@ -122,7 +127,9 @@ function OutageForm({ outage, branches }: { outage?: Outage; branches: Branch[] 
         {...form.field('message')}
         onSubmit={undefined}
       />
-      {!outage && <Checkbox label={t('outages.isPlanned')} {...form.field('planned')} />}
+      {!outage && (
+        <Checkbox label={t('outages.isPlanned')} {...form.field('planned')} onChange={plan} />
+      )}
       {planned && (
         <MomentField label={t('outages.start')} {...form.field('startsAt')} onChange={moveStart} />
       )}

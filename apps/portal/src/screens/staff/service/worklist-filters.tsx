@@ -1,10 +1,11 @@
 import { SCHEDULE } from '@portal/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/button';
 import { Row } from '../../../components/layout';
 import { Select } from '../../../components/select';
-import { space } from '../../../theme/theme';
+import { space, useIsWide } from '../../../theme/theme';
 import { ORDERS, type View as ListView } from './selection';
 
 const DAYS_LATE = [1, SCHEDULE.overdueDaysAfter, 10, 15, 30, 60];
@@ -17,6 +18,21 @@ interface FiltersProps {
 
 export function WorklistFilters({ view, sectors, onChange }: FiltersProps): ReactNode {
   const { t } = useTranslation('service');
+  const wide = useIsWide();
+  const [opened, setOpened] = useState(false);
+  // On a phone the three pickers would leave no room for the list.
+  if (!wide && !opened) {
+    const parts = [t('filter.atLeast', { count: view.minDaysLate }), t(`order.${view.order}`)];
+    return (
+      <Button
+        compact
+        variant="secondary"
+        icon="sliders"
+        label={parts.join(' · ')}
+        onPress={() => setOpened(true)}
+      />
+    );
+  }
   return (
     <Row wrap gap={space.s}>
       <View style={styles.filter}>
