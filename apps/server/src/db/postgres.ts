@@ -1,5 +1,6 @@
 import { type Dialect, PostgresDialect } from 'kysely';
 import type { Pool, PoolConfig } from 'pg';
+import { keepPlansOn } from './kept-plans';
 
 async function openPool(config: PoolConfig, onError: (error: Error) => void): Promise<Pool> {
   const { default: pg } = await import('pg');
@@ -8,7 +9,13 @@ async function openPool(config: PoolConfig, onError: (error: Error) => void): Pr
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-  const pool = new pg.Pool({ ...config, types, connectionTimeoutMillis: 10_000, keepAlive: true });
+  const pool = new pg.Pool({
+    ...config,
+    types,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    onConnect: keepPlansOn,
+  });
   // A connection that drops with no listener would end the process.
   pool.on('error', onError);
   pool.on('connect', client => client.on('error', onError));

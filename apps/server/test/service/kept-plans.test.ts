@@ -12,7 +12,7 @@ test.runIf(process.env.TEST_DATABASE_URL)(
         runs: number;
       }>`select coalesce(sum(generic_plans + custom_plans), 0) as runs from pg_prepared_statements`;
       const before = (await runs.execute(db)).rows[0]!.runs;
-      for (const _twice of [1, 2]) await readHome({ ...portal.ctx, db }, customer.id);
+      for (let time = 0; time < 2; time++) await readHome({ ...portal.ctx, db }, customer.id);
       return (await runs.execute(db)).rows[0]!.runs - before;
     });
     expect(kept).toBe(2);

@@ -37,7 +37,7 @@ test('an outage reaches its sector on Home and in the inbox, until it is resolve
   // Past its expected end it still shows, and can be updated without promising another.
   await portal.setClock('2027-01-06T20:00:00Z');
   const update = { message: 'Crews are splicing.', expected: { message: posted.message } };
-  for (const _twice of [1, 2]) ok(await owner.patch(`/outages/${id}`, update));
+  for (let time = 0; time < 2; time++) ok(await owner.patch(`/outages/${id}`, update));
   const outdated = await owner.patch(`/outages/${id}`, { ...update, message: 'Soon.' });
   expect(outdated.body.code).toBe('outdated');
   expect((await outageOf(inside)).message).toBe('Crews are splicing.');
