@@ -11,6 +11,7 @@ import { records } from './migrations/008-records';
 import { operations } from './migrations/009-operations';
 import { proofs } from './migrations/010-proofs';
 import { cardKinds } from './migrations/011-card-kinds';
+import { branding } from './migrations/012-branding';
 import { engineOf } from './snapshot';
 import { forEngine, type Step } from './steps';
 import type { Db, Trx } from './types';
@@ -28,6 +29,7 @@ export const MIGRATIONS: Record<string, Step[]> = {
   '009-operations': operations,
   '010-proofs': proofs,
   '011-card-kinds': cardKinds,
+  '012-branding': branding,
 };
 
 /** Refuses data that a later version has written, which this one could misread or damage. */
