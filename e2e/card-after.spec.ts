@@ -6,11 +6,11 @@ import { button, openHome } from './support/home';
 import {
   approveAndWatch,
   heading,
-  openAs,
   openCheckout,
   paymentsOf,
   shown,
 } from './support/paying';
+import { openStaff } from './support/staff';
 
 test('when the reply is lost and the card was charged, the payment opens', async ({
   page,
@@ -76,6 +76,7 @@ test('with nothing owed, months are paid ahead, also on a second try', async ({
   await button(page, /more/i).click();
   await expectAccessible(page);
   await button(page, 'Pay $45.00').click();
+  await expect(button(page, /^Approve/)).toBeVisible();
   await approveAndWatch(page, portal, async () => {
     await expect(shown(page, /^Your card is with the bank/)).toBeVisible();
     await expect(button(page, 'Cancel payment')).toBeHidden();
@@ -99,7 +100,7 @@ test('an owner refunds a second charge, settles an unknown refund and reverses a
 }) => {
   const { owner } = portal;
   const { id } = await payByCard(portal, customer, [invoice.id]);
-  await openAs(page, { api: owner }, `/staff/payments/${id}`);
+  await openStaff(page, owner, `/payments/${id}`);
   await expect(shown(page, /^A refund comes out of unspent credit/)).toBeVisible();
   await button(page, 'Charge the card again').click();
   await button(page, 'Refund to card').click();
@@ -122,6 +123,7 @@ test('an owner refunds a second charge, settles an unknown refund and reverses a
 
   ok(await owner.post(`/sandbox/card-payments/${id}`, { event: 'chargeback' }));
   await page.reload();
+  await expect(heading(page, 'Chargeback')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Reverse $25.00').click();
   await page
