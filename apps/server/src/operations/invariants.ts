@@ -168,7 +168,12 @@ const cards = `
     and not exists (select 1 from card_captures where "paymentId" = p.id)
   union all
   select ${PAYMENT} || 'it is ' || status || ', but still holds invoice ' || "invoiceId"
-    from card_holds join payments p on p.id = "paymentId" where status <> 'processing'`;
+    from card_holds join payments p on p.id = "paymentId" where status <> 'processing'
+  union all
+  select 'Refund ' || r.id || ': it is ' || case when r."cancelledAt" is null then 'standing' else 'cancelled' end
+      || ', but at the card processor it is ' || coalesce(c.status, 'not on record')
+    from refunds r left join card_refunds c on c."refundId" = r.id
+    where r.method = 'card' and (c.status is null or (c.status = 'not_made') <> (r."cancelledAt" is not null))`;
 
 export const INVARIANTS: string[] = [
   invoices,

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { deliver } from '../../assets/card-examples/mocks/server.mjs';
 import { TEST_REFUNDS } from '../../src/adapters/stand-in';
+import { cardKinds } from '../../src/db/migrations/011-card-kinds';
+import { forEngine } from '../../src/db/steps';
 import { UNDECIDED_MINUTES } from '../../src/modules/cards/refunds/watch';
 import { ok } from '../support/client';
 import { payByCard } from '../support/stand-in';
@@ -148,6 +151,20 @@ test('without the method, staff record a second charge that they refunded at the
   expect([(await money()).balance, await alerts()]).toEqual([0, []]);
   ok(await owner.post(`/card-refunds/${id}/settle`, { made: false, reason: 'A mistake' }));
   expect((await money()).balance).toBe(-2500);
+});
+
+test('an upgrade finds the checkout of each earlier capture, late ones included', async () => {
+  const { portal, mock, start, deliver } = await useCardDebtor();
+  const { db } = portal.ctx;
+  const { id } = await start();
+  mock.charge(id);
+  await deliver(mock.charge(id));
+  await db.updateTable('card_captures').set({ checkoutId: null }).execute();
+  for (const step of cardKinds)
+    if (typeof step === 'string' && step.startsWith('UPDATE card_captures'))
+      await sql.raw(forEngine(step, 'sqlite')).execute(db);
+  const captures = await db.selectFrom('card_captures').select('checkoutId').execute();
+  expect(captures).toEqual([{ checkoutId: id }, { checkoutId: id }]);
 });
 
 describe('money that goes back without the portal', () => {

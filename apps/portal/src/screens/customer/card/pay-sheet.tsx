@@ -63,7 +63,7 @@ export default function PaySheet({ home: latest, suggested, onClose }: PaySheetP
   const { home } = figures;
   const { invoiceIds, ahead, months, aheadPrice, credit, total } = orderOf(figures, choice);
   const amount = format.money(total, home);
-  const payingTwice = usePayingTwice(home, total - aheadPrice + credit);
+  const payingTwice = usePayingTwice(home, total, aheadPrice);
   const busy = card.starting || started !== undefined;
   const unfinished = home.unsettledPayments.find(payment => payment.status === 'processing');
   const owes = home.openInvoices.length > 0;
