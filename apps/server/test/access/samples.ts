@@ -51,7 +51,12 @@ function reads({ target }: World): Samples {
     'GET /branches': ['staff', OPEN],
     'GET /branch-choices': ['owner', OPEN],
     'GET /staff': ['owner', OPEN],
-    'GET /audit': ['owner', OPEN, finds({ entityId: target.admin.id })],
+    'GET /audit': [
+      'owner',
+      OPEN,
+      finds({ entityId: target.admin.id }),
+      finds({ actorId: target.admin.id, customerId: target.customer.id, bulkId: target.admin.id }),
+    ],
   };
 }
 

@@ -3,7 +3,6 @@ import { transact } from '../../db/transact';
 import { audit } from '../audit/record';
 import { narrow } from '../caller';
 import { type Route, route } from '../route';
-import { csvStream } from './csv';
 import { SHEETS } from './sheets';
 
 export const exportRoutes: Route[] = EXPORTS.map(name =>

@@ -8,12 +8,12 @@ export async function recordsSamples({ portal, target }: World): Promise<Samples
     await portal.owner.post(`/customers/${customer.id}/notes`, { text: 'Has a dog' }),
   );
   return {
-    'GET /customers/:id/notes': ['staff', on(customer)],
-    'POST /customers/:id/notes': ['staff', on(customer, { text: 'Call after six' })],
+    'GET /customers/{id}/notes': ['staff', on(customer)],
+    'POST /customers/{id}/notes': ['staff', on(customer, { text: 'Call after six' })],
     'POST /imports/updates': [
       'staff',
       sends({ updates: [{ customerId: customer.id, changes: { sector: 'Hillside' } }] }),
     ],
-    'POST /notes/:id/remove': ['staff', on(note)],
+    'POST /notes/{id}/remove': ['staff', on(note)],
   };
 }
