@@ -11,6 +11,7 @@ const SLOTS = new Proxy({}, { get: (_target, name) => new Slot(String(name)) });
 
 /**
  * A query that is built and compiled once for each database, and then only given new values.
+ * Building its queries anew doubles the cost of Home, so this is for the busiest reads only.
  * `build` must put each value into the query as it is: it sees placeholders, not the values.
  */
 export function prepared<Values extends object, Row>(

@@ -49,7 +49,7 @@ export async function buildApp(ctx: Context, settings: Settings): Promise<Fastif
   acceptEmptyJson(app);
   await app.register(formbody);
   await app.register(multipart);
-  await addSecurityHeaders(app, settings.WEB_DIR);
+  addSecurityHeaders(app, settings.WEB_DIR);
   reportIgnoredProxy(app);
   await limitCalls(app, settings.CALLS_PER_MINUTE);
   limitUploads(app);

@@ -1,9 +1,10 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { inlineScriptHashes } from './web-app';
 
-export async function addSecurityHeaders(app: FastifyInstance, webDir: string): Promise<void> {
-  await app.register(helmet, {
+/** Helmet's own middleware, since its Fastify plugin parses the policy again for every request. */
+export function addSecurityHeaders(app: FastifyInstance, webDir: string): void {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -32,4 +33,5 @@ export async function addSecurityHeaders(app: FastifyInstance, webDir: string): 
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
