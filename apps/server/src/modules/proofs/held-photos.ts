@@ -1,6 +1,7 @@
 import { minutesAfter } from '../../adapters/clock';
 import { newId } from '../../db/ids';
 import type { HeldPhotoRow } from '../../db/tables/proofs';
+import { transact } from '../../db/transact';
 import type { Context } from '../../runtime/context';
 import { type Proof, storePhoto } from './proof';
 
@@ -17,12 +18,16 @@ async function release(ctx: Context, photos: HeldPhotoRow[]): Promise<void> {
 
 /** Keeps a photo for a later call, which takes a copy. An account's older photos make way. */
 export async function holdPhoto(ctx: Context, ownerId: string, proof: Proof): Promise<string> {
-  const id = newId();
   const photoKey = await storePhoto(ctx, proof);
-  await ctx.db
-    .insertInto('held_photos')
-    .values({ id, ownerId, photoKey, createdAt: ctx.clock.now() })
-    .execute();
+  const kept = await transact(ctx.db, trx =>
+    trx
+      .insertInto('held_photos')
+      .values({ id: newId(), ownerId, photoKey, createdAt: ctx.clock.now() })
+      .returningAll()
+      .executeTakeFirstOrThrow(),
+  );
+  // Another try of the same call got there first.
+  if (kept.photoKey !== photoKey) await ctx.files.remove(photoKey);
   const held = await ctx.db
     .selectFrom('held_photos')
     .selectAll()
@@ -30,7 +35,7 @@ export async function holdPhoto(ctx: Context, ownerId: string, proof: Proof): Pr
     .orderBy('id', 'desc')
     .execute();
   await release(ctx, held.slice(HELD_PER_ACCOUNT));
-  return id;
+  return kept.id;
 }
 
 export async function releaseOldPhotos(ctx: Context): Promise<void> {
