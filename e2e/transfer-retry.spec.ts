@@ -216,7 +216,10 @@ test('leaving keeps the draft, and discarding it asks first', async ({ page }) =
   await expect(button(page, 'Choose photo')).toBeVisible();
 });
 
-const expireUploads = (portal: TestPortal) => portal.ctx.db.deleteFrom('held_photos').execute();
+const expireUploads = (portal: TestPortal) =>
+  expect
+    .poll(() => portal.ctx.db.deleteFrom('held_photos').returning('id').execute())
+    .toHaveLength(1);
 
 test('a photo that the server no longer holds is sent again', async ({ page, portal }) => {
   await expireUploads(portal);

@@ -102,7 +102,11 @@ async function lookAt(ink, { x0, y0, x1, y1 }, stretch) {
   return words.map(({ text }) => text).join('');
 }
 
-/** Where the second look differs, a third decides. If it agrees with neither, the word stays in doubt. */
+const apartFromOnes = text => text.replace(/[^\p{L}\d]|1/gu, '');
+const findsOnes = (first, later) =>
+  later.includes('11') && apartFromOnes(first) === apartFromOnes(later);
+
+/** Where the second look differs, a third may side with the first. Two looks overrule it only to add a one. */
 async function lookAgain(ink, word) {
   // Stretching parts ones, and makes other letters read twice.
   const stretches = word.text.includes('1') ? [1.55, 1.8] : [1, 1.2];
@@ -110,7 +114,7 @@ async function lookAgain(ink, word) {
   if (word.again === word.text) return;
   const third = await lookAt(ink, word, stretches[1]);
   if (third === word.text) word.again = third;
-  else if (third === word.again && third) word.text = third;
+  else if (third === word.again && findsOnes(word.text, third)) word.text = third;
 }
 
 /** Two ones in a row are easily read as one, and confidently. */

@@ -14,7 +14,7 @@ import { DateInput } from '../../../platform/date-input';
 import { space } from '../../../theme/theme';
 import { InvoiceTicks } from '../invoice-ticks';
 import { chosenTotal, leastMonths, type Payable, typedAmount } from './entries';
-import { ReadingNote } from './reading-note';
+import { ReadingMark, ReadingOffer } from './reading-note';
 import type { TransferForm } from './use-transfer-form';
 
 export function FiguresCard({ home, form }: { home: Payable; form: TransferForm }): ReactNode {
@@ -70,7 +70,7 @@ export function FiguresCard({ home, form }: { home: Payable; form: TransferForm 
             onFocus={() => setTypingAmount(true)}
             onBlur={() => setTypingAmount(false)}
           />
-          <ReadingNote name="amount" {...{ home, form }} />
+          <ReadingMark name="amount" {...{ home, form }} />
         </View>
         <View style={[styles.half, { flexBasis: 164 * fontScale }]}>
           <FieldFrame label={t('transfer.date')} error={dateError}>
@@ -83,9 +83,11 @@ export function FiguresCard({ home, form }: { home: Payable; form: TransferForm 
               invalid={Boolean(dateError)}
             />
           </FieldFrame>
-          <ReadingNote name="transferDate" {...{ home, form }} />
+          <ReadingMark name="transferDate" {...{ home, form }} />
         </View>
       </Row>
+      <ReadingOffer name="amount" {...{ home, form }} />
+      <ReadingOffer name="transferDate" {...{ home, form }} />
       {differs ? (
         <Text variant="caption" tone="quiet">
           {t(typed < ticked ? 'transfer.under' : 'transfer.over', {
@@ -104,8 +106,9 @@ export function FiguresCard({ home, form }: { home: Payable; form: TransferForm 
           enterKeyHint="done"
           editable={!submitting}
         />
-        <ReadingNote name="bankReference" {...{ home, form }} />
+        <ReadingMark name="bankReference" {...{ home, form }} />
       </Column>
+      <ReadingOffer name="bankReference" {...{ home, form }} />
     </Card>
   );
 }

@@ -10,7 +10,6 @@ import { PaymentPill, ServicePill } from '../../../components/status-pills';
 import { Text } from '../../../components/text';
 import { useFormat } from '../../../i18n/format';
 import { useInvoiceTitle } from '../../../i18n/invoice-title';
-import { ProofCheckCard } from './proof-check';
 
 const MATCH_LOOKS = {
   exact: { tone: 'good', icon: 'check' },
@@ -19,7 +18,7 @@ const MATCH_LOOKS = {
   none: { tone: 'warning', icon: 'alert-triangle' },
 } as const;
 
-/** What the customer says that they paid, beside what they owe and what their photo shows. */
+/** What the customer says that they paid, beside what they owe. */
 export function ClaimCard(props: { payment: PaymentDetail; review: Review }): ReactNode {
   const { payment, review } = props;
   const { t } = useTranslation('staff');
@@ -33,37 +32,31 @@ export function ClaimCard(props: { payment: PaymentDetail; review: Review }): Re
     amount: format.money(Math.abs(payment.amount - review.selectedRemaining), payment),
   });
   return (
-    <>
-      <Card title={payment.customerName} action={<ServicePill status={review.serviceStatus} />}>
-        <Text variant="amount">
-          {format.money(payment.amount, payment)}
-          <Text variant="label" tone="quiet">{` ${payment.currency}`}</Text>
-        </Text>
+    <Card title={payment.customerName} action={<ServicePill status={review.serviceStatus} />}>
+      <Text variant="amount">
+        {format.money(payment.amount, payment)}
+        <Text variant="label" tone="quiet">{` ${payment.currency}`}</Text>
+      </Text>
+      <DetailRow label={t('field.transferDate')} value={transferDate && format.day(transferDate)} />
+      {bankReference && (
+        <DetailRow label={t('field.bankReference')} value={bankReference}>
+          <CopyButton label={t('field.bankReference')} value={bankReference} />
+        </DetailRow>
+      )}
+      {chosen.map(invoice => (
         <DetailRow
-          label={t('field.transferDate')}
-          value={transferDate && format.day(transferDate)}
+          key={invoice.id}
+          label={invoice.number}
+          value={`${titleOf(invoice)} · ${format.money(pending ? invoice.remaining : invoice.amount, payment)}`}
         />
-        {bankReference && (
-          <DetailRow label={t('field.bankReference')} value={bankReference}>
-            <CopyButton label={t('field.bankReference')} value={bankReference} />
-          </DetailRow>
+      ))}
+      <Row>
+        {pending ? (
+          <Pill label={match} {...MATCH_LOOKS[review.invoiceMatch]} />
+        ) : (
+          <PaymentPill payment={payment} />
         )}
-        {chosen.map(invoice => (
-          <DetailRow
-            key={invoice.id}
-            label={invoice.number}
-            value={`${titleOf(invoice)} · ${format.money(pending ? invoice.remaining : invoice.amount, payment)}`}
-          />
-        ))}
-        <Row>
-          {pending ? (
-            <Pill label={match} {...MATCH_LOOKS[review.invoiceMatch]} />
-          ) : (
-            <PaymentPill payment={payment} />
-          )}
-        </Row>
-      </Card>
-      <ProofCheckCard payment={payment} />
-    </>
+      </Row>
+    </Card>
   );
 }

@@ -7,6 +7,7 @@ import { DetailRow } from '../../../components/detail-row';
 import { Pill, type PillProps } from '../../../components/pill';
 import { Text } from '../../../components/text';
 import { useFormat } from '../../../i18n/format';
+import { readingWords } from '../../../i18n/reading-words';
 import { proofsApi } from '../../../store/proofs-api';
 import { PROOF_FIELDS } from '../../../store/transfer-draft';
 import { PaymentFlags } from '../billing/payment-flags';
@@ -24,11 +25,7 @@ function Verdicts({ check, payment }: { check: ProofCheck; payment: PaymentDetai
   const all = Object.values(verdicts);
   if (all.every(verdict => verdict === 'unread'))
     return <Banner tone="quiet" icon="eye" message={t('check.illegible')} />;
-  const shown = {
-    amount: read.amount && format.money(read.amount, payment),
-    transferDate: read.transferDate && format.day(read.transferDate),
-    bankReference: read.bankReference,
-  };
+  const shown = readingWords(read, payment, format);
   return (
     <Card spacing="tight" role="group" aria-label={t('check.title')}>
       {all.includes('differs') ? (

@@ -15,6 +15,7 @@ import { AdjustDialog } from './adjust-dialog';
 import { ClaimCard } from './claim-card';
 import { DecisionBar } from './decision-bar';
 import { OutcomeCard } from './outcome-card';
+import { ProofCheckCard } from './proof-check';
 import { RejectDialog } from './reject-dialog';
 import { ReviewLayout } from './review-layout';
 import { useDecision } from './use-decision';
@@ -90,6 +91,7 @@ function Desk({ payment, review, read, photo, seen, onDone, onReturn }: DeskProp
       <Freshness read={read} />
       <ClaimCard {...{ payment, review }} />
       <PaymentFlags flags={review.flags} />
+      <ProofCheckCard payment={payment} />
       <StatementEvidence activateService={activate} payment={payment} onApproved={onDone} />
     </>
   );

@@ -83,8 +83,8 @@ export function readAccount(page: Page, account: string | null): ProofVerdict {
       (!masked && digits.length < WHOLE_ACCOUNT && !numbers.includes(digits))
     )
       return [];
-    // A mask's marks are easily read as more digits.
-    const clear = isSure(find.words, digitsOf) && (!masked || digits.length <= 4);
+    // A mask's marks are easily read as digits, and its digits as marks.
+    const clear = isSure(find.words, digitsOf) && (!masked || digits.length === 4);
     // An international form holds the local number.
     const ours = numbers.some(one =>
       masked ? one.endsWith(digits) : digits.includes(one) || one.includes(digits),
