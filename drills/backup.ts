@@ -17,10 +17,10 @@ interface Records {
 async function readRecords(url: string): Promise<Records> {
   const owner = await signInOwner(url);
   const approved = new Map<string, string>();
-  for (const { id, status, method } of await everyItem<Payment>(owner, '/payments')) {
+  for (const { id, status, receiptPhotoKey } of await everyItem<Payment>(owner, '/payments')) {
     if (status !== 'approved') continue;
     const { amount, receipt }: PaymentDetail = await owner.read(`/payments/${id}`);
-    const photo = method === 'transfer' && sha256(await owner.read(`/payments/${id}/photo`));
+    const photo = receiptPhotoKey && sha256(await owner.read(`/payments/${id}/photo`));
     approved.set(id, JSON.stringify({ amount, receipt, photo }));
   }
   const customers = await everyItem<Customer>(owner, '/customers');

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { record } from '../apps/server/test/counter/support';
+import { receipt } from '../apps/server/test/proofs/pictures';
 import { ok } from '../apps/server/test/support/client';
 import { readPdf } from '../apps/server/test/support/read-pdf';
-import { samplePhoto } from '../apps/server/test/support/seeding';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { button } from './support/home';
@@ -160,7 +160,8 @@ test('a collector records a doubtful transfer that reconnects, pays ahead and pa
   await portal.addInvoice(await portal.addNewCustomer(branch, { name: 'Rosa Diaz' }));
   const off = { serviceStatus: 'suspended', statusCause: 'unpaid' };
   ok(await portal.owner.patch(`/customers/${customer.id}`, off));
-  const { bankReference } = await portal.addTransfer(customer, { amount: 7500 });
+  const bankReference = 'TRX-804211';
+  await portal.addTransfer(customer, { amount: 7500 });
   const other = await portal.addNewCustomer(branch, { name: 'Hill School' });
   await record(portal.owner, other, { method: 'transfer', bankReference });
   await openStaff(page, portal.owner, `/customers/${customer.id}`);
@@ -173,18 +174,16 @@ test('a collector records a doubtful transfer that reconnects, pays ahead and pa
   await button(page, /^Rosa Diaz/).click();
   await expect(field(page, 'Amount (USD)')).toHaveValue('75.00');
 
-  const picture = [...(await samplePhoto())];
+  const picture = [...(await receipt({ amount: '$75.00' }))];
   await page.evaluate(bytes => {
     const clipboardData = new DataTransfer();
     clipboardData.items.add(new File([new Uint8Array(bytes)], 'chat.jpg', { type: 'image/jpeg' }));
     document.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
   }, picture);
   await expect(page.getByRole('radio', { name: 'Transfer' })).toBeChecked();
-  await fill(page, {
-    'Amount (USD)': '7x',
-    'Date paid': '2027-01-07',
-    'Bank reference': bankReference,
-  });
+  await expect(field(page, 'Bank reference')).toHaveValue(bankReference);
+  await expect(page.getByLabel('Date paid')).toHaveValue('2027-01-05');
+  await fill(page, { 'Amount (USD)': '7x', 'Date paid': '2027-01-07' });
   await press(page, 'Record payment');
   await expectError(page, 'Amount (USD)', 'Enter an amount, such as 25.50.');
   await expect(shown(page, 'The date cannot be in the future.')).toBeVisible();

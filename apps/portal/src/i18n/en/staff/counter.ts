@@ -17,6 +17,7 @@ export default {
     due: 'To pay',
     over: 'Paid on top',
     short: 'Still to pay afterwards',
+    method: { cash: 'Cash', transfer: 'Transfer', terminal: 'Card terminal' },
     handed: 'Cash handed over',
     exact: 'Exact',
     change: 'Change',

@@ -20,6 +20,7 @@ export default {
     due: 'A pagar',
     over: 'Paga de más',
     short: 'Quedará por pagar',
+    method: { cash: 'Efectivo', transfer: 'Transferencia', terminal: 'Terminal' },
     handed: 'Efectivo entregado',
     exact: 'Exacto',
     change: 'Cambio',

@@ -1,7 +1,6 @@
 import type { CounterMethod } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio } from 'react-native';
 import { useControlStyles } from '../../../components/field-frame';
 import { Icon } from '../../../components/icon';
 import { Row } from '../../../components/layout';
@@ -18,7 +17,7 @@ interface MethodChoiceProps {
 }
 
 export function MethodChoice({ value, onChange }: MethodChoiceProps): ReactNode {
-  const { t } = useTranslation(['staff', 'common']);
+  const { t } = useTranslation('staff');
   const control = useControlStyles();
   const styles = useStyles();
   return (
@@ -39,7 +38,7 @@ export function MethodChoice({ value, onChange }: MethodChoiceProps): ReactNode 
               tone={chosen ? 'brand' : 'quiet'}
             />
             <Text variant="label" align="center" tone={chosen ? 'brand' : 'text'}>
-              {t(`common:method.${method}`)}
+              {t(`counter.method.${method}`)}
             </Text>
           </Touchable>
         );
@@ -52,11 +51,10 @@ const useStyles = makeStyles(colours => ({
   row: { alignItems: 'stretch' },
   option: {
     flexGrow: 1,
-    flexBasis: 80 * PixelRatio.getFontScale(),
     flexDirection: 'column',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: space.s,
+    paddingHorizontal: 6,
     paddingVertical: space.s,
   },
   chosen: { borderColor: colours.fill, backgroundColor: colours.brandTint },

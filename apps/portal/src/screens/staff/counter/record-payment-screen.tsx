@@ -52,7 +52,12 @@ function RecordForm({ customer, latest }: { customer: Customer; latest: Counter 
   const purpose = <PurposeCard {...{ customer, recording }} />;
   const picture = (
     <>
-      <PhotoCard field={form.field('photo')} source={source} disabled={form.submitting} />
+      <PhotoCard
+        field={form.field('photo')}
+        source={source}
+        proof={recording.proof}
+        disabled={form.submitting}
+      />
       {form.values.photo && (
         <Button
           compact
