@@ -22,10 +22,10 @@ function uploadOf(branchId: string, file: string | Buffer): FormData {
   return form;
 }
 
-/** A process and all that it started, counting the pages that they share once. */
+/** The resident memory of a process and all that it started. */
 function mebibytesOf(pid: number): number {
   try {
-    const own = Number(/Pss:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/smaps_rollup`, 'utf8'))?.[1]);
+    const own = Number(/VmRSS:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))?.[1]);
     const children = readdirSync(`/proc/${pid}/task`).flatMap(
       task => readFileSync(`/proc/${pid}/task/${task}/children`, 'utf8').match(/\d+/g) ?? [],
     );
@@ -81,7 +81,7 @@ export async function spreadsheets({ cli, short }: Options): Promise<string> {
 
 /** The most memory that all the server's processes hold while it reads and stores a full workbook. */
 export async function workbook({ cli }: Options): Promise<string> {
-  const server = new Server(cli, { DATA_DIR: scratchFolder() });
+  const server = new Server(cli, { DATA_DIR: scratchFolder(), WORKERS: '' });
   const { owner, branch } = await setUpProvider(await server.start(), 0);
   const day = { value: new Date(TODAY), format: 'dd/mm/yyyy' };
   const rows = Array.from({ length: 50_000 }, (_, at) => [

@@ -1,6 +1,7 @@
 // Reads a workbook, a web page's tables or an OFX file from standard input, and prints its rows as
 // JSON. It is a process of its own because the parsers block, and a small file can unpack into anything.
 import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
 
 const { format, ...limits } = JSON.parse(process.argv[2]);
 
@@ -52,8 +53,10 @@ async function readSheets(input) {
   const date1904 = book.Workbook?.WBProps?.date1904;
   const rows = [];
   for (const name of book.SheetNames) {
-    for (const [index, row] of Object.entries(book.Sheets[name]?.['!data'] ?? [])) {
-      const cells = Array.from(row ?? [], cell => plain(SSF, cell, date1904));
+    const data = book.Sheets[name]?.['!data'] ?? [];
+    for (const index of Object.keys(data)) {
+      const cells = Array.from(data[index] ?? [], cell => plain(SSF, cell, date1904));
+      data[index] = undefined;
       const refused = keep(rows, Number(index) + 1, cells);
       if (refused) return { refused };
     }
@@ -150,4 +153,9 @@ async function readFile(bytes) {
   return readSheets(format === 'xml' ? bytes.toString() : bytes);
 }
 
-process.stdout.write(JSON.stringify(await readFile(await buffer(process.stdin))));
+// A line of JSON for each few rows, so that neither process ever holds them all as one text.
+const { rows = [], refused } = await readFile(await buffer(process.stdin));
+if (refused) console.log(JSON.stringify({ refused }));
+await pipeline(function* () {
+  while (rows.length > 0) yield `${JSON.stringify({ rows: rows.splice(0, 500) })}\n`;
+}, process.stdout);

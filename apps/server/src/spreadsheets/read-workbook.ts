@@ -1,5 +1,6 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { SPREADSHEET_LIMITS } from '@portal/contract';
 import pLimit from 'p-limit';
 import { besideCode } from '../paths';
@@ -16,7 +17,7 @@ import {
 export type WorkbookFormat = 'zip' | 'xls' | 'html' | 'xml' | 'ofx';
 
 /** A tight heap makes the reader collect its garbage, where it would otherwise grow. */
-const HEAP_FLAGS = ['--max-old-space-size=192', '--max-semi-space-size=2'];
+const HEAP_FLAGS = ['--max-old-space-size=192', '--optimize-for-size', '--single-threaded'];
 const TIMEOUT_MS = 60_000;
 const oneAtATime = pLimit(1);
 
@@ -34,18 +35,27 @@ async function runReader(
   rows: number,
 ): Promise<Answer> {
   const options = JSON.stringify({ ...SPREADSHEET_LIMITS, rows, format });
-  const running = promisify(execFile)(
+  const reader = spawn(
     process.execPath,
     [...HEAP_FLAGS, besideCode('assets/read-workbook.mjs'), options],
-    { timeout: TIMEOUT_MS, maxBuffer: SPREADSHEET_LIMITS.unpackedBytes, env: { TZ: 'UTC' } },
+    { timeout: TIMEOUT_MS, stdio: ['pipe', 'pipe', 'ignore'], env: { TZ: 'UTC' } },
   );
   // A reader that stops early breaks the pipe, and its exit status already says so.
-  running.child.stdin?.on('error', () => {}).end(input);
+  reader.stdin.on('error', () => {}).end(input);
+  const lines: string[] = [];
+  let characters = 0;
+  createInterface(reader.stdout).on('line', line => {
+    // One long text that many cells share is small in the file, and large once it is written out.
+    if ((characters += line.length) > SPREADSHEET_LIMITS.unpackedBytes) reader.kill();
+    else lines.push(line);
+  });
+  const [code, signal] = await once(reader, 'close');
   // A signal ends a reader that ran out of memory or time.
-  const { stdout } = await running.catch(({ signal }: { signal?: string }) =>
-    Promise.reject(signal ? tooHeavy() : notASpreadsheet()),
-  );
-  return JSON.parse(stdout) as Answer;
+  if (signal || reader.killed) throw tooHeavy();
+  if (code !== 0) throw notASpreadsheet();
+  const parts = lines.map(line => JSON.parse(line) as Answer);
+  const refusal = parts.find(part => 'refused' in part);
+  return refusal ?? { rows: parts.flatMap(part => ('rows' in part ? part.rows : [])) };
 }
 
 /** The filled rows, or null when there are more than `maxRows`. */

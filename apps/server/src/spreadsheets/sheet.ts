@@ -10,7 +10,7 @@ import {
   type SpreadsheetQuestion,
 } from '@portal/contract';
 import type { Message } from '../i18n/catalogue';
-import type { Reader, Text } from '../i18n/reader';
+import type { Reader } from '../i18n/reader';
 import { eachPaced } from '../runtime/pace';
 import { markShownBy, readAmount } from './amounts';
 import { type Cell, columnLetters, type SpreadsheetRow, textOf } from './cells';
@@ -19,7 +19,7 @@ import type { Spreadsheet } from './read-spreadsheet';
 
 const VALUE_CHARACTERS = 60;
 
-type Fault = Problem | Message | Text;
+type Fault = Problem | Message;
 
 /** The one thing that a set holds, if it holds just one. */
 const sole = <Value>(values: Set<Value>): Value | undefined =>
@@ -216,8 +216,9 @@ export class Sheet<Field extends string> {
   }
 
   private worded(problem: Fault): string {
-    if (typeof problem === 'function') return problem(this.reader.words);
-    return 'key' in problem ? this.reader.problem(problem) : this.reader.say(problem);
+    return typeof problem === 'function'
+      ? problem(this.reader.words)
+      : this.reader.problem(problem);
   }
 
   /** Notes the first cell that raises a question, and gives the answer if there is one. */

@@ -131,7 +131,7 @@ export const unbackedQuery = branchPageQuery.extend({
 });
 
 export const unbackedTransferSchema = claimSchema.extend({
-  /** The statements already reach past the days on which its deposit would be dated. */
+  /** No later statement will bring it: they reach past its days, or show it taken back. */
   covered: z.boolean(),
 });
 export type UnbackedTransfer = z.output<typeof unbackedTransferSchema>;

@@ -21,11 +21,11 @@ async function insertFresh(
   { id: statementId, accountId }: StatementRow,
   lines: Comparison['fresh'],
 ): Promise<void> {
-  const fixed = { accountId, state: 'open' } as const;
-  const rows = lines.map(({ row, ...line }) => ({
-    ...{ id: newId(), ...line, ...fixed },
-    remaining: line.amount,
-  }));
+  const rows = lines.map(({ line, twin }) => {
+    const { day, amount, text, reference, textKey, bankId, time, balance } = line;
+    const facts = { day, amount, text, reference, textKey, twin, bankId, time, balance };
+    return { id: newId(), accountId, state: 'open' as const, remaining: amount, ...facts };
+  });
   await insertMany(trx, 'deposits', rows).catch((error: { code?: string }) => {
     throw DUPLICATE_KEY.has(error.code ?? '') ? new Overtaken() : error;
   });
@@ -85,7 +85,6 @@ export async function addDeposits(
       return added;
     });
   }
-  const returnedRows = new Set([...read.returned].map(line => line.row));
   const { known, fresh } = await compareWithAccount(db, statement.accountId, read);
   try {
     for await (const pairs of slicesOf([...known], LINES_PER_TRANSACTION))
@@ -93,7 +92,7 @@ export async function addDeposits(
     for await (const lines of slicesOf(fresh, LINES_PER_TRANSACTION)) {
       await add(async trx => {
         await insertFresh(trx, statement, lines);
-        return lines.filter(line => !returnedRows.has(line.row)).length;
+        return lines.filter(({ line }) => !read.returned.has(line)).length;
       });
     }
   } catch (error) {

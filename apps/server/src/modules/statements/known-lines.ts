@@ -16,7 +16,7 @@ export interface Comparison {
   /** The file's deposits that the account already has, withdrawn ones included. */
   known: Map<Line, StoredLine>;
   /** The others, each numbered after the account's identical lines. */
-  fresh: (Line & { twin: number })[];
+  fresh: { line: Line; twin: number }[];
   /** Stored deposits of the file's days that it lacks. */
   absent: StoredLine[];
 }
@@ -103,7 +103,7 @@ export async function compareLines(file: Lines, stored: StoredLine[]): Promise<C
     if (known.has(line)) return;
     const twin = twins.get(wording(line)) ?? 0;
     twins.set(wording(line), twin + 1);
-    fresh.push({ ...line, twin });
+    fresh.push({ line, twin });
   });
   return { known, fresh, absent: [...left].filter(line => line.state !== 'withdrawn') };
 }

@@ -143,12 +143,20 @@ export async function listUnbacked(
   return fetchPage(
     claimsOf(db, [branchId])
       .where('status', '=', 'approved')
-      .where('transferDate', '<=', addDays(today, -days)),
+      .where('transferDate', '<=', addDays(today, -days))
+      .select(eb =>
+        eb
+          .selectFrom('bank_alerts')
+          .select('bank_alerts.id')
+          .whereRef('paymentId', '=', 'payments.id')
+          .limit(1)
+          .as('alert'),
+      ),
     { ...BY_TRANSFER_DATE, direction: 'desc' },
     page,
-    claim => ({
+    ({ alert, ...claim }) => ({
       ...claim,
-      covered: end !== undefined && addDays(claim.transferDate, MATCHING.daysAfter) <= end,
+      covered: alert !== null || addDays(claim.transferDate, MATCHING.daysAfter) <= (end ?? ''),
     }),
   );
 }

@@ -99,7 +99,12 @@ export async function readSteps(sheet: StatementSheet, today: Day): Promise<Step
       .filter(Boolean);
     const text = cut(parts.join(' · '), SPREADSHEET_LIMITS.lineCharacters);
     const movement: Movement = {
-      ...{ cells: row, row: row.number, day, amount, balance, text },
+      cells: row,
+      row: row.number,
+      day,
+      amount,
+      balance,
+      text,
       textKey: cut(textKeyOf(text), SPREADSHEET_LIMITS.lineCharacters),
       reference: cut(parts[0] ?? day, LIMITS.bankReference),
       time: readTime(sheet.text(row, 'time')) ?? readTime(sheet.text(row, 'date')),

@@ -13,7 +13,7 @@ function countLookalikes({ fresh, absent }: Comparison): number {
     if (stored) stored.push(textKey);
     else wordings.set(`${day} ${amount}`, [textKey]);
   }
-  return fresh.filter(({ day, amount, textKey }) => {
+  return fresh.filter(({ line: { day, amount, textKey } }) => {
     const stored = wordings.get(`${day} ${amount}`)?.pop();
     return stored !== undefined && stored !== textKey;
   }).length;

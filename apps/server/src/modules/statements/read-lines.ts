@@ -1,7 +1,7 @@
 import type { Currency, Day, LeftOutLine, SpreadsheetLayout } from '@portal/contract';
 import { eachPaced } from '../../runtime/pace';
 import { readDirections } from './directions';
-import { type Lines, noLines } from './lines';
+import { type Line, type Lines, noLines } from './lines';
 import {
   currencyReader,
   isCurrencyCode,
@@ -110,28 +110,24 @@ export async function readLines(sheet: StatementSheet, reading: Reading): Promis
     reading.proposed,
   );
   const twins = new Map<string, number>();
-  const wording = ({ day, amount, textKey }: Movement): string => `${day} ${amount} ${textKey}`;
+  const wording = ({ day, amount, textKey }: Line): string => `${day} ${amount} ${textKey}`;
   function withdraw(line: Movement, kind: 'outgoing' | 'undone'): void {
     const twin = twins.get(kind + wording(line)) ?? 0;
     twins.set(kind + wording(line), twin + 1);
     const { day, amount, text } = line;
     lines.withdrawals.push({ day, amount: Math.abs(amount), text, twin, kind });
   }
-  const arrived = new Set<string>();
   await eachPaced(ways, ([line, way]) => {
-    const { cells, ...deposit } = line;
     const change = Math.abs(line.amount) * (way === 'in' ? 1 : -1);
     if (line.balance !== null)
       lines.balances.push({ day: line.day, before: line.balance - change, after: line.balance });
-    if (way === 'in') {
-      arrived.add(wording(line));
-      return void lines.deposits.push(deposit);
-    }
+    if (way === 'in') return void lines.deposits.push(line);
     lines.otherLines++;
     if (line.amount !== 0) withdraw(line, 'outgoing');
     if (line.amount > 0) undone.push(line);
   });
   // An earlier file, or an earlier reading of this one, may have taken these for deposits.
+  const arrived = new Set(undone.length > 0 ? lines.deposits.map(wording) : []);
   for (const line of undone) if (!arrived.has(wording(line))) withdraw(line, 'undone');
 
   const days = [...new Set(movements.map(line => line.day))].sort();

@@ -153,7 +153,7 @@ export default {
     sameMoney: 'May be the same money',
     otherBranch: "Another branch's",
     returned: 'Taken back',
-    missing: 'Not in the statements',
+    missing: 'Not in the bank',
     awaited: 'Statement still to come',
   },
   clue: {

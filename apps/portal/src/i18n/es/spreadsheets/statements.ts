@@ -155,7 +155,7 @@ export default {
     sameMoney: 'Quizá el mismo dinero',
     otherBranch: 'De otra sucursal',
     returned: 'Devuelto',
-    missing: 'No está en los extractos',
+    missing: 'No está en el banco',
     awaited: 'Falta el extracto',
   },
   clue: {
