@@ -77,7 +77,10 @@ test('a phone that saw Home once plans the reminders that the server then sends'
   const plan = plannedReminders(await customer.api.read('/home')).slice(0, 6);
   expect(plan[0]).toMatchObject({ day: '2027-02-05', coming: 2000, foreseen: true });
   for (const { day } of plan) await jobsAt(`${day}T14:00:00Z`);
-  const sent = await noticesOf({ api: await portal.signIn(customer.code) }, 'reminder');
+  const signedIn = { api: await portal.signIn(customer.code) };
+  const [, february] = await noticesOf(signedIn, 'invoice_issued');
+  expect(february.body).toMatch(/partly paid from your credit. \$20.00 is due on February 8/);
+  const sent = await noticesOf(signedIn, 'reminder');
   expect(sent.map((notice: any) => notice.reminderKey).reverse()).toEqual(
     plan.map(step => step.key),
   );

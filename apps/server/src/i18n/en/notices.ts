@@ -53,6 +53,10 @@ export default {
   ],
   price: (amount: string) => ['New monthly price', `Your service now costs ${amount} a month.`],
   reminder: (amount: string, due: string) => ['Payment reminder', `${amount} is due on ${due}.`],
+  balanceReminder: (amount: string, due: string) => [
+    'Payment reminder',
+    `You owe ${amount}. Your next payment is due on ${due}.`,
+  ],
   late: (amount: string) => `${amount} is already late.`,
   overdue: (amount: string, due: string) => [
     'Payment overdue',

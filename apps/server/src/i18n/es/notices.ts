@@ -54,6 +54,10 @@ export default {
   ],
   price: amount => ['Nuevo precio mensual', `Tu servicio ahora cuesta ${amount} al mes.`],
   reminder: (amount, due) => ['Recordatorio de pago', `Tu pago de ${amount} vence el ${due}.`],
+  balanceReminder: (amount, due) => [
+    'Recordatorio de pago',
+    `Debes ${amount}. Tu próximo pago vence el ${due}.`,
+  ],
   late: amount => `Ya tienes ${amount} en mora.`,
   overdue: (amount, due) => [
     'Pago vencido',

@@ -55,7 +55,12 @@ function word(facts: NoticeFacts, reader: Reader): string[] {
       return notices.invoiceVoided(facts.number, amount);
     case 'reminder':
     case 'overdue': {
-      const [title = '', body] = notices[facts.event](amount, reader.day(facts.dueDate, 'long'));
+      // A stored reminder that does not state arrears apart holds the whole balance.
+      const whole = facts.event === 'reminder' && facts.arrears === undefined;
+      const [title = '', body] = notices[whole ? 'balanceReminder' : facts.event](
+        amount,
+        reader.day(facts.dueDate, 'long'),
+      );
       const late =
         facts.event === 'reminder' && facts.arrears && notices.late(money(facts.arrears));
       return [
