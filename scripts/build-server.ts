@@ -5,9 +5,6 @@ import { build } from 'esbuild';
 import ts from 'typescript';
 import manifest from '../package.json' with { type: 'json' };
 
-/** Node keeps every module's source in memory, and most of these libraries' is comments or unused. */
-const BUNDLED = ['kysely', 'luxon', 'zod', 'i18next', 'lru-cache', 'uuid', '@fastify/static'];
-
 const out = process.argv[2] ?? 'dist';
 for (const folder of ['server', 'assets'])
   rmSync(join(out, folder), { recursive: true, force: true });
@@ -20,7 +17,8 @@ await build({
   format: 'esm',
   platform: 'node',
   target: 'node20',
-  external: Object.keys(manifest.dependencies).filter(name => !BUNDLED.includes(name)),
+  // The rest is bundled: Node keeps every module's source in memory, comments and unused parts too.
+  external: Object.keys(manifest.dependencies),
   // For the CommonJS libraries in the bundle.
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
