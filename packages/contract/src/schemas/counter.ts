@@ -79,7 +79,6 @@ export const ownerSchema = z.object({ displayName: z.string() });
 export type Owner = z.output<typeof ownerSchema>;
 
 /** `a5` reads on a phone, and `roll` is for an 80 mm receipt printer. */
-export const receiptPaper = z.enum(['a5', 'a4', 'roll']);
-export type ReceiptPaper = z.output<typeof receiptPaper>;
+const receiptPaper = z.enum(['a5', 'a4', 'roll']);
 
 export const receiptPdfQuery = z.object({ paper: receiptPaper.default('a5') });

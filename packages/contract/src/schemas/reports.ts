@@ -19,7 +19,6 @@ export const MOVEMENTS = Object.keys(MOVEMENT_SIGNS) as Movement[];
 
 /** The movements in which money changes hands. */
 export const TAKINGS = ['collected', 'reversed', 'refunded', 'refundCancelled'] as const;
-export type Taking = (typeof TAKINGS)[number];
 
 /** The last day past due that each age holds. */
 export const DEBT_AGES = { notDue: 0, upTo30: 30, upTo60: 60, upTo90: 90, over90: Infinity };
