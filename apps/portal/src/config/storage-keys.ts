@@ -2,3 +2,6 @@
 export function storageKey(name: string): string {
   return `portal.${name}`;
 }
+
+/** Raise it when screens come to need a field that replies saved earlier lack. Those are then read anew. */
+export const READS_FORMAT = 2;

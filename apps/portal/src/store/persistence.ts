@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
-import { storageKey } from '../config/storage-keys';
+import { READS_FORMAT, storageKey } from '../config/storage-keys';
 import { readStored, writeStored } from '../platform/storage';
 import { tabStorage } from '../platform/tab-storage';
-import type { SavedReads } from './saved-reads';
+import { noReads, type SavedReads } from './saved-reads';
 import type { Session } from './session';
 import type { SlipRun } from './slip-run';
 import type { AppStore, RootState } from './store';
@@ -45,9 +45,9 @@ async function loadReads(session: Session): Promise<SavedReads> {
   const reads = readsGoWithTab(session)
     ? tabStorage.read<SavedReads>(READS)
     : await readStored<SavedReads>(READS);
-  if (reads?.ownerId === ownerId) return reads;
+  if (reads?.ownerId === ownerId && reads.format === READS_FORMAT) return reads;
   saveReads(session, null);
-  return { ownerId, entries: [] };
+  return noReads(ownerId);
 }
 
 export async function loadSavedState(): Promise<Partial<RootState>> {

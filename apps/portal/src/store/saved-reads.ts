@@ -1,4 +1,5 @@
 import { createSlice, type UnknownAction } from '@reduxjs/toolkit';
+import { READS_FORMAT } from '../config/storage-keys';
 import type { ReplyMeta } from './api';
 import { signedIn, signedOut } from './session';
 
@@ -15,8 +16,13 @@ export interface SavedRead {
 
 /** The last replies to one account's reads, newest first, which screens show when offline. */
 export interface SavedReads {
+  format: number;
   ownerId: string;
   entries: SavedRead[];
+}
+
+export function noReads(ownerId: string): SavedReads {
+  return { format: READS_FORMAT, ownerId, entries: [] };
 }
 
 interface FulfilledRead extends UnknownAction {
@@ -46,7 +52,7 @@ export const savedReadsSlice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(signedIn, (_saved, { payload }) => ({ ownerId: payload.account.id, entries: [] }))
+      .addCase(signedIn, (_saved, { payload }) => noReads(payload.account.id))
       .addCase(signedOut, () => null)
       .addMatcher(isReadToSave, (saved, { payload, meta }) => {
         if (!saved) return;

@@ -1,5 +1,5 @@
 import type { SignIn } from '@portal/contract';
-import { storageKey } from '../../src/config/storage-keys';
+import { READS_FORMAT, storageKey } from '../../src/config/storage-keys';
 import { writeStored } from '../../src/platform/storage';
 import { loadSavedState } from '../../src/store/persistence';
 import { SAVED_LIMITS, savedReadsSlice } from '../../src/store/saved-reads';
@@ -37,8 +37,11 @@ it('saves nothing that arrives after a sign-out', () => {
   expect(keysAfter(read('home', {}), signedOut('expired'), read('late', {}))).toBeUndefined();
 });
 
-it("does not load another account's reads", async () => {
+it.each([
+  ["another account's reads", { format: READS_FORMAT, ownerId: 'second' }],
+  ['reads that the first release saved', { ownerId: 'first' }],
+])('does not load %s', async (_name, saved) => {
   await writeStored(storageKey('session'), session);
-  await writeStored(storageKey('savedReads'), { ownerId: 'second', entries: [{ key: 'home' }] });
-  expect((await loadSavedState()).savedReads).toEqual({ ownerId: 'first', entries: [] });
+  await writeStored(storageKey('savedReads'), { ...saved, entries: [{ key: 'home' }] });
+  expect((await loadSavedState()).savedReads).toMatchObject({ ownerId: 'first', entries: [] });
 });
