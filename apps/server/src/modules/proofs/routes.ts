@@ -20,7 +20,6 @@ export const proofRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/proofs',
-    retry: 'resume',
     summary: 'Upload a photo once. Its proofId stands for it in later calls, for 12 hours',
     access: 'signedIn',
     multipart: z.object({ photo: z.file() }),
