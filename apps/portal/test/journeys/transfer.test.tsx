@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { camera } from '../phone/camera';
 import { disk } from '../phone/disk';
+import { documents } from '../phone/documents';
 import { network } from '../phone/network';
 import { incoming } from '../phone/sharing';
 import { gallery } from '../phone/sheets';
@@ -103,15 +104,14 @@ it('makes one payment when the reply is lost and the customer tries again', asyn
 
 it("draws a PDF's first page in a WebView, and attaches that", async () => {
   await startTransfer();
-  disk.picked = 'content://bank/receipt.pdf';
-  disk.files.set(disk.picked, Buffer.from('%PDF-1.4'));
+  const uri = documents.offer('receipt.pdf', Buffer.from('%PDF-1.4'));
   await press('PDF');
   const webView = await findWebView();
   expect(webView.props.source.html).toContain(`data-pages="1" data-pdf="${btoa('%PDF-1.4')}"`);
   const data = `data:image/jpeg;base64,${(await sidewaysPhoto()).toString('base64')}`;
   fireEvent(webView, 'message', { nativeEvent: { data } });
   await see(/^Ready · \d+ kB/);
-  expect(disk.files.has(disk.picked)).toBe(true);
+  expect(disk.files.has(uri)).toBe(true);
 });
 
 (Platform.OS === 'android' ? it : it.skip)(

@@ -1,12 +1,7 @@
-import { errorCodes, isErrorWithCode, pick, saveDocuments } from '@react-native-documents/picker';
+import { pick, saveDocuments } from '@react-native-documents/picker';
 import { fileCache, filePart, safeFileName } from './cache';
+import { wasDismissed } from './dismissed';
 import type { PickTable, SaveFile } from './types';
-
-/** A second tap while the dialog opens is no failure either. */
-function wasDismissed(error: unknown): boolean {
-  const codes: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
-  return isErrorWithCode(error) && codes.includes(error.code);
-}
 
 /** The system's Save dialog needs no permission and, unlike its folder picker, allows Downloads. */
 export const saveFile: SaveFile = async file => {

@@ -1,5 +1,7 @@
+import { pick, types } from '@react-native-documents/picker';
 import { File } from 'expo-file-system';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { wasDismissed } from '../files/dismissed';
 import { removeIfPresent } from '../files/cache';
 import type { OpenGallery, OriginalOutcome, WatchDrops } from './types';
 
@@ -18,11 +20,12 @@ export const openGallery: OpenGallery = async () => {
 
 /** The file is the customer's own, so it is never removed. */
 export const openDocuments: OpenGallery | null = async () => {
-  const type = 'application/pdf';
-  const { result } = await File.pickFileAsync({ mimeTypes: [type] });
-  return result
-    ? { status: 'chosen', original: { uri: result.uri, type, release() {} } }
-    : { status: 'cancelled' };
+  try {
+    const [{ uri }] = await pick({ type: types.pdf });
+    return { status: 'chosen', original: { uri, type: 'application/pdf', release() {} } };
+  } catch (error) {
+    return { status: wasDismissed(error) ? 'cancelled' : 'failed' };
+  }
 };
 
 export const watchDrops: WatchDrops | null = null;

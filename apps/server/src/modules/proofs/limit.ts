@@ -13,8 +13,9 @@ export async function spendTurn(
   work: 'upload' | 'reading',
 ): Promise<void> {
   const allowed = TURNS[role === 'customer' ? 'customer' : 'staff'];
-  const refusal = await transact(ctx.db, trx =>
-    countAttempt(trx, ctx.clock.now(), [{ subject: `proof ${work} ${id}`, allowed }], true),
-  );
-  if (refusal) throw refusal;
+  await transact(ctx.db, async trx => {
+    const throttle = { subject: `proof ${work} ${id}`, allowed };
+    const refusal = await countAttempt(trx, ctx.clock.now(), [throttle], true);
+    if (refusal) throw refusal;
+  });
 }
