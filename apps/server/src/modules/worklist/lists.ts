@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   type Day,
   type Reconnections,
@@ -50,6 +51,7 @@ export async function readWorklist(
     );
     items.push(...(await worklistRows(db, { branch, where, limit: WORKLIST_SIZE, withDeposit })));
     total += count;
+    await setImmediate();
   }
   items.sort((one, other) => other.daysLate - one.daysLate);
   return { items: items.slice(0, WORKLIST_SIZE), total };

@@ -44,7 +44,9 @@ function ShareStanding({ customer, arrears }: { customer: Customer; arrears: num
 function Arrears({ standing }: { standing: WorklistRow }): ReactNode {
   const { t } = useTranslation('service');
   const amount = useFormat().money(standing.arrears, standing);
-  const holds = useHoldsText()(standing);
+  // The promise has a row of its own.
+  const others = standing.holds.filter(hold => hold !== 'promise');
+  const holds = useHoldsText()({ ...standing, holds: others, promisedDate: null });
   return (
     <>
       <DetailRow
