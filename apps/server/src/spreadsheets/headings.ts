@@ -55,6 +55,8 @@ const isFigure = (cell: Cell): boolean => /^\W*\d/.test(String(cell));
 const isData = ({ cells }: SpreadsheetRow): boolean =>
   cells.filter(cell => /^\W*\d[^a-z]*$/i.test(String(cell))).length >= 2 &&
   cells.some(cell => /\d[-/.]\d+[-/.]\d|\d[.,]\d\d$/.test(String(cell)));
+const startsWithDay = ({ cells }: SpreadsheetRow): boolean =>
+  cells.length > 2 && /^\W?\d+[-/.]\d+[-/.]\d+/.test(String(cells[0]));
 
 /** The row with the most known headings or, in a language that we don't know, the first widest one. */
 export function findHeadings(rows: SpreadsheetRow[], vocabulary: Vocabulary): Found {
@@ -71,6 +73,6 @@ export function findHeadings(rows: SpreadsheetRow[], vocabulary: Vocabulary): Fo
     if (score > best.score) best = { index, hasHeadings: known >= 2 || words, score };
   }
   // With no headings, the widest row need not be the first of the data.
-  const firstData = rows.slice(0, best.index).findIndex(isData);
+  const firstData = rows.slice(0, best.index).findIndex(row => isData(row) || startsWithDay(row));
   return best.hasHeadings || firstData < 0 ? best : { ...best, index: firstData };
 }

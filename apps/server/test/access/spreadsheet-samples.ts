@@ -11,6 +11,8 @@ export function spreadsheetSamples({ target, elsewhere }: World): Samples {
   /** A call on the other administrator's own records, which names one of the target's. */
   const mixed = (sample: Sample): Sample => ({ ...sample, insider: 404 });
   const statement = sends({ branchId, file: statementOf('Another deposit') });
+  const { accountId } = target.statement;
+  const intoTheirAccount = mixed(sends({ ...theirBranch, accountId, file: statementOf('Stray') }));
   const matches = [{ paymentId: target.matched.id, depositId: target.match.id }];
   const customers = [{ name: 'Imported', planId: target.plan.id, dueDay: 5 }];
   const exports = EXPORTS.map(name => [`GET /exports/${name}`, ['staff', OPEN, inBranch()]]);
@@ -27,8 +29,8 @@ export function spreadsheetSamples({ target, elsewhere }: World): Samples {
       mixed({ ...on(elsewhere.deposit), query: { customerId }, outsider: [200, 404] }),
     ],
     'GET /slips': ['staff', inBranch({ who: 'not_signed_in' })],
-    'POST /statements/preview': ['staff', statement],
-    'POST /statements': ['staff', statement],
+    'POST /statements/preview': ['staff', statement, intoTheirAccount],
+    'POST /statements': ['staff', statement, intoTheirAccount],
     'POST /reconciliation/approve': [
       'staff',
       sends({ branchId, matches }),

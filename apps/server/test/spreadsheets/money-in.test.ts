@@ -103,6 +103,12 @@ test('the balance overrules a wrong answer, and signs that run the other way', a
   expect(inverted).toMatchObject({ found: [], problemRows: 3 });
 });
 
+test('with no headings, a faulty first line is a problem and no title', async () => {
+  const file = '12/14/2026,,*,ANA\n12/17/2026,-3.00,*,POWER\n12/21/2026,42.50,*,LUIS';
+  const { problems } = await readFile(file, { columns: { date: 0, amount: 1, description: 3 } });
+  expect(problems).toMatchObject([{ row: 1 }]);
+});
+
 test('a day with no year takes it from the title', async () => {
   const file = 'Extracto del 2025/12/01 al 2026/01/31\nFecha,Detalle,Valor\n30/12,A,1\n15/01,B,2';
   expect((await readFile(file)).found).toEqual(['2025-12-30 100', '2026-01-15 200']);
