@@ -2,7 +2,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import escapeHtml from 'escape-html';
 import { confirmOnReturn } from './confirm-on-return.mjs';
 import { postedReturn } from './posted-return.mjs';
 import { signedWebhook } from './signed-webhook.mjs';
@@ -12,6 +11,9 @@ export const KINDS = {
   'confirm-on-return': confirmOnReturn,
   'posted-return': postedReturn,
 };
+
+// The folder imports no package, so that a copy of it runs anywhere.
+const escapeHtml = text => text.replace(/[&<>"]/g, mark => `&#${mark.charCodeAt(0)};`);
 
 function page(content) {
   const head = '<meta name="viewport" content="width=device-width"><title>Mock processor</title>';
