@@ -57,6 +57,22 @@ export const PAYMENT_ACTIONS = {
     },
   ],
 
+  refundCard: [
+    3,
+    async world => {
+      const { owner, customer, between, pick } = world;
+      const { items } = await owner.read(`/payments?label=approved&customerId=${customer.id}`);
+      const payment = pick(items.filter(({ method }) => method === 'card'));
+      const refund = { amount: between(1, 500), reason: 'Asked for' };
+      return (
+        payment &&
+        attempt(
+          await owner.post(`/payments/${payment.id}/${pick(['refund', 'record-refund'])}`, refund),
+        )
+      );
+    },
+  ],
+
   recordAtCounter: [
     3,
     async world => {

@@ -96,7 +96,10 @@ function Figures({ dashboard }: { dashboard: Dashboard }): ReactNode {
           label={t('collections.title')}
           values={totals.length ? totals : ['0']}
           note={counts.filter(Boolean).join(' · ')}
-          onPress={() => navigation.navigate('Collections')}
+          // Only the report lists refunds beside payments.
+          onPress={() =>
+            refunds ? navigation.navigate('Report') : navigation.navigate('Collections')
+          }
         />
         <Figure
           icon="alert-circle"
