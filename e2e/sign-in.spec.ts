@@ -142,7 +142,7 @@ test('a 401 returns to Welcome and clears what was saved', async ({
   debtor: { customer },
 }) => {
   await openHome(page, customer);
-  await expect.poll(() => stored(page)).toContain('homeView');
+  await expect.poll(() => stored(page)).toContain('Sample Customer');
   ok(await portal.owner.post(`/customers/${customer.id}/reset-pin`));
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(page.getByText('Your sign-in has ended.')).toBeVisible();
@@ -155,7 +155,7 @@ test('a 401 returns to Welcome and clears what was saved', async ({
 test("one customer's figures are never shown to the next", async ({ page, portal, debtor }) => {
   const next = await portal.addCustomer(debtor.branch, { name: 'Corner Bakery' });
   await openHome(page, debtor.customer);
-  await expect.poll(() => stored(page)).toContain('homeView');
+  await expect.poll(() => stored(page)).toContain('Sample Customer');
   await signOutFromSettings(page);
   await expect.poll(async () => (await debtor.customer.api.get('/home')).status).toBe(401);
 

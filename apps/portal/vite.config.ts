@@ -3,7 +3,6 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { brand } from './src/config/brand';
 import { installable } from './web/build/installable';
-import { trimLibraries } from './web/build/trim-libraries';
 import { precompress } from './web/build/precompress';
 import { shell } from './web/build/shell';
 import { worklets } from './web/build/worklets';
@@ -13,7 +12,7 @@ const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
 export default defineConfig(({ mode }) => ({
   root: resolve(here, 'web'),
-  plugins: [worklets(), trimLibraries(), react(), shell(), installable(), precompress()],
+  plugins: [worklets(), react(), shell(), installable(), precompress()],
   define: {
     __DEV__: mode === 'development',
     global: 'globalThis',

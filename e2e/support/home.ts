@@ -3,7 +3,7 @@ import { signIn } from './sign-in';
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
-/** The running app, as against the saved view that the page paints ahead of it. */
+/** The running app, as against the early view that the page draws ahead of it. */
 export const live = (page: Page) => page.locator('#root');
 
 export async function openHome(page: Page, customer: any) {

@@ -3,8 +3,11 @@ import { App } from '../src/app';
 import { storageKey } from '../src/config/storage-keys';
 import { headStart, storedSession } from '../src/platform/early-reply/head-start.web';
 import { onForegroundChange } from '../src/platform/foreground';
+import { writeStored } from '../src/platform/storage';
 import { start } from '../src/start';
 import { homeApi } from '../src/store/home-api';
+import { portalApi } from '../src/store/portal';
+import { signedIn } from '../src/store/session';
 import type { AppStore } from '../src/store/store';
 
 /** The worker fetches the whole release, which must not compete with the first screen. */
@@ -32,11 +35,25 @@ function followOtherTabs(store: AppStore): void {
   });
 }
 
+/** Puts what the page has already learnt into the store, so that the first screen is drawn once. */
+async function takeHeadStart(store: AppStore): Promise<void> {
+  const { calls, signIn } = headStart();
+  const once = { subscribe: false };
+  if (signIn) store.dispatch(signedIn(signIn));
+  if (calls['/portal']?.arrived)
+    await store.dispatch(portalApi.endpoints.portal.initiate(undefined, once));
+  if (calls['/home']?.arrived)
+    await store.dispatch(homeApi.endpoints.home.initiate(undefined, once));
+}
+
 void start().then(async store => {
-  // With the fresh figures already in the store, Home is drawn once and not twice.
-  if (headStart().home?.arrived)
-    await store.dispatch(homeApi.endpoints.home.initiate(undefined, { subscribe: false }));
-  createRoot(document.getElementById('root')!).render(<App store={store} />);
+  const root = createRoot(document.getElementById('root')!);
+  const open = (): void => root.render(<App key={location.href} store={store} />);
+  headStart().reopen = open;
+  await takeHeadStart(store);
+  open();
   followOtherTabs(store);
   keepReleaseCached();
+  // Earlier releases kept Home's markup here, which no sign-out would now remove.
+  void writeStored(storageKey('homeView'), null);
 });

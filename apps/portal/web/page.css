@@ -1,4 +1,5 @@
 @import './fonts.css';
+@import './early/early.css';
 
 html,
 body,
@@ -16,8 +17,8 @@ body {
   display: flex;
 }
 
-/* Turns while the app's code arrives, unless there is a saved view to show. */
-body:not(:has(#saved-view)) #root:empty::before {
+/* Turns while the app's code arrives, unless there is an early view to show. */
+body:not(:has(#early)) #root:empty::before {
   content: '';
   width: 28px;
   height: 28px;
@@ -32,12 +33,6 @@ body:not(:has(#saved-view)) #root:empty::before {
   to {
     rotate: 1turn;
   }
-}
-
-#saved-view {
-  position: fixed;
-  inset: 0;
-  display: flex;
 }
 
 :where(:focus-visible) {

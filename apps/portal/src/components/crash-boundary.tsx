@@ -1,7 +1,7 @@
 import { Component, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
+import { earlyView } from '../platform/early-view';
 import { restartApp } from '../platform/restart';
-import { savedView } from '../platform/saved-view';
 import { Banner } from './banner';
 import { Empty } from './states';
 
@@ -34,8 +34,8 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
   }
 
   override componentDidCatch(): void {
-    // The saved view would cover this message.
-    savedView.handOver();
+    // The early view would cover this message.
+    earlyView.takeOver();
   }
 
   override render(): ReactNode {

@@ -22,6 +22,7 @@ import { Loading } from '../components/states';
 import { Offstage } from '../platform/offstage';
 import { useTheme } from '../theme/theme';
 import type { Links, ScreenEntry } from './links';
+import { TakeOver } from './take-over';
 
 type AreaRef = NavigationContainerRef<ParamListBase>;
 
@@ -71,7 +72,10 @@ export const ScreenStack = memo(function ScreenStack({
       screenLayout={({ children }) => (
         <Offstage>
           <CrashBoundary>
-            <Suspense fallback={<Loading />}>{children}</Suspense>
+            <Suspense fallback={<Loading />}>
+              {children}
+              <TakeOver />
+            </Suspense>
           </CrashBoundary>
         </Offstage>
       )}

@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/button';
 import type { Option } from '../components/choice';
 import { Divider } from '../components/layout';
 import { ListRow } from '../components/list-row';
 import { ChoiceDialog } from '../components/select';
+import { useOpenPart } from '../hooks/use-early-input';
 import { useAppDispatch, useAppSelector } from '../hooks/use-store';
 import { type Preferences, preferencesChanged } from '../store/preferences';
 
@@ -20,7 +21,7 @@ export function PreferencePicker({ name, compact }: PickerProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const value = useAppSelector(state => state.preferences[name]);
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useOpenPart(name);
   const choices: { [Name in keyof Preferences]: Option<Preferences[Name]>[] } = {
     // Each language is named in itself, so that its speakers can find it.
     language: [

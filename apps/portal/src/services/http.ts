@@ -1,5 +1,5 @@
 import type { RefusalBody } from '@portal/contract';
-import axios, { type AxiosResponse } from 'axios';
+import axios from 'axios';
 import i18next from 'i18next';
 import { TIMEOUT_MS } from '../config/network';
 import { currentLocale } from '../i18n/i18n';
@@ -55,7 +55,13 @@ function refusalIn(data: unknown): RefusalBody | undefined {
   }
 }
 
-function outcomeOf({ status, data, headers }: AxiosResponse, wantsJson: boolean): Outcome {
+interface Reply {
+  status: number;
+  data: unknown;
+  headers?: Record<string, unknown>;
+}
+
+function outcomeOf({ status, data, headers = {} }: Reply, wantsJson: boolean): Outcome {
   // A captive portal answers 200 with a page of its own.
   const foreign = wantsJson ? typeof data !== 'object' : /html/i.test(`${headers['content-type']}`);
   if (status < 300) return foreign ? { error: offlineError() } : { data };
@@ -75,7 +81,7 @@ async function exchange(request: ApiRequest, token: string | undefined): Promise
   restartTimer();
   try {
     const early = await takeEarlyReply(url, token);
-    if (early) return { data: early };
+    if (early) return outcomeOf(early, true);
     const response = await axios.request({
       ...rest,
       url: `${serverUrl}/api${url}`,

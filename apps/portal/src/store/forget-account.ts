@@ -1,5 +1,4 @@
 import type { Middleware } from '@reduxjs/toolkit';
-import { savedView } from '../platform/saved-view';
 import { api } from './api';
 import { signedIn, signedOut } from './session';
 
@@ -21,7 +20,6 @@ export const forgetAccount: Middleware<object, { transferDraft: unknown }> =
     const result = next(action);
     if (signedOut.match(action) || signedIn.match(action)) {
       store.dispatch(api.util.resetApiState());
-      savedView.forget();
       forgetFiles(store.getState().transferDraft !== null).catch(() => undefined);
     }
     return result;

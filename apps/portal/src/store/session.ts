@@ -1,14 +1,8 @@
 import { type Account, SIGN_IN_MINUTES, type SignIn } from '@portal/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Session } from './session-time';
 
-export interface Session extends SignIn {
-  /** When it ends by the device's clock, which may be far from the server's. */
-  endsAt?: number;
-}
-
-export function endOf(session: Session): number {
-  return session.endsAt ?? Date.parse(session.expiresAt);
-}
+export { endOf, type Session } from './session-time';
 
 function timed(signIn: SignIn): { payload: Session } {
   const minutes = SIGN_IN_MINUTES[signIn.account.role === 'customer' ? 'customer' : 'staff'];

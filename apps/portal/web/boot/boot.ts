@@ -1,55 +1,20 @@
-import { TIMEOUT_MS } from '../../src/config/network';
-import {
-  type HeadStart,
-  headStart,
-  storedScheme,
-  storedSession,
-} from '../../src/platform/early-reply/head-start.web';
-import { paintSavedView } from './paint-saved-view';
+import { storageKey } from '../../src/config/storage-keys';
+import { headStart, readNow, storedSession } from '../../src/platform/early-reply/head-start.web';
+import { call } from './call';
+import { opensEarly } from './opening';
 
-// Inlined in index.html: what can be done before the app's code has arrived.
+// Inlined at the top of index.html, so that these calls travel while the rest of the page arrives.
 
 declare const PAGE_COLOURS: Record<'light' | 'dark', string>;
-declare const ENTRY_URL: string;
-
-function runApp(): void {
-  const script = Object.assign(document.createElement('script'), {
-    type: 'module',
-    src: ENTRY_URL,
-  });
-  document.head.append(script);
-}
-
-async function readHome(token: string): Promise<unknown> {
-  const response = await fetch('/api/home', {
-    headers: { Authorization: `Bearer ${token}` },
-    signal: AbortSignal.timeout(TIMEOUT_MS),
-  });
-  if (response.status === 401) headStart().discard?.();
-  return response.ok ? response.json() : undefined;
-}
-
-const scheme = storedScheme();
-document.documentElement.style.colorScheme = scheme;
-document.documentElement.style.background = PAGE_COLOURS[scheme];
 
 const session = storedSession();
-const opensHome =
-  session?.account?.role === 'customer' &&
-  !session.mustChangePin &&
-  /^\/(home)?$/.test(location.pathname);
+const { calls } = headStart();
+if (session && opensEarly(session)) calls['/home'] = call('/home', { token: session.token });
+calls['/portal'] = call('/portal');
 
-if (opensHome) {
-  const home: HeadStart['home'] = { token: session.token, reply: readHome(session.token) };
-  headStart().home = home;
-  home.reply.then(
-    figures => (home.arrived = Boolean(figures)),
-    // The app reports the failure when it takes the reply.
-    () => undefined,
-  );
-}
-
-// A cached bundle would otherwise run, and hold the thread, before the saved view is on screen.
-if (opensHome && !document.hidden && paintSavedView())
-  requestAnimationFrame(() => setTimeout(runApp));
-else runApp();
+const theme = readNow<{ theme?: string }>(storageKey('preferences'))?.theme;
+const dark =
+  theme === 'dark' || (theme !== 'light' && matchMedia('(prefers-color-scheme: dark)').matches);
+const scheme = dark ? 'dark' : 'light';
+document.documentElement.style.colorScheme = scheme;
+document.documentElement.style.background = PAGE_COLOURS[scheme];

@@ -1,28 +1,34 @@
 import type { SignIn } from '@portal/contract';
-import { SHORT_BELOW, WIDE_FROM } from '../../config/breakpoints';
 import { storageKey } from '../../config/storage-keys';
-import type { ViewLifetime } from '../saved-view';
+import type { Session } from '../../store/session-time';
+import type { EarlyReply } from './types';
 
-// What the page's inline script and the app's bundle share. Each holds its own copy of this file.
+// What the page's inline scripts and the app's bundle share. Each holds its own copy of this file.
+
+export interface EarlyCall {
+  /** Whose reply it is. A public one has none. */
+  token?: string;
+  /** Rejects when the server was not reached. */
+  reply: Promise<EarlyReply>;
+  /** Set once it has succeeded. */
+  arrived?: boolean;
+}
 
 export interface HeadStart {
-  /** `GET /home`, sent before the bundle had loaded. `reply` is undefined after a refusal. */
-  home?: { token: string; reply: Promise<unknown>; arrived?: boolean };
-  handOver?: () => void;
-  discard?: () => void;
+  /** The calls that the page made before the app ran, by their path under `/api`. */
+  calls: Record<string, EarlyCall | undefined>;
+  /** What was typed or opened in the early view, by the name that its screen gave it. */
+  input: Record<string, unknown>;
+  /** A sign-in that the early view completed, for the app to store. */
+  signIn?: SignIn;
+  /** Set once the app runs: starts its screens again at the page's address. */
+  reopen?: () => void;
+  /** Removes the early view, after `deliver` has put its input into the app's screen. */
+  handOver?: (deliver: () => void) => void;
 }
 
 export function headStart(): HeadStart {
-  return ((window as { headStart?: HeadStart }).headStart ??= {});
-}
-
-export const VIEW_KEY = storageKey('homeView');
-
-/** Home's markup and styles as the real components last drew them. */
-export interface SavedView extends ViewLifetime {
-  conditions: string;
-  html: string;
-  css: string;
+  return ((window as { headStart?: HeadStart }).headStart ??= { calls: {}, input: {} });
 }
 
 export function readNow<Value>(key: string): Value | null {
@@ -33,28 +39,6 @@ export function readNow<Value>(key: string): Value | null {
   }
 }
 
-export function storedSession(): SignIn | null {
+export function storedSession(): Session | null {
   return readNow(storageKey('session'));
-}
-
-function storedPreferences(): { theme?: string; language?: string } | null {
-  return readNow(storageKey('preferences'));
-}
-
-export function storedScheme(): 'light' | 'dark' {
-  const theme = storedPreferences()?.theme;
-  if (theme === 'light' || theme === 'dark') return theme;
-  return matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light';
-}
-
-/** Everything besides its data that decides how Home looks. A view is painted only on a match. */
-export function viewConditions(): string {
-  return [
-    storedSession()?.account?.id,
-    storedScheme(),
-    storedPreferences()?.language,
-    navigator.languages,
-    innerWidth >= WIDE_FROM,
-    innerHeight < SHORT_BELOW,
-  ].join(' ');
 }

@@ -1,9 +1,9 @@
 import { headStart } from './head-start.web';
+import type { TakeEarlyReply } from './types';
 
-/** The reply to a request that the page sent at its start. It is given out once. */
-export function takeEarlyReply(url: string, token?: string): Promise<unknown> | undefined {
-  const { home } = headStart();
-  if (url !== '/home' || !home) return undefined;
-  delete headStart().home;
-  return home.token === token ? home.reply : undefined;
-}
+export const takeEarlyReply: TakeEarlyReply = (url, token) => {
+  const { calls } = headStart();
+  const call = calls[url];
+  delete calls[url];
+  return call && (!call.token || call.token === token) ? call.reply : undefined;
+};

@@ -2,6 +2,7 @@ import { customerSignInRequest } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/field';
+import { useEarlyForm } from '../../hooks/use-early-input';
 import { useForm } from '../../hooks/use-form';
 import { useLockout } from '../../hooks/use-lockout';
 import { useAppDispatch } from '../../hooks/use-store';
@@ -29,6 +30,7 @@ export default function CustomerSignInScreen({
       dispatch(signedIn(session));
     },
   });
+  useEarlyForm(form);
   return (
     <FormPage
       icon="user"

@@ -20,7 +20,7 @@ export function Greeting({ name, read, brief }: GreetingProps): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const format = useFormat();
   const { colours } = useTheme();
-  // With its date, so that it stays true in the view that the web page saves for its next start.
+  // With its date, so that it stays true when it is a saved reply from another day.
   const updated = read.updatedAt && t('updated', { when: format.dateTime(read.updatedAt) });
   return (
     <View>

@@ -7,6 +7,7 @@ import { Card } from '../../../components/card';
 import { LazyPart } from '../../../components/crash-boundary';
 import { ListRow } from '../../../components/list-row';
 import { showToast } from '../../../components/toast';
+import { useOpenPart } from '../../../hooks/use-early-input';
 import { useLoadBytes } from '../../../hooks/use-load-bytes';
 import { saveFile } from '../../../platform/files';
 import { space } from '../../../theme/theme';
@@ -43,7 +44,7 @@ function CalendarRow(): ReactNode {
 
 export function HelpCard({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation('home');
-  const [showingBank, setShowingBank] = useState(false);
+  const [showingBank, setShowingBank] = useOpenPart('bank');
   const { name, phone, bankName, bankAccount } = home.branch;
   const calendar = Platform.OS === 'web' && Boolean(home.nextBillDate);
   if (!phone && !bankAccount && !calendar) return null;

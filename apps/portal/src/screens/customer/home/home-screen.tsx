@@ -1,5 +1,5 @@
 import type { Home } from '@portal/contract';
-import { lazy, type ReactNode, useState } from 'react';
+import { lazy, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { LazyPart } from '../../../components/crash-boundary';
@@ -8,9 +8,9 @@ import { Page } from '../../../components/page';
 import type { Read } from '../../../components/read';
 import { Loaded } from '../../../components/states';
 import { SHORT_BELOW } from '../../../config/breakpoints';
+import { useOpenPart } from '../../../hooks/use-early-input';
 import { useHome } from '../../../hooks/use-home';
 import { POLL_MS } from '../../../hooks/use-read';
-import { useSavedView } from '../../../hooks/use-saved-view';
 import { useAppSelector } from '../../../hooks/use-store';
 import { homeApi } from '../../../store/home-api';
 import { space } from '../../../theme/theme';
@@ -33,11 +33,16 @@ const isProcessing = (home: Home | undefined): boolean =>
 const selectHome = homeApi.endpoints.home.select();
 
 function Standing({ home, read }: { home: Home; read: Read<Home> }): ReactNode {
-  const [paying, setPaying] = useState(false);
+  const [paying, setPaying] = useOpenPart('pay');
   // On a small phone the status, the balance and the buttons must fit beside whatever else is said.
   const short = useWindowDimensions().height < SHORT_BELOW;
   const crowded =
-    short && (home.serviceStatus !== 'active' || Boolean(home.outage) || home.balance <= 0 || read.error !== undefined || isProcessing(home));
+    short &&
+    (home.serviceStatus !== 'active' ||
+      Boolean(home.outage) ||
+      home.balance <= 0 ||
+      read.error !== undefined ||
+      isProcessing(home));
   const spacing = crowded ? 'tight' : 'usual';
   return (
     <Column gap={crowded ? space.s + 2 : space.m + 2}>
@@ -62,7 +67,6 @@ export default function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const processing = useAppSelector(state => isProcessing(selectHome(state).data));
   const read = useHome({ pollMs: processing ? PROCESSING_POLL_MS : POLL_MS, freshSeconds: 2 });
-  useSavedView(read);
   return (
     <Page hideTitle title={t('tabs.home')} read={read}>
       <Loaded read={read}>{home => <Standing home={home} read={read} />}</Loaded>

@@ -1,5 +1,5 @@
 import type { OutageNews } from '@portal/contract';
-import { lazy, type ReactNode, useState } from 'react';
+import { lazy, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LazyPart } from '../../../components/crash-boundary';
@@ -7,6 +7,7 @@ import { Icon } from '../../../components/icon';
 import { Column } from '../../../components/layout';
 import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
+import { useOpenPart } from '../../../hooks/use-early-input';
 import { useFormat } from '../../../i18n/format';
 import { radius, size, space, useTheme } from '../../../theme/theme';
 import type { OutageStage } from './standing';
@@ -24,7 +25,7 @@ export function OutageNotice({ brief, ...props }: OutageProps & { brief: boolean
   const { outage, stage } = props;
   const { t } = useTranslation('home');
   const format = useFormat();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useOpenPart('outage');
   const tone = stage === 'planned' ? 'brand' : 'warning';
   const backgroundColor = useTheme().colours[`${tone}Tint`];
   const time = stage === 'planned' ? outage.startsAt : outage.expectedEnd;

@@ -1,0 +1,15 @@
+import { storageKey } from '../../src/config/storage-keys';
+import { tabStorage } from '../../src/platform/tab-storage';
+import { endOf, type Session } from '../../src/store/session-time';
+
+/** Whether the page's address has an early view for this visitor. Any other waits for the app. */
+export function opensEarly(session: Session | null): boolean {
+  if (!session) return /^\/(home|sign-in)?$/.test(location.pathname);
+  return (
+    session.account?.role === 'customer' &&
+    !session.mustChangePin &&
+    Date.now() < endOf(session) &&
+    !tabStorage.read(storageKey('wantedPath')) &&
+    /^\/(home)?$/.test(location.pathname)
+  );
+}

@@ -1,0 +1,93 @@
+import type { Portal } from '@portal/contract';
+import { type ComponentChild, render } from 'preact';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Loading } from '../../src/components/states';
+import AuthArea from '../../src/navigation/auth-area';
+import { CustomerArea } from '../../src/navigation/customer-area';
+import { headStart } from '../../src/platform/early-reply/head-start.web';
+import { ProviderLook } from '../../src/provider-look';
+import { useTheme } from '../../src/theme/theme';
+import { opensEarly } from '../boot/opening';
+import { offerHandOver } from './hand-over';
+import { readHome, readOf } from './reads';
+import { onChange, state } from './state';
+
+// Inlined in index.html: the app's own Welcome, sign-in and Home, run by Preact until the app has
+// loaded. web/build/early-view.ts lists what stands in for the libraries and the store.
+
+declare const ENTRY_URL: string;
+
+/** How long the app's start, which holds the thread, gives way to a reply that is on its way. */
+const GIVE_WAY_MS = 700;
+
+const refused = (): boolean => [401, 403].includes(readHome().error?.status ?? 0);
+
+function Screen(): ReactNode {
+  if (!opensEarly(state.session) || (state.session && refused())) return <Loading />;
+  return state.session ? (
+    <CustomerArea />
+  ) : (
+    <AuthArea mustChangePin={false} lastAccountId={undefined} />
+  );
+}
+
+function Frame(): ReactNode {
+  const { page, scrim } = useTheme().colours;
+  const opening = Object.values(headStart().input).includes(true);
+  return (
+    <View style={{ flex: 1, backgroundColor: page }}>
+      <Screen />
+      {opening && (
+        <View style={{ position: 'absolute', inset: 0, backgroundColor: scrim }}>
+          <Loading />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Draws the view, and resolves once it shows what the server said. */
+async function show(): Promise<void> {
+  const layer = Object.assign(document.createElement('div'), { id: 'early' });
+  const stop = new AbortController();
+  const portal = readOf('/portal');
+  const home = state.session && readHome();
+
+  function draw(): void {
+    state.portal = (portal.data as Portal | undefined) ?? state.portal;
+    // A first visit waits for the provider's name, logo and colour, and never shows the defaults.
+    if (!state.portal && portal.refreshing) return;
+    const view = (
+      <ProviderLook>
+        <Frame />
+      </ProviderLook>
+    );
+    render(view as ComponentChild, layer);
+    if (!layer.isConnected) document.body.append(layer);
+  }
+  function remove(): void {
+    stop.abort();
+    render(null, layer);
+    layer.remove();
+  }
+
+  onChange(draw, stop.signal);
+  addEventListener('popstate', () => headStart().reopen?.(), { signal: stop.signal });
+  offerHandOver(layer, remove, stop.signal);
+  draw();
+  await (home ?? portal).settled;
+}
+
+const pause = (ms: number): Promise<void> => new Promise(done => setTimeout(done, ms));
+const painted = (): Promise<void> =>
+  new Promise(done => requestAnimationFrame(() => setTimeout(done)));
+
+function runApp(): void {
+  const script = document.createElement('script');
+  document.head.append(Object.assign(script, { type: 'module', src: ENTRY_URL }));
+}
+
+if (opensEarly(state.session))
+  void Promise.race([show().then(painted), pause(GIVE_WAY_MS)]).finally(runApp);
+else runApp();
