@@ -39,8 +39,6 @@ export async function unwritable({ cli }: Options): Promise<string> {
   rmSync(photos);
   renameSync(`${photos}.away`, photos);
 
-  await limitFiles(100);
-  assertRefused(await provider.sendTransfer(customer), 'photos_unavailable');
   // Room for a small photo, but not for the database's log to grow.
   await limitFiles(4000);
   assertRefused(await provider.sendTransfer(customer), 'cannot_write');

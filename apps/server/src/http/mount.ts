@@ -1,4 +1,5 @@
 import { check } from '@portal/contract';
+import buildSerializer, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { Reader } from '../i18n/reader';
@@ -40,6 +41,12 @@ function withoutEmpty(query: unknown): object {
   return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
 }
 
+/** Built at its first use, since most routes are seldom called and each serialiser takes memory. */
+function serializerOf(schema: Schema): (reply: unknown) => string {
+  let serialize: ((reply: unknown) => string) | undefined;
+  return reply => (serialize ??= buildSerializer(schema))(reply);
+}
+
 export function mount(app: FastifyInstance, ctx: Context, tag: string, route: Route): void {
   const { returns, options } = route;
   const answer = answersOnce(route) ? (call: Call) => answerOnce(route, call) : route.handle;
@@ -50,6 +57,7 @@ export function mount(app: FastifyInstance, ctx: Context, tag: string, route: Ro
     config: { ...options?.config, definition: route, tag },
     // Only the fields of the reply's schema are written, so a stored hash cannot slip out.
     schema: typeof returns === 'string' ? {} : { response: { 200: jsonSchema(returns, 'output') } },
+    serializerCompiler: ({ schema }) => serializerOf(schema as Schema),
     // Before the body is read, so that a stranger's upload is never taken in.
     async onRequest(request) {
       if (ctx.sandbox) await syncClock(ctx);

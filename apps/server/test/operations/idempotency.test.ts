@@ -29,21 +29,32 @@ async function rowCounts({ ctx: { db } }: TestPortal, except: string[]) {
   return (await sql`select ${sql.join(counts)}`.execute(db)).rows[0];
 }
 
+/** A checkout whose sheet is never opened confirms by itself, which would add rows during the walk. */
+async function openSheets({ ctx: { db } }: TestPortal) {
+  const checkouts = await db.selectFrom('payments').select('checkoutUrl').execute();
+  for (const { checkoutUrl } of checkouts) if (checkoutUrl) await (await fetch(checkoutUrl)).text();
+}
+
 const secretsOf = ({ body }: Reply): string[] =>
   [...JSON.stringify(body).matchAll(/"(?:oneTimePin|key)":"([^"]{6,})"/g)].map(match => match[1]!);
 
 /** After a crash these run again in full. They finish the job, and count only what was left. */
 const RESUMED = ['POST /statements', 'POST /reconciliation/approve', 'POST /reconciliation/record'];
 
+/** One ends the walk's own sign-in, and the others act the card processor's and the clock's parts. */
+const LEFT_OUT = /^\/(auth\/sign-out|sandbox\/)/;
+
 test('every signed-in POST has one effect, sent twice at once, again, or after a crash', async () => {
   const world = await useWorld();
   const { portal, insiders } = world;
   const { paths } = await portal.stranger.read('/openapi.json');
   let walked = 0;
-  for (const [name, [rule, ...samples]] of Object.entries(await samplesFor(world))) {
+  const routes = Object.entries(await samplesFor(world));
+  await openSheets(portal);
+  for (const [name, [rule, ...samples]] of routes) {
     const [method, pattern = ''] = name.split(' ');
     const sample = samples.find(({ insider }) => insider === undefined);
-    if (method !== 'POST' || rule === 'public' || !sample || pattern === '/auth/sign-out') continue;
+    if (method !== 'POST' || rule === 'public' || !sample || LEFT_OUT.test(pattern)) continue;
     const actor = insiders[/customer/i.test(rule) ? 'customer' : 'owner'];
     const address = pattern.replace(/{(\w+)}/g, (_match, key) => sample.path![key]!);
     const fields = typeof sample.body === 'function' ? sample.body(actor) : sample.body;
@@ -59,6 +70,7 @@ test('every signed-in POST has one effect, sent twice at once, again, or after a
 
     const resumed = RESUMED.includes(name);
     const replies = await Promise.all(resumed ? [send()] : [send(), send()]);
+    if (replies[0]!.body.checkoutUrl) await openSheets(portal);
     // Issuing a secret afresh is a staff action, so it is in the audit log.
     const growing = ['call_steps', ...(secretsOf(replies[0]!).length ? ['audit_log'] : [])];
     const rows = await rowCounts(portal, growing);
