@@ -91,7 +91,7 @@ export function transfersOf(db: Db, scope: Scope): ClaimQuery {
     .selectFrom('payments')
     .innerJoin('customers', 'customers.id', 'payments.customerId')
     .select(['payments.id', 'payments.branchId', 'customerId', 'customers.name as customerName'])
-    .select(['status', 'amount', 'transferDate', 'splitId'])
+    .select(['status', 'payments.amount', 'transferDate', 'splitId'])
     .select(eb => eb.fn.coalesce('bankReference', literal('')).as('bankReference'))
     .where(inScope(scope, 'payments.branchId'))
     .where('transferDate', 'is not', null)

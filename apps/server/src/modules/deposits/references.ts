@@ -29,14 +29,14 @@ function continues(edge = '', next = '', afterNext = ''): boolean {
 /** Whether the line holds the reference, ignoring case and spacing, and not inside a longer one. */
 export function appearsWhole(reference: string, text: string): boolean {
   const wanted = referenceKeyOf(reference);
-  const line = text.normalize('NFKC').toUpperCase();
-  const packed = line.replace(/\s/g, '');
+  const line = text.normalize('NFKC').toUpperCase().replace(/\s/g, ' ');
+  const packed = line.replaceAll(' ', '');
   let at = wanted ? packed.indexOf(wanted) : -1;
   if (at < 0) return false;
 
   const places: number[] = [];
   for (let place = 0; place < line.length; place++) {
-    if (!/\s/.test(line.charAt(place))) places.push(place);
+    if (line[place] !== ' ') places.push(place);
   }
   for (; at >= 0; at = packed.indexOf(wanted, at + 1)) {
     const [first = 0, last = 0] = [places[at], places[at + wanted.length - 1]];

@@ -9,7 +9,6 @@ import { cautionOf, giveWay, type Lead, leadsOf } from './judge';
 import {
   BY_DAY,
   BY_TRANSFER_DATE,
-  claimsOf,
   freeDepositsOf,
   readDeposits,
   type StoredDeposit,
@@ -102,29 +101,26 @@ async function sameMoneyTest(
   db: Db,
   { branchIds, first, last }: Lines,
 ): Promise<(deposit: StoredDeposit, customerId: string) => boolean> {
-  const around = (query: ReturnType<typeof claimsOf>) =>
-    scanAll(
-      query
-        .where('transferDate', '>=', addDays(first, -MATCHING.doubtDays))
-        .where('transferDate', '<=', addDays(last, MATCHING.doubtDays)),
-      BY_TRANSFER_DATE,
-    );
-  const claims = await around(claimsOf(db, branchIds));
-  const unbacked = new Set(claims.map(({ id }) => id));
+  const query = transfersOf(db, branchIds)
+    .leftJoin('deposit_shares', 'paymentId', 'payments.id')
+    .select(['depositId', 'reversedAt'])
+    .where('transferDate', '>=', addDays(first, -MATCHING.doubtDays))
+    .where('transferDate', '<=', addDays(last, MATCHING.doubtDays));
   const references = new ReferenceSet();
-  await eachPaced(claims, ({ bankReference }) => {
-    if (isTelling(bankReference)) references.add(bankReference);
+  const transfers = new Map<string, { day: Day; amount: number; unbacked: boolean }[]>();
+  await eachPaced(await scanAll(query, BY_TRANSFER_DATE), transfer => {
+    const { customerId, transferDate: day, amount, bankReference } = transfer;
+    const unbacked = !transfer.depositId && !transfer.reversedAt;
+    if (unbacked && isTelling(bankReference)) references.add(bankReference);
+    transfers.set(customerId, [...(transfers.get(customerId) ?? []), { day, amount, unbacked }]);
   });
-  const transfers = new Map<string, typeof claims>();
-  for (const transfer of await around(transfersOf(db, branchIds)))
-    transfers.set(transfer.customerId, [...(transfers.get(transfer.customerId) ?? []), transfer]);
 
   return ({ day, amount, remaining, text, creditedElsewhere }, customerId) =>
     creditedElsewhere ||
     remaining < amount ||
     references.spelledIn(text).length > 0 ||
     (transfers.get(customerId) ?? []).some(
-      one => isNear(one.transferDate, day) && (one.amount === amount || unbacked.has(one.id)),
+      one => isNear(one.day, day) && (one.amount === amount || one.unbacked),
     );
 }
 

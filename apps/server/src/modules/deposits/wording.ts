@@ -18,6 +18,9 @@ const BANK_WORDS = listOf(`
   january february march april may june july august september october november december
   enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre`);
 
+/** Most lines have no accent, and folding is the dearest step in reading thousands of them. */
+const plain = (text: string): string => (/^[ -~·]*$/.test(text) ? text.toLowerCase() : fold(text));
+
 function wordsIn(folded: string): string[] {
   const words = folded.replaceAll("'", '').match(/[\p{L}\p{N}]+/gu) ?? [];
   return words.filter(word => word.length > 1 && !/\d/.test(word) && !PARTICLES.has(word));
@@ -25,7 +28,7 @@ function wordsIn(folded: string): string[] {
 
 /** A text's words, without case or accents. One that holds a digit is no word. */
 export function wordsOf(text: string): string[] {
-  return wordsIn(fold(text));
+  return wordsIn(plain(text));
 }
 
 export function isBankWord(word: string): boolean {
@@ -60,7 +63,7 @@ export interface Wording {
 }
 
 export function readWording(text: string): Wording {
-  const folded = fold(text);
+  const folded = plain(text);
   const words = wordsIn(folded);
   const numbers = [...folded.matchAll(NUMBER)]
     .map(([, label = '', written = '']) => ({ key: numberKeyOf(written), written, label }))
