@@ -5,9 +5,7 @@ import { join } from 'node:path';
 
 const folder = process.argv[2] ?? 'dist/web';
 const page = readFileSync(join(folder, 'index.html'), 'utf8');
-const scripts = [...page.matchAll(/<link rel="modulepreload"[^>]* href="\/([^"]+)"/g)].map(
-  ([, file]) => `${file}.br`,
-);
+const scripts = [...new Set(page.match(/assets\/[\w-]+\.js/g))].map(file => `${file}.br`);
 const fonts = readdirSync(join(folder, 'assets'))
   .filter(name => /-core-.*\.woff2$/.test(name))
   .map(name => `assets/${name}`);

@@ -50,12 +50,10 @@ export function shell(): Plugin {
           );
         const boot = await inlineScript('boot/boot.ts', entryUrl, extensions);
         const early = await inlineScript('early/main.tsx', entryUrl, extensions);
-        // Last, so that the app's download does not share the line with the page's.
-        const preload = `<link rel="modulepreload" crossorigin href="${entryUrl}">`;
         return html
           .replace(ENTRY_TAG, () => boot)
           .replace(STYLE_TAG, () => `<style>${String(styles.source)}</style>`)
-          .replace('</body>', () => `${early}${preload}</body>`);
+          .replace('</body>', () => `${early}</body>`);
       },
     },
   };

@@ -83,11 +83,15 @@ const pause = (ms: number): Promise<void> => new Promise(done => setTimeout(done
 const painted = (): Promise<void> =>
   new Promise(done => requestAnimationFrame(() => setTimeout(done)));
 
-function runApp(): void {
-  const script = document.createElement('script');
-  document.head.append(Object.assign(script, { type: 'module', src: ENTRY_URL }));
+function addToHead(tag: string, attributes: object): void {
+  document.head.append(Object.assign(document.createElement(tag), attributes));
 }
 
-if (opensEarly(state.session))
+const runApp = (): void => addToHead('script', { type: 'module', src: ENTRY_URL });
+
+if (opensEarly(state.session)) {
   void Promise.race([show().then(painted), pause(GIVE_WAY_MS)]).finally(runApp);
-else runApp();
+  // The download can start meanwhile. Where the worker has the app, this would only cost time.
+  if (!navigator.serviceWorker?.controller)
+    addToHead('link', { rel: 'modulepreload', href: ENTRY_URL });
+} else runApp();

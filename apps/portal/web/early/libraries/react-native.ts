@@ -97,7 +97,7 @@ export const Platform = { OS: 'web' };
 export const PixelRatio = { getFontScale: (): number => 1 };
 
 /** The app takes over too soon for a return to the tab to matter. */
-export const AppState = { addEventListener: () => ({ remove: (): void => undefined }) };
+export const AppState = { addEventListener: (): object => ({ remove: () => undefined }) };
 export const AccessibilityInfo = {};
 
 let dimensions: { width: number; height: number; fontScale: number } | undefined;

@@ -12,6 +12,10 @@ import { redraw } from '../state';
 
 type Values = Record<string, string>;
 
+interface Sent {
+  unwrap: () => Promise<unknown>;
+}
+
 const typed = (): EarlyForm<Values> | undefined => headStart().input.form as EarlyForm<Values>;
 
 export function useOpenPart(name: string): [boolean, (open: boolean) => void] {
@@ -26,7 +30,7 @@ export function useOpenPart(name: string): [boolean, (open: boolean) => void] {
 
 export const useEarlyForm = (): void => undefined;
 
-function send(url: string, body: Values): { unwrap: () => Promise<unknown> } {
+function send(url: string, body: Values): Sent {
   const made = call(url, { body, locale: currentLocale() });
   // The app's form takes this reply as its own, so that a wrong PIN is counted once.
   const form: EarlyForm<Values> = {
@@ -43,7 +47,7 @@ function send(url: string, body: Values): { unwrap: () => Promise<unknown> } {
 }
 
 export const authApi = {
-  useCustomerSignInMutation: () => [(body: Values) => send('/auth/customer', body)],
+  useCustomerSignInMutation: (): [(body: Values) => Sent] => [body => send('/auth/customer', body)],
 };
 
 export function useForm({

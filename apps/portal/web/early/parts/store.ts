@@ -13,14 +13,17 @@ export function useAppSelector<Value>(select: (from: typeof state) => Value): Va
   return select(state);
 }
 
-export const useAppDispatch = () => (action: unknown) => action;
+export const useAppDispatch =
+  () =>
+  (action: unknown): unknown =>
+    action;
 
 export const usePortal = (): typeof state.portal => state.portal;
 
 export const homeApi = {
   endpoints: {
-    home: { read: readHome, select: () => readHome },
-    branchPhones: { read: () => readOf('/branch-phones') },
+    home: { read: readHome, select: (): typeof readHome => readHome },
+    branchPhones: { read: (): Read<unknown> => readOf('/branch-phones') },
   },
 };
 
@@ -32,11 +35,13 @@ export const useUnreadCount = (): number => (readHome().data as Home | undefined
 
 export const isApiError = (error: unknown): error is ApiError => 'status' in Object(error);
 
-export const useLoadBytes = () => async (url: string) => {
-  const response = await fetchApi(url, { token: state.session?.token, locale: currentLocale() });
-  if (!response.ok) throw new Error(((await response.json()) as ApiError).message);
-  return response.arrayBuffer();
-};
+export const useLoadBytes =
+  () =>
+  async (url: string): Promise<ArrayBuffer> => {
+    const response = await fetchApi(url, { token: state.session?.token, locale: currentLocale() });
+    if (!response.ok) throw new Error(((await response.json()) as ApiError).message);
+    return response.arrayBuffer();
+  };
 
 /** Opens Home at once. A one-time PIN, or an app that already runs, is left to the app's form. */
 export function signedIn(session: SignIn): void {
