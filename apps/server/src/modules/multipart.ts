@@ -48,7 +48,7 @@ async function readParts(request: FastifyRequest, fileSize: number): Promise<Upl
 
 /** Reads an upload before its handler does, which then gets the same parts. */
 export async function readAhead(request: FastifyRequest): Promise<Upload> {
-  const upload = await readParts(request, LARGEST_FILE);
+  const upload = readEarly.get(request) ?? (await readParts(request, LARGEST_FILE));
   readEarly.set(request, upload);
   return upload;
 }

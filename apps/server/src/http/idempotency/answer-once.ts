@@ -3,7 +3,7 @@ import { sha256 } from '../../adapters/secrets';
 import type { Call, Route } from '../../modules/route';
 import { alreadyDone, invalid, Refusal } from '../../refusal';
 import { fingerprintOf } from './fingerprint';
-import { Journal } from './journal';
+import { Journal, Overtaken } from './journal';
 import { hasSecret } from './secrets';
 
 /** Whether the route layer answers for a call that is sent again. A file is only ever read. */
@@ -38,6 +38,7 @@ export async function answerOnce(route: Route, call: Call): Promise<unknown> {
   try {
     result = await route.handle({ ...call, ctx: { ...ctx, db } });
   } catch (error) {
+    if (error instanceof Overtaken) return answerOnce(route, call);
     // A check made before the transaction may be refusing the very change that another try made.
     if (!(error instanceof Refusal) || journal.steps.done > 0) throw error;
     const other = await journal.earlier();

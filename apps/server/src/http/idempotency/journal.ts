@@ -18,6 +18,9 @@ const POLL_MS = 20;
 const pack = (value: unknown): string => serialize(withoutSecrets(value)).toString('base64');
 const unpack = (text: string): unknown => deserialize(Buffer.from(text, 'base64'));
 
+/** Another try began at the same moment and committed first, so this one must wait for it. */
+export class Overtaken extends Error {}
+
 export type Earlier = { state: 'none' | 'cut_short' } | { state: 'answered'; reply: unknown };
 
 /**
@@ -28,6 +31,7 @@ export class Journal {
   /** How many of this try's transactions had been done by another try, and how many by this one. */
   readonly steps = { replayed: 0, done: 0 };
   private next = 0;
+  private seenOthers = false;
 
   constructor(
     private readonly db: Db,
@@ -46,6 +50,7 @@ export class Journal {
         .execute();
       const [first] = rows;
       if (!first) return { state: 'none' };
+      this.seenOthers = true;
       await this.fingerprint.requireSame(first.requestHash);
       if (first.step === REPLY && first.result !== null)
         return { state: 'answered', reply: unpack(first.result) };
@@ -69,6 +74,7 @@ export class Journal {
       const filed = { callId: this.callId, step };
       // On PostgreSQL this waits for a try that has claimed the step and not yet committed.
       if (!(await this.claim(trx, step, null))) {
+        if (!this.seenOthers && this.steps.done === 0) throw new Overtaken();
         const { requestHash, result } = await trx
           .selectFrom('call_steps')
           .selectAll()
