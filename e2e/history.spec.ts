@@ -1,3 +1,4 @@
+import { payByCard } from '../apps/server/test/support/stand-in';
 import { ok } from '../apps/server/test/support/portal';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
@@ -38,6 +39,42 @@ test('payments are filtered by status, and the filter has an address', async ({
   await expect(rows).toHaveText([/Pending/]);
   await rows.click();
   await expect(page).toHaveURL(`/payments/${pending.id}`);
+});
+
+test('each payment says what it paid, and has one label that its filter matches', async ({
+  page,
+  portal,
+}) => {
+  const customer = await portal.addCustomer(await portal.addBranch());
+  const period = { periodStart: '2027-01-08', periodEnd: '2027-02-07' };
+  const invoice = await portal.addInvoice(customer, period);
+  const bounced = await portal.addApprovedTransfer(customer, { amount: 700 });
+  const reversal = { reason: 'Bounced', reversePayment: true };
+  ok(await portal.owner.post(`/receipts/${bounced.receipt.id}/void`, reversal));
+  const left = ok(await customer.api.post('/payments/card', { invoiceIds: [invoice.id] }));
+  ok(await customer.api.post(`/payments/${left.id}/cancel`));
+  const transfer = await portal.addTransfer(customer);
+  await payByCard(portal, customer, [invoice.id]);
+  ok(await portal.owner.post(`/payments/${transfer.id}/approve`));
+
+  await openAs(page, customer, `/invoices/${invoice.id}`);
+  for (const row of [
+    /\$25.00 to this invoice · Card.*Approved/,
+    /Nothing to this invoice · Transfer.*Approved/,
+    /Card.*Cancelled/,
+  ])
+    await expect(button(page, row)).toBeVisible();
+
+  const rows = button(page, /(Transfer|Card) · /);
+  await page.goto('/history?status=approved');
+  await expect(rows).toHaveText([/January 2027 · Card.*Approved/, /\$25.00Transfer.*Approved/]);
+  for (const label of ['Reversed', 'Cancelled']) {
+    await button(page, /^(Approved|Reversed)$/).click();
+    await page.getByRole('radio', { name: label }).click();
+    await expect(rows).toHaveText([new RegExp(label)]);
+  }
+  await page.getByRole('tab', { name: 'Invoices' }).click();
+  await expect(button(page, /^January 2027/)).toContainText(/Jan\s8,\s2027/);
 });
 
 test('a list shows a change when it is returned to', async ({

@@ -38,6 +38,15 @@ test("Acceptance check 9: a receipt's QR code opens Valid, and Voided once it is
   expect(address).toBe(`${portal.url}/verify/${receipt.verificationCode}`);
   await expectAccessible(page);
 
+  await page.setViewportSize({ width: 740, height: 360 });
+  const preview = page.getByRole('img', { name: /^Receipt / });
+  await expect(async () => {
+    const sheet = (await preview.boundingBox())!;
+    const share = (await button(page, 'Share').boundingBox())!;
+    expect(sheet.y + sheet.height).toBeLessThanOrEqual(360);
+    expect(share.x).toBeGreaterThan(sheet.x + sheet.width);
+  }).toPass();
+
   const checker = await browser.newPage();
   await checker.goto(address);
   await expect(heading(checker, /^Valid$/)).toBeVisible();

@@ -131,6 +131,8 @@ test('staff sign in, and a stranger reads "No staff access"', async ({ page }) =
 
 test('a link opened while signed out is followed after sign-in', async ({ page, debtor }) => {
   await page.goto(`/invoices/${debtor.invoice.id}`);
+  await expect(page).not.toHaveURL(/invoices/);
+  await page.reload();
   await button(page, "I'm a customer").click();
   await enterCodeAndPin(page, debtor.customer.code, PIN);
   await expect(page).toHaveURL(`/invoices/${debtor.invoice.id}`);

@@ -1,11 +1,14 @@
 export * from './codes';
 export * from './counter-rules';
 export * from './days';
+export * from './invoice-label';
 export * from './languages';
 export * from './limits';
 export * from './money';
+export * from './palette';
 export * from './problems';
 export * from './reminders';
+export { contrast } from './shades';
 export * from './text';
 export * from './transfer-rules';
 export * from './schemas/audit';

@@ -84,6 +84,12 @@ export function parseAmount(text: string, digits: number, mark?: DecimalMark): P
     if (digits === 3 && number.includes('.')) return toMinorUnits(decimal, digits);
     const decimals = decimal.fraction.replace(/0$/, '');
     const params = { first: grouped.whole, second: `${decimal.whole}.${decimals}` };
+    // Too many decimals rule that reading out, but a slip of the finger must not pay a thousandfold.
+    if (decimals.length > digits)
+      return {
+        ok: false,
+        problem: { key: 'amountDecimalsOrWhole', params: { ...params, digits } },
+      };
     return { ok: false, problem: { key: 'amountAmbiguous', params } };
   }
   const only = grouped ?? decimal;

@@ -43,6 +43,11 @@ describe('parseAmount', () => {
     expect(parseAmount(text, digits)).toMatchObject({ ok: false, problem: { key } });
   });
 
+  test('never offers a reading that has too many decimals', () => {
+    const problem = { key: 'amountDecimalsOrWhole', params: { digits: 2, first: '25999' } };
+    expect(parseAmount('25.999', 2)).toMatchObject({ ok: false, problem });
+  });
+
   test('shows both readings of an entry that has two, unless the decimal mark is known', () => {
     const problem = { key: 'amountAmbiguous', params: { first: '1250', second: '1.25' } };
     expect(parseAmount('1,250', 2)).toEqual({ ok: false, problem });

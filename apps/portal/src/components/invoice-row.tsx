@@ -1,4 +1,4 @@
-import type { Currency, InvoiceSummary } from '@portal/contract';
+import { type Currency, invoiceLabel, type InvoiceSummary } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../i18n/format';
@@ -14,11 +14,11 @@ export function InvoiceRow({ invoice, ...row }: InvoiceRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const titleOf = useInvoiceTitle();
-  const partPaid = invoice.status === 'open' && invoice.remaining < invoice.amount;
-  const amount = partPaid
-    ? t('invoice.remaining', { amount: format.money(invoice.remaining, invoice) })
-    : format.money(invoice.amount, invoice);
-  const day = format.day(invoice.dueDate, 'short').replace(/ /g, '\u00a0');
+  const amount =
+    invoiceLabel(invoice) === 'partPaid'
+      ? t('invoice.remaining', { amount: format.money(invoice.remaining, invoice) })
+      : format.money(invoice.amount, invoice);
+  const day = format.day(invoice.dueDate).replace(/ /g, '\u00a0');
   const due = t('invoice.due', { day });
   return (
     <ListRow

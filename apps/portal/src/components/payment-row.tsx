@@ -6,7 +6,7 @@ import { ListRow, type ListRowProps } from './list-row';
 import { PaymentPill } from './status-pills';
 
 interface PaymentRowProps extends Pick<ListRowProps, 'onPress' | 'action'> {
-  payment: Currency & Pick<PaymentSummary, 'amount' | 'method' | 'label' | 'createdAt'>;
+  payment: Currency & Pick<PaymentSummary, 'amount' | 'method' | 'label' | 'createdOn'>;
   /** Leads the second line, such as the customer's name in a staff list. */
   note?: string;
 }
@@ -14,7 +14,11 @@ interface PaymentRowProps extends Pick<ListRowProps, 'onPress' | 'action'> {
 export function PaymentRow({ payment, note, ...row }: PaymentRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const facts = [note, t(`method.${payment.method}`), format.date(payment.createdAt)];
+  const facts = [
+    note,
+    t(`method.${payment.method}`),
+    format.day(payment.createdOn).replace(/ /g, '\u00a0'),
+  ];
   return (
     <ListRow
       icon={payment.method === 'card' ? 'credit-card' : 'repeat'}

@@ -66,14 +66,14 @@ export function PaymentTimeline({ payment }: { payment: PaymentDetail }): ReactN
   const { events, status, failureReason } = payment;
   return (
     <Card role="list" aria-label={t('timeline.title')} gap={space.m}>
-      {events.map(({ kind, at, note }, position) => {
+      {events.map(({ kind, at, utcOffsetMinutes, note }, position) => {
         const step = kind === 'failed' && failureReason === 'cancelled' ? 'cancelled' : kind;
         return (
           <Step
             key={position}
             {...LOOKS[step === 'cancelled' ? 'cancel_requested' : step]}
             label={t(`timeline.${step}`)}
-            when={format.dateTime(at)}
+            when={format.dateTime(at, utcOffsetMinutes)}
             // Every other reason is a field of the payment, which its page shows prominently.
             note={kind === 'receipt_voided' ? note : null}
           />

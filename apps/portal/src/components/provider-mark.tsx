@@ -7,14 +7,15 @@ import { ProviderContext } from './shell';
 import { Text } from './text';
 
 export function Logo({ size }: { size: number }): ReactNode {
+  const uri = useContext(ProviderContext).logo;
   // Metro imports a picture as an asset number and Vite as an address; Image takes either.
-  const source = logo as unknown as number;
+  const source = uri ? { uri } : (logo as unknown as number);
   return (
     <Image
       aria-hidden
       source={source}
       defaultSource={source}
-      style={{ width: size, height: size }}
+      style={{ width: size, height: size, borderRadius: uri ? size / 5 : 0 }}
     />
   );
 }

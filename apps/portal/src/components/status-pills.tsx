@@ -1,4 +1,9 @@
-import type { InvoiceSummary, PaymentSummary, ServiceStatus } from '@portal/contract';
+import {
+  invoiceLabel,
+  type InvoiceSummary,
+  type PaymentSummary,
+  type ServiceStatus,
+} from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from './pill';
@@ -46,7 +51,6 @@ interface InvoicePillProps {
 
 export function InvoicePill({ invoice }: InvoicePillProps): ReactNode {
   const { t } = useTranslation();
-  const partPaid = invoice.status === 'open' && invoice.remaining < invoice.amount;
-  const status = partPaid ? 'partPaid' : invoice.status;
+  const status = invoiceLabel(invoice);
   return <Pill label={t(`invoiceStatus.${status}`)} tone={INVOICE_TONES[status]} />;
 }

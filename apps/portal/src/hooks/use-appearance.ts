@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { resolveLanguage } from '../i18n/i18n';
 import { applyChrome } from '../platform/chrome';
-import { type Theme, themes } from '../theme/theme';
+import { type Theme, themeFor } from '../theme/theme';
 import { useAppSelector } from './use-store';
 
 /** Applies the saved theme and language, and gives the theme in force. */
@@ -11,8 +11,9 @@ export function useAppearance(): Theme {
   const { i18n } = useTranslation();
   const preferences = useAppSelector(state => state.preferences);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colour = useAppSelector(state => state.portal?.colour);
   const choice = preferences.theme;
-  const theme = themes[choice === 'system' ? systemScheme : choice];
+  const theme = themeFor(choice === 'system' ? systemScheme : choice, colour);
   const language = resolveLanguage(preferences.language);
 
   useEffect(() => {

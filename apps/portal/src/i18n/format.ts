@@ -1,4 +1,11 @@
-import { type Currency, type DayStyle, formatDay, formatMoney, type Day } from '@portal/contract';
+import {
+  type Currency,
+  dayAt,
+  type DayStyle,
+  formatDay,
+  formatMoney,
+  type Day,
+} from '@portal/contract';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localeFor } from './i18n';
@@ -11,10 +18,12 @@ export interface Format {
   money: (amount: number, unit: Currency) => string;
   /** A calendar day of the branch, which reads the same in every time zone. */
   day: (day: Day, style?: DayStyle) => string;
-  /** The day of a moment on this device's clock. The year shows unless it is this one. */
-  date: (moment: Moment) => string;
   time: (moment: Moment) => string;
-  dateTime: (moment: Moment) => string;
+  /**
+   * On this device's clock, or on the branch's for a moment that a document also dates.
+   * The year shows unless it is this one.
+   */
+  dateTime: (moment: Moment, utcOffsetMinutes?: number) => string;
 }
 
 const formats = new Map<string, Intl.DateTimeFormat>();
@@ -27,20 +36,22 @@ function formatMoment(moment: Moment, locale: string, options: Intl.DateTimeForm
 }
 
 export function formatFor(locale: string): Format {
-  const time = (moment: Moment): string =>
-    formatMoment(moment, locale, { hour: 'numeric', minute: '2-digit' });
-  const date = (moment: Moment): string => {
-    const thisYear = new Date(moment).getFullYear() === new Date().getFullYear();
-    const year = thisYear ? undefined : 'numeric';
-    return formatMoment(moment, locale, { day: 'numeric', month: 'short', year });
+  const time = (moment: Moment, timeZone?: 'UTC'): string =>
+    formatMoment(moment, locale, { hour: 'numeric', minute: '2-digit', timeZone });
+  const dateTime: Format['dateTime'] = (moment, utcOffsetMinutes) => {
+    const at = new Date(moment);
+    // Hermes has no named zones, so the moment is moved and read as UTC.
+    const offset = utcOffsetMinutes ?? -at.getTimezoneOffset();
+    const day = dayAt(at.getTime(), offset);
+    const style = day.startsWith(String(new Date().getFullYear())) ? 'short' : 'full';
+    return `${formatDay(day, locale, style)}, ${time(at.getTime() + offset * 60_000, 'UTC')}`;
   };
   return {
     locale,
     money: (amount, unit) => formatMoney(amount, unit, locale),
     day: (day, style) => formatDay(day, locale, style),
-    date,
     time,
-    dateTime: moment => `${date(moment)}, ${time(moment)}`,
+    dateTime,
   };
 }
 

@@ -4,7 +4,7 @@ import type {
   Page,
   Payment,
   PaymentDetail,
-  PaymentStatus,
+  PaymentLabel,
   Receipt,
 } from '@portal/contract';
 import { api, pagedQuery } from './api';
@@ -31,7 +31,7 @@ const MONEY = ['Payment', 'Invoice', 'Home'] as const;
 /** The customer's payments, invoices and receipts. */
 export const payApi = api.injectEndpoints({
   endpoints: build => ({
-    payments: build.infiniteQuery<Page<Payment>, { status?: PaymentStatus }, string>({
+    payments: build.infiniteQuery<Page<Payment>, { label?: PaymentLabel }, string>({
       ...pagedQuery('/payments'),
       providesTags: ['Payment'],
     }),

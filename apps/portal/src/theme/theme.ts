@@ -26,12 +26,17 @@ export interface Theme {
   colours: Palette;
 }
 
-export const themes: Record<Scheme, Theme> = {
-  light: { scheme: 'light', colours: paletteFor('light', brand.colour) },
-  dark: { scheme: 'dark', colours: paletteFor('dark', brand.colour) },
-};
+const themes = new Map<string, Theme>();
 
-export const ThemeContext = createContext(themes.light);
+/** The same object for the same look. Until an owner chooses a colour, the build's is used. */
+export function themeFor(scheme: Scheme, chosen?: string | null): Theme {
+  const colour = chosen ?? brand.colour;
+  const theme = themes.get(scheme + colour) ?? { scheme, colours: paletteFor(scheme, colour) };
+  themes.set(scheme + colour, theme);
+  return theme;
+}
+
+export const ThemeContext = createContext(themeFor('light'));
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);
@@ -47,13 +52,15 @@ export function useIsCramped(below: number = CRAMPED_BELOW): boolean {
   return width / fontScale < below;
 }
 
-/** Makes a hook that gives a style sheet in the current colours, built once for each scheme. */
+/** Makes a hook that gives a style sheet in the current colours, built once for each palette. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colours: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheets = new WeakMap<Palette, Styles>();
   return function useStyles() {
-    const { scheme, colours } = useTheme();
-    return (sheets[scheme] ??= StyleSheet.create(build(colours)));
+    const { colours } = useTheme();
+    const sheet = sheets.get(colours) ?? StyleSheet.create(build(colours));
+    sheets.set(colours, sheet);
+    return sheet;
   };
 }

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { paletteFor } from '../../src/theme/palette';
-import { contrast } from '../../src/theme/shades';
+import { contrast, paletteFor } from '@portal/contract';
 
 const colour = fc
   .integer({ min: 0, max: 0xffffff })

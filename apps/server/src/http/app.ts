@@ -5,6 +5,7 @@ import type { Context } from '../runtime/context';
 import { type Settings, trustedProxies } from '../runtime/settings';
 import { drainOnClose } from './drain';
 import { closeCheckoutsAfterChanges } from './outdated-checkouts';
+import { mendVerifyLink } from '../modules/documents/verify-routes';
 import { sendError } from './errors';
 import { mount } from './mount';
 import { openApiRoute, registerOpenApi } from './openapi';
@@ -43,6 +44,8 @@ export async function buildApp(ctx: Context, settings: Settings): Promise<Fastif
     // A request that is already on its way at shutdown is served, not refused in Fastify's words.
     return503OnClosing: false,
     frameworkErrors: sendError,
+    // The router refuses a broken percent sign before any route sees it.
+    rewriteUrl: ({ url = '/' }) => mendVerifyLink(url),
   });
   app.decorateRequest('caller', null);
   app.setErrorHandler(sendError);

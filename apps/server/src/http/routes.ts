@@ -7,6 +7,7 @@ import { counterRoutes } from '../modules/counter/routes';
 import { creditRoutes } from '../modules/credits/routes';
 import { customerRoutes } from '../modules/customers/routes';
 import { dashboardRoutes } from '../modules/dashboard/routes';
+import { logoRoutes } from '../modules/documents/logo-routes';
 import { documentRoutes } from '../modules/documents/routes';
 import { slipRoutes } from '../modules/documents/slip-routes';
 import { enrolmentRoutes } from '../modules/enrolment/routes';
@@ -34,7 +35,7 @@ import { transferRoutes } from '../modules/transfers/routes';
 
 /** Every route, under the heading that it has in the API reference. */
 export const ROUTES: Record<string, Route[]> = {
-  Installation: installationRoutes,
+  Installation: [...installationRoutes, ...logoRoutes],
   'Signing in': authRoutes,
   Home: homeRoutes,
   Payments: historyRoutes,

@@ -116,7 +116,7 @@ export class Sheet<Field extends string> {
   amount(row: SpreadsheetRow, field: Field): number | null {
     const cell = this.amountCell(row, field);
     let parsed = readAmount(cell, this.digits, sole(this.marks));
-    if (!parsed.ok && parsed.problem.key === 'amountAmbiguous') {
+    if (!parsed.ok && ['amountAmbiguous', 'amountDecimalsOrWhole'].includes(parsed.problem.key)) {
       const { first, second } = parsed.problem.params ?? {};
       const [byPoint, byComma] = String(cell).includes(',') ? [first, second] : [second, first];
       const mark = this.ask(row, field, 'decimalMark', () => ({

@@ -3,6 +3,7 @@ import { PIN } from '../support/seeding';
 import { billingSamples } from './areas/billing';
 import { cardsSamples } from './areas/cards';
 import { counterSamples } from './areas/counter';
+import { documentsSamples } from './areas/documents';
 import { operationsSamples } from './areas/operations';
 import { recordsSamples } from './areas/records';
 import { serviceSamples } from './areas/service';
@@ -161,6 +162,7 @@ const AREAS = [
   operationsSamples,
   transfersSamples,
   cardsSamples,
+  documentsSamples,
 ];
 
 /** Calls for every route, in the order in which they are made. An area may add records first. */

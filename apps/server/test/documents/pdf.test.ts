@@ -1,6 +1,7 @@
 import { groupCode } from '@portal/contract';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { type Client, ok } from '../support/client';
+import { payByCard } from '../support/stand-in';
 import { readPdf } from '../support/read-pdf';
 import { useDebtor, usePortal } from '../support/use-portal';
 
@@ -58,6 +59,40 @@ describe('a receipt', () => {
     expect((await download(owner, `/receipts/${replacement.id}`)).text).not.toMatch(/void/i);
   });
 
+  test('that replaces another names it and the day paid, as the verify page does', async () => {
+    const { portal, owner, customer, invoice } = await useDebtor();
+    const { id, receipt } = await payByCard(portal, customer, [invoice.id]);
+    await portal.setClock('2027-12-06T15:00:00Z');
+    const request = { reason: 'Wrong name', reversePayment: false };
+    ok(await owner.post(`/receipts/${receipt.id}/void`, request));
+    const replacement = (await owner.read(`/payments/${id}`)).receipt;
+
+    for (const paper of ['a5', 'roll']) {
+      const { text } = await readPdf(
+        await owner.read(`/receipts/${replacement.id}/pdf?paper=${paper}`),
+      );
+      expect(text).toContain(
+        `Date December 6, 2027 Method Card Paid on January 6, 2027 Replaces receipt ${receipt.number}`,
+      );
+    }
+    expect((await download(owner, `/receipts/${receipt.id}`)).text).not.toMatch(/Paid on|Replaces/);
+    const page = await fetch(`${portal.url}/verify/${replacement.verificationCode}`);
+    expect(await page.text()).toMatch(new RegExp(`January 6, 2027[^]*${receipt.number}`));
+  });
+
+  test('holds three lines on one page, and never puts its total on a page alone', async () => {
+    const portal = await usePortal();
+    const branch = await portal.addBranch({ legalName: 'Sample Fibre Ltd', taxId: '900-1' });
+    for (const count of [3, 4, 5]) {
+      const customer = await portal.addCustomer(branch);
+      for (let made = 0; made < count; made++) await portal.addInvoice(customer);
+      const { receipt } = await portal.addApprovedTransfer(customer);
+      const { pages } = await download(customer.api, `/receipts/${receipt.id}`);
+      if (count === 3) expect(pages).toHaveLength(1);
+      expect(pages.at(-1)).toMatch(/Invoice .* Total \(USD\)/);
+    }
+  });
+
   test('fits the longest names and many invoices, with its code on the first page', async () => {
     const long = 'W'.repeat(100);
     const portal = await usePortal();
@@ -82,6 +117,7 @@ describe('an invoice', () => {
     const { portal, customer, invoice } = await useDebtor();
     await portal.addApprovedTransfer(customer, { amount: 1000 });
     const partPaid = await download(customer.api, `/invoices/${invoice.id}`, 'en');
+    expect(partPaid.text).toContain('Part paid Total $25.00');
     expect(partPaid.text).toContain('Total (USD) $25.00 Paid $10.00 Left to pay $15.00');
     expect(partPaid.text).toContain(`0012 3456 78 Reference to quote ${invoice.number}`);
 
@@ -89,6 +125,24 @@ describe('an invoice', () => {
     const paid = await download(customer.api, `/invoices/${invoice.id}`, 'en');
     expect(paid.text).toContain('Paid $25.00 Left to pay $0.00');
     expect(paid.text).not.toContain('How to pay');
+  });
+
+  test('says what credit paid, and which days were credited', async () => {
+    const portal = await usePortal();
+    const { owner } = portal;
+    const customer = await portal.addCustomer(await portal.addBranch());
+    const period = { periodStart: '2027-01-01', periodEnd: '2027-01-10' };
+    const invoice = await portal.addInvoice(customer, { ...period, amount: 2000 });
+    await portal.addApprovedTransfer(customer, { amount: 300 });
+    ok(await owner.post('/credits', { customerId: customer.id, amount: 200, reason: 'Outage' }));
+    ok(await owner.patch(`/customers/${customer.id}`, { serviceStatus: 'cut_off' }));
+    const { text } = await download(customer.api, `/invoices/${invoice.id}`, 'en');
+    const days = 'Jan 6, 2027 – Jan 10, 2027';
+    expect(text).toContain(`Days credited ${days}`);
+    expect(text).toContain('Paid $3.00 Paid from credit');
+    expect(text).toContain('Paid from credit Given by us $2.00');
+    expect(text).toContain(`Paid from credit Unused days · ${days} $10.00`);
+    expect(text).toContain('Left to pay $5.00');
   });
 
   test('says that it was voided, in the reader’s language', async () => {
@@ -139,7 +193,7 @@ describe('both documents', () => {
     }
   });
 
-  test('are still made for a name that the font cannot print', async () => {
+  test('are still made for a name that no font can print whole', async () => {
     const portal = await usePortal();
     const name = 'Cafe مقهى 咖啡 कैफ़े กาแฟ 카페 ☕👩‍🍳 Ọ̀ṣun';
     const customer = await portal.addCustomer(await portal.addBranch(), { name });

@@ -26,6 +26,8 @@ test('the API gives a stranger the receipt’s facts and nothing more', async ()
     currency: 'USD',
     currencyDigits: 2,
     date: '2027-01-06',
+    paidOn: null,
+    replaces: null,
     maskedName: 'S••• C•••',
     branch: 'North',
     sandbox: true,
@@ -54,6 +56,22 @@ test('a typed code is matched ignoring case, spaces and hyphens', async () => {
   expect((await visit(`${portal.url}/verify/${typed}/`)).heading).toBe('Valid');
   for (const blank of ['/verify', '/verify/', '/verify?code='])
     expect((await visit(portal.url + blank)).heading).toBe('Verify a receipt');
+});
+
+test('a code is found in a pasted link, and before a full stop or a stray percent sign', async () => {
+  const { portal, code } = await useReceipt();
+  const link = `${portal.url}/verify/${code}`;
+  const pasted = [
+    link,
+    `${link}?utm=chat`,
+    `${portal.url}/verify?code=${code}`,
+    `${groupCode(code)}.`,
+  ];
+  const typed = pasted.map(text => `${portal.url}/verify?code=${encodeURIComponent(text)}`);
+  for (const address of [...typed, `${link}.`, `${link}%`])
+    expect((await visit(address)).heading, address).toBe('Valid');
+  expect((await visit(`${portal.url}/verify/%E0%A4%`)).heading).toBe('Not found');
+  expect((await visit(`${portal.url}/verify`)).page).not.toContain('maxlength');
 });
 
 test.each(['ZZZZZZZZZZZZ', 'short', '%00', 'Z'.repeat(90)])('%s is not found', async code => {

@@ -9,6 +9,8 @@ export const problemsEn = {
   hiddenCharacters: 'Remove the line breaks or hidden characters.',
   amountInvalid: 'Enter an amount, such as 25.50.',
   amountAmbiguous: 'This could mean {{first}} or {{second}}. Type the one you mean.',
+  amountDecimalsOrWhole:
+    'Use at most {{digits}} decimals. If you mean {{first}}, type it that way.',
   amountDecimals: 'Use at most {{digits}} decimals.',
   amountWhole: 'This currency has no decimals.',
   amountTooLarge: 'This amount is too large.',
@@ -40,6 +42,7 @@ export const problemsEn = {
   branchNameTaken: 'A branch already has this name.',
   planNameTaken: 'A plan of this branch already has this name.',
   phoneFormat: 'Enter a phone number, such as +57 300 123 4567.',
+  colourFormat: 'Enter a colour code, such as #1a73e8.',
   urlFormat: 'Enter an address with no path, such as https://pay.example.com.',
   currencyUnknown: 'Enter an ISO 4217 currency code, such as USD.',
   currencyFrozen: 'The currency cannot change once the branch has invoices or credit.',

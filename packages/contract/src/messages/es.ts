@@ -12,6 +12,8 @@ export const problemsEs: Record<ProblemKey, string> = {
   hiddenCharacters: 'Quita los saltos de línea o los caracteres ocultos.',
   amountInvalid: 'Escribe un importe, como 25,50.',
   amountAmbiguous: 'Esto puede significar {{first}} o {{second}}. Escribe el que quieras decir.',
+  amountDecimalsOrWhole:
+    'Usa como máximo {{digits}} decimales. Si quieres decir {{first}}, escríbelo así.',
   amountDecimals: 'Usa como máximo {{digits}} decimales.',
   amountWhole: 'Esta moneda no tiene decimales.',
   amountTooLarge: 'Este importe es demasiado grande.',
@@ -43,6 +45,7 @@ export const problemsEs: Record<ProblemKey, string> = {
   branchNameTaken: 'Ya hay una sucursal con este nombre.',
   planNameTaken: 'Esta sucursal ya tiene un plan con este nombre.',
   phoneFormat: 'Escribe un teléfono, como +57 300 123 4567.',
+  colourFormat: 'Escribe un código de color, como #1a73e8.',
   urlFormat: 'Escribe una dirección sin ruta, como https://pagos.example.com.',
   currencyUnknown: 'Escribe un código de moneda ISO 4217, como USD.',
   currencyFrozen:

@@ -29,10 +29,21 @@ export const portalSchema = z.object({
   sandbox: z.boolean(),
   needsSetup: z.boolean(),
   cardProcessorReady: z.boolean(),
+  /** The provider's, as `#rrggbb`. */
+  colour: z.string().nullable(),
+  /** The path of the provider's logo, which changes with the picture. */
+  logo: z.string().nullable(),
 });
 export type Portal = z.output<typeof portalSchema>;
 
-export const portalEditRequest = z.object({ providerName: name, publicUrl }).partial();
+export const brandColour = line(20)
+  .toLowerCase()
+  .overwrite(text => text.replace(/^#?/, '#').replace(/^#(.)(.)(.)$/, '#$1$1$2$2$3$3'))
+  .regex(/^#[0-9a-f]{6}$/, named('colourFormat'));
+
+export const portalEditRequest = z
+  .object({ providerName: name, publicUrl, colour: brandColour.nullable() })
+  .partial();
 export type PortalEditRequest = z.input<typeof portalEditRequest>;
 
 export const setupRequest = z.object({

@@ -62,6 +62,7 @@ export const invoiceDetailSchema = invoiceSchema.extend({
       amount: z.int(),
       appliedAmount: z.int(),
       createdAt: instant,
+      createdOn: day,
       reversedAt: instant.nullable(),
     }),
   ),

@@ -23,6 +23,8 @@ export const paymentSummarySchema = z.object({
   amount: z.int(),
   ...currencyFields,
   createdAt: instant,
+  /** The branch's day. */
+  createdOn: day,
   rejectionReason: z.string().nullable(),
   failureReason: cardFailure.nullable(),
   /** Where a processing card payment continues. */
@@ -44,6 +46,17 @@ export const paymentSchema = paymentSummarySchema.extend({
   reviewedAt: instant.nullable(),
   /** The valid receipt, if there is one. */
   receiptId: z.string().nullable(),
+  /** In a customer's own list: the charges on the valid receipt. */
+  paidFor: z
+    .array(
+      invoiceSummarySchema.pick({
+        kind: true,
+        description: true,
+        periodStart: true,
+        periodEnd: true,
+      }),
+    )
+    .optional(),
   /** For staff. */
   customerName: z.string().optional(),
   /** For staff: in lists, on pending transfers only. */
@@ -93,7 +106,15 @@ export const paymentDetailSchema = paymentSchema.extend({
   /** The part that is held as credit. */
   unappliedAmount: z.int(),
   invoices: z.array(invoiceSummarySchema.extend({ selected: z.boolean(), appliedAmount: z.int() })),
-  events: z.array(z.object({ kind: paymentEventKind, at: instant, note: z.string().nullable() })),
+  /** `utcOffsetMinutes` is the branch's at that moment. */
+  events: z.array(
+    z.object({
+      kind: paymentEventKind,
+      at: instant,
+      utcOffsetMinutes: z.int(),
+      note: z.string().nullable(),
+    }),
+  ),
   /** The newest receipt. It is voided only when the payment was reversed. */
   receipt: receiptSchema.nullable(),
   /** For staff. */

@@ -15,6 +15,7 @@ export const paymentFlagSchema = z.object({
   status: paymentStatus.nullable(),
   label: paymentLabel.nullable(),
   createdAt: instant.nullable(),
+  createdOn: day.nullable(),
 });
 export type PaymentFlag = z.output<typeof paymentFlagSchema>;
 

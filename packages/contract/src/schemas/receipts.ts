@@ -19,7 +19,12 @@ export const verificationSchema = z.object({
   status: z.enum(['valid', 'voided']),
   amount: z.int(),
   ...currencyFields,
+  /** The day on which the receipt was issued. */
   date: day,
+  /** The day on which the money was paid, when that is another. */
+  paidOn: day.nullable(),
+  /** The number of the voided receipt that this one replaces. */
+  replaces: z.string().nullable(),
   maskedName: z.string(),
   branch: z.string(),
   sandbox: z.boolean(),

@@ -32,4 +32,4 @@ export function PdfPreview(props: Omit<PdfPagesProps, 'onState'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ preview: { flex: 1, minHeight: 200 } });
+const styles = StyleSheet.create({ preview: { flex: 1, minHeight: 120 } });

@@ -7,6 +7,8 @@ export interface InstallationRow {
   mode: 'live' | 'sandbox';
   providerName: string | null;
   publicUrl: string | null;
+  colour: string | null;
+  logoHash: string | null;
   setupTokenHash: string | null;
   clockHeldAt: Instant | null;
   /** The last time that was trusted: the jobs ran at it, or an owner confirmed it. */
@@ -71,6 +73,8 @@ export interface NightlyRow {
 export interface InstallationTables {
   number_gaps: NumberGapRow;
   nightly: NightlyRow;
+  /** At most one, in base64. It stands apart because the installation's row is read so often. */
+  logos: { hash: string; png: string };
   /** A customer's locks since they last gave the right PIN. */
   pin_locks: { customerId: string; inARow: number; lastAt: Instant };
   call_steps: CallStepRow;

@@ -45,6 +45,7 @@ export interface PaymentRow {
   reversedAt: Instant | null;
   reversedOn: Day | null;
   reversalReason: string | null;
+  createdOn: Day;
   createdAt: Instant;
 }
 

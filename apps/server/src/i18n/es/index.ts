@@ -3,6 +3,7 @@ import billing from './billing';
 import cards from './cards';
 import core from './core';
 import counter from './counter';
+import documents from './documents';
 import notices from './notices';
 import operations from './operations';
 import records from './records';
@@ -21,4 +22,5 @@ export default {
   operations,
   transfers,
   cards,
+  documents,
 };

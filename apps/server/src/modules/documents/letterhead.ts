@@ -1,11 +1,14 @@
 import type { Instant } from '@portal/contract';
 import type { Reader } from '../../i18n/reader';
 import type { Issuer } from '../invoices/issuer';
+import type { DocumentBrand } from './document-brand';
 import { INK, type Pdf, renderPdf } from './pdf';
 import { PAGE, phrase, Sheet, WIDTH } from './sheet';
-import { WORDS } from './words';
+import { joinFacts } from './word-charge';
 
 const A4_WIDTH = 595.28;
+/** As high as the provider's name and the branch's. */
+const LOGO_SIDE = 34;
 
 interface Letterhead {
   title: string;
@@ -14,6 +17,7 @@ interface Letterhead {
   issuer: string;
   issuedAt: Instant;
   sandbox: boolean;
+  brand: DocumentBrand;
   /** A4 is the same page, enlarged. */
   paper?: 'a5' | 'a4';
   voided: { notice: string; reason: string | null } | null;
@@ -28,7 +32,7 @@ function watermark(pdf: Pdf, text: string, colour: string): void {
 }
 
 function markPages(sheet: Sheet, reader: Reader, head: Letterhead): void {
-  const words = reader.say(WORDS);
+  const words = reader.words.documents;
   const { count } = sheet.pdf.bufferedPageRange();
   const y = PAGE.height - PAGE.margin;
   for (let page = 1; page <= count; page++) {
@@ -47,7 +51,7 @@ export function onLetterhead(
   head: Letterhead,
   body: (sheet: Sheet) => void,
 ): Promise<Buffer> {
-  const words = reader.say(WORDS);
+  const words = reader.words.documents;
   const issuer = JSON.parse(head.issuer) as Issuer;
   const scale = head.paper === 'a4' ? A4_WIDTH / PAGE.width : 1;
   const options = {
@@ -66,13 +70,16 @@ export function onLetterhead(
     pdf.scale(scale).on('pageAdded', () => pdf.scale(scale));
     const sheet = new Sheet(pdf);
     const legal = [issuer.legalName, issuer.taxId && `${words.taxId} ${issuer.taxId}`];
+    const { logo } = head.brand;
+    if (logo) pdf.image(logo, PAGE.margin, PAGE.margin, { width: LOGO_SIDE });
     sheet.row(
       [
-        phrase('title', issuer.provider, INK.brand),
+        phrase('title', issuer.provider, head.brand.ink),
         phrase('body', issuer.branch),
-        phrase('note', legal.filter(Boolean).join(' · ')),
+        phrase('note', joinFacts(legal)),
       ],
       [phrase('title', head.title), phrase('body', head.number)],
+      logo ? LOGO_SIDE + 10 : 0,
     );
     sheet.rule();
     if (head.sandbox) sheet.banner('warning', words.test);

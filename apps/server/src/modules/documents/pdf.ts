@@ -3,7 +3,7 @@ import type { Currency } from '@portal/contract';
 import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import type { Reader } from '../../i18n/reader';
-import { canPrint, FONTS } from './pdf-fonts';
+import { interPrints, FONTS } from './pdf-fonts';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -12,12 +12,11 @@ export const INK = {
   text: '#333333',
   quiet: '#666666',
   line: '#e1e5e9',
-  brand: '#1765cc',
   good: '#1e7e34',
   warning: '#8a5a00',
   bad: '#c82333',
 };
-export const TINT = { brand: '#e8f0fe', good: '#f0fff4', warning: '#fff8e1', bad: '#fff5f5' };
+export const TINT = { good: '#f0fff4', warning: '#fff8e1', bad: '#fff5f5' };
 
 /** Makes a PDF whose fonts are named `regular` and `bold`. Import this file lazily: it is heavy. */
 export async function renderPdf(
@@ -49,7 +48,7 @@ export function drawQr(pdf: Pdf, text: string, x: number, y: number, side: numbe
 /** An amount with the currency's ISO code in place of a sign that the font lacks. */
 export function printedMoney(reader: Reader, amount: number, unit: Currency): string {
   const printable = [...reader.money(amount, unit)].map(character =>
-    canPrint(character) ? character : ` ${unit.currency} `,
+    interPrints(character) ? character : ` ${unit.currency} `,
   );
   return printable.join('').replace(/\s+/g, ' ').trim();
 }

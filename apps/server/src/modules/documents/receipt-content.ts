@@ -4,7 +4,8 @@ import type { Context } from '../../runtime/context';
 import { readInstallation } from '../installation/queries';
 import type { ReceiptLine } from '../payments/issue-receipt';
 import { printedMoney } from './pdf';
-import { wordCharge, WORDS } from './words';
+import { receiptOrigin } from './receipt-origin';
+import { wordCharge } from './word-charge';
 
 export interface ReceiptContent {
   /** A row with no value is left out. */
@@ -31,8 +32,9 @@ export async function receiptContent(
     .selectAll()
     .where('id', '=', receipt.paymentId)
     .executeTakeFirstOrThrow();
-  const { method, paidOn, transferDate, bankReference } = payment;
-  const words = { ...reader.say(WORDS), ...reader.words.counter.receipt };
+  const { method, transferDate, bankReference } = payment;
+  const { paidOn, replaces } = await receiptOrigin(db, receipt, payment);
+  const words = { ...reader.words.documents, ...reader.words.counter.receipt };
   const money = (amount: number): string => printedMoney(reader, amount, payment);
   const paid = JSON.parse(receipt.lines) as ReceiptLine[];
   const lines: ReceiptContent['lines'] = paid.map(line => ({
@@ -47,9 +49,10 @@ export async function receiptContent(
       [words.customer, receipt.customerName],
       [words.date, reader.day(receipt.issuedOn, 'long')],
       [words.method, words.methods[method]],
-      [words.paidOn, paidOn && paidOn !== receipt.issuedOn ? reader.day(paidOn, 'long') : null],
+      [words.paidOn, paidOn && paidOn !== transferDate ? reader.day(paidOn, 'long') : null],
       [words.transferDate, transferDate && reader.day(transferDate, 'long')],
       [method === 'transfer' ? words.bankReference : words.reference, bankReference],
+      [words.replaces, replaces],
     ],
     lines,
     total: money(payment.amount),

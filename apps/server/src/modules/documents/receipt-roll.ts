@@ -3,16 +3,17 @@ import type { ReceiptRow } from '../../db/tables/payments';
 import type { Reader } from '../../i18n/reader';
 import type { Context } from '../../runtime/context';
 import type { Issuer } from '../invoices/issuer';
+import { documentBrand } from './document-brand';
 import { drawQr, type Pdf, renderPdf } from './pdf';
 import { receiptContent } from './receipt-content';
 import { type Phrase, Sheet } from './sheet';
-import { WORDS } from './words';
 
 const MM = 72 / 25.4;
 /** An 80 mm printer reaches the middle 72 mm. */
 const ROLL = { width: 80 * MM, margin: 5 * MM };
 const WIDTH = ROLL.width - 2 * ROLL.margin;
 const QR_SIDE = 32 * MM;
+const LOGO_SIDE = 14 * MM;
 const AMOUNT_WIDTH = WIDTH * 0.42;
 
 /** A thermal printer has no grey. */
@@ -30,6 +31,7 @@ interface Block {
 function blocksOn(pdf: Pdf): {
   text: (...stack: Phrase[]) => Block;
   pair: (left: Phrase, right: Phrase, rightWidth: number) => Block;
+  picture: (png: string) => Block;
   rule: Block;
 } {
   const sheet = new Sheet(pdf);
@@ -50,6 +52,10 @@ function blocksOn(pdf: Pdf): {
         },
       };
     },
+    picture: png => ({
+      height: LOGO_SIDE + 6,
+      draw: top => void pdf.image(png, margin, top, { width: LOGO_SIDE }),
+    }),
     rule: {
       height: 12,
       draw: top => void pdf.rect(margin, top + 4, WIDTH, 0.75).fill('#000000'),
@@ -63,12 +69,13 @@ export async function receiptRollPdf(
   reader: Reader,
   receipt: ReceiptRow,
 ): Promise<Buffer> {
-  const words = reader.say(WORDS);
+  const words = reader.words.documents;
   const { details, lines, total, totalLabel, verifyPage } = await receiptContent(
     ctx,
     reader,
     receipt,
   );
+  const { logo } = await documentBrand(ctx.db);
   const issuer = JSON.parse(receipt.issuer) as Issuer;
   const title = `${words.receipt} ${receipt.number}`;
   const code = receipt.verificationCode;
@@ -79,8 +86,9 @@ export async function receiptRollPdf(
   };
   return renderPdf(options, pdf => {
     // Text is measured before the page, whose length depends on it, exists.
-    const { text, pair, rule } = blocksOn(pdf);
+    const { text, pair, picture, rule } = blocksOn(pdf);
     const blocks: Block[] = [
+      ...(logo ? [picture(logo)] : []),
       text(
         black('title', issuer.provider),
         black('body', issuer.branch),

@@ -1,6 +1,6 @@
 import { idParams, receiptPdfQuery } from '@portal/contract';
 import type { FastifyReply } from 'fastify';
-import { findInvoice } from '../invoices/queries';
+import { invoiceDetail } from '../invoices/queries';
 import { findReceipt } from '../payments/receipt-queries';
 import { type Route, route } from '../route';
 import { verifyRoutes } from './verify-routes';
@@ -36,7 +36,7 @@ export const documentRoutes: Route[] = [
     url: '/invoices/:id/pdf',
     summary: 'Download an invoice',
     async handle({ ctx, caller, params, reader, reply }) {
-      const invoice = await findInvoice(ctx.db, caller, params.id);
+      const invoice = await invoiceDetail(ctx.db, caller, params.id);
       const { invoicePdf } = await import('./invoice-pdf');
       nameFile(reply, invoice.number);
       return invoicePdf(ctx, reader, invoice);

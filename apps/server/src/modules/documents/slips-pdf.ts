@@ -8,7 +8,10 @@ import { slicesOf } from '../../runtime/pace';
 import type { Scope } from '../caller';
 import { type NamedCustomer, namedCustomers } from '../imports/issue-pins';
 import { readInstallation } from '../installation/queries';
+import { type DocumentBrand, documentBrand } from './document-brand';
+import type { Face } from './mixed-text';
 import { drawQr, INK, type Pdf, renderPdf } from './pdf';
+import { typeset } from './typeset';
 
 /** Points. The grid fits both A4 and US Letter paper. */
 const GRID = { left: 28, top: 28, width: 269, height: 147, across: 2, down: 5, padding: 14 };
@@ -16,6 +19,7 @@ const SLIPS_PER_PAGE = GRID.across * GRID.down;
 const PAGES_PER_QUERY = 25;
 
 const QR_SIDE = 64;
+const LOGO_SIDE = 16;
 /** Room for the widest code, WWWW-WWWW. */
 const CODE_WIDTH = 107;
 
@@ -23,6 +27,7 @@ interface Wording {
   words: Catalogue['records']['slips'];
   provider: string;
   publicUrl: string;
+  brand: DocumentBrand;
 }
 
 function drawSlip(
@@ -32,7 +37,7 @@ function drawSlip(
   holder: NamedCustomer,
   pin: string,
 ): void {
-  const { words, provider, publicUrl } = wording;
+  const { words, provider, publicUrl, brand } = wording;
   const left = GRID.left + (place % GRID.across) * GRID.width;
   const top = GRID.top + Math.floor(place / GRID.across) * GRID.height;
   pdf
@@ -42,25 +47,28 @@ function drawSlip(
     .stroke(INK.quiet);
 
   const full = GRID.width - 2 * GRID.padding;
-  const write = (text: string, x: number, y: number, width: number, height: number): void => {
-    pdf.text(text, left + GRID.padding + x, top + y, { width, height, ellipsis: true });
-  };
+  const pen =
+    (font: Face['font'], size: number, colour: string) =>
+    (text: string, x: number, y: number, width: number, height: number): void => {
+      const set = typeset(pdf.fillColor(colour), { font, size }, text);
+      set.write(left + GRID.padding + x, top + y, { width, height });
+    };
   const beside = full - QR_SIDE - GRID.padding;
-  pdf.font('bold').fontSize(9).fillColor(INK.brand);
-  write(provider, 0, 12, beside, 12);
-  pdf.fontSize(11).fillColor(INK.text);
-  write(holder.name, 0, 26, full, 30);
-  pdf.fontSize(12);
-  write(groupCode(holder.code), 0, 71, CODE_WIDTH, 18);
-  write(pin, CODE_WIDTH, 71, beside - CODE_WIDTH, 18);
-  pdf.font('regular').fontSize(7).fillColor(INK.quiet);
+  const indent = brand.logo ? LOGO_SIDE + 4 : 0;
+  if (brand.logo) pdf.image(brand.logo, left + GRID.padding, top + 9, { width: LOGO_SIDE });
+  pen('bold', 9, brand.ink)(provider, indent, 12, beside - indent, 12);
+  pen('bold', 11, INK.text)(holder.name, 0, 26, full, 30);
+  const secret = pen('bold', 12, INK.text);
+  secret(groupCode(holder.code), 0, 71, CODE_WIDTH, 18);
+  secret(pin, CODE_WIDTH, 71, beside - CODE_WIDTH, 18);
+  const write = pen('regular', 7, INK.quiet);
   if (holder.legacyNumber)
     write(`${words.number} ${holder.legacyNumber}`, beside, 13, full - beside, 10);
   write(words.code, 0, 60, CODE_WIDTH, 10);
   write(words.pin, CODE_WIDTH, 60, beside - CODE_WIDTH + GRID.padding, 10);
   write(words.steps(publicUrl), 0, 94, beside, 30);
-  pdf.font('bold').fontSize(8).fillColor(INK.text);
-  if (holder.branchPhone) write(words.help(holder.branchPhone), 0, 126, beside, 11);
+  if (holder.branchPhone)
+    pen('bold', 8, INK.text)(words.help(holder.branchPhone), 0, 126, beside, 11);
   // Only the code: an address ends up in histories and logs, where the PIN must not.
   const link = `${publicUrl}/sign-in?code=${holder.code}`;
   drawQr(
@@ -84,7 +92,7 @@ export function slipsPdf(
   return renderPdf({ ...options, info: { Title: words.title } }, async pdf => {
     const { providerName, publicUrl } = await readInstallation(db);
     const provider = `${sandbox ? 'TEST · ' : ''}${providerName}`;
-    const wording = { words, provider, publicUrl: publicUrl ?? '' };
+    const wording = { words, provider, publicUrl: publicUrl ?? '', brand: await documentBrand(db) };
     for await (const some of slicesOf(slips, SLIPS_PER_PAGE * PAGES_PER_QUERY)) {
       const holders = await namedCustomers(
         db,

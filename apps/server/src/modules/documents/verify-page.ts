@@ -1,39 +1,12 @@
 import { groupCode } from '@portal/contract';
-import type { Reader, Text } from '../../i18n/reader';
+import type { Reader } from '../../i18n/reader';
 import type { Context } from '../../runtime/context';
 import { detailCard, disc, type Html, html, htmlPage } from '../pages/html-page';
 import type { VerifiedReceipt } from './verify-receipt';
-import { WORDS } from './words';
 
 export type Outcome =
   | { state: 'blank' | 'unknown' | 'throttled'; typed: string }
   | { state: 'valid' | 'voided'; receipt: VerifiedReceipt };
-
-const en = {
-  blank: ['Verify a receipt', 'Type the 12-character code beside the receipt’s QR code.'],
-  valid: ['Valid', 'We issued this receipt. Check that these details match your copy.'],
-  voided: ['Voided', 'This receipt was cancelled, and is not proof of payment.'],
-  unknown: ['Not found', 'No receipt has this code. Check it: codes never contain 0, O, 1 or I.'],
-  throttled: ['Too many checks', 'Many codes were checked from your network. Wait a minute.'],
-  another: 'Check another code',
-  submit: 'Verify',
-};
-
-const TEXT: Text<typeof en> = {
-  en,
-  es: {
-    blank: ['Verificar un recibo', 'Escribe el código de 12 caracteres que está junto al QR.'],
-    valid: ['Válido', 'Emitimos este recibo. Comprueba que estos datos coincidan con tu copia.'],
-    voided: ['Anulado', 'Este recibo se canceló y no es un comprobante de pago.'],
-    unknown: ['No encontrado', 'Ningún recibo tiene este código. Revísalo: no lleva 0, O, 1 ni I.'],
-    throttled: [
-      'Demasiadas consultas',
-      'Se consultaron muchos códigos desde tu red. Espera un minuto.',
-    ],
-    another: 'Consultar otro código',
-    submit: 'Verificar',
-  },
-};
 
 const DISCS: Record<Outcome['state'], Html> = {
   blank: disc('shield', 'brand'),
@@ -43,7 +16,7 @@ const DISCS: Record<Outcome['state'], Html> = {
   throttled: disc('clock', 'warning'),
 };
 
-const TYPED_LENGTH = 40;
+const TYPED_LENGTH = 300;
 
 function codeForm(label: string, submit: string, typed: string): Html {
   return html`<form class="card" action="/verify">
@@ -53,7 +26,6 @@ function codeForm(label: string, submit: string, typed: string): Html {
       name="code"
       value="${typed.slice(0, TYPED_LENGTH)}"
       placeholder="XXXX-XXXX-XXXX"
-      maxlength="${TYPED_LENGTH}"
       autocomplete="off"
       autocapitalize="characters"
       spellcheck="false"
@@ -64,8 +36,8 @@ function codeForm(label: string, submit: string, typed: string): Html {
 }
 
 export function verifyPage(ctx: Context, reader: Reader, outcome: Outcome): Promise<string> {
-  const text = reader.say(TEXT);
-  const words = reader.say(WORDS);
+  const words = reader.words.documents;
+  const text = words.verify;
   const [title = '', explanation] = text[outcome.state];
   const receipt = 'receipt' in outcome && outcome.receipt;
   const content = html`${receipt && ctx.sandbox && html`<p class="banner warning">${words.test}</p>`}
@@ -80,6 +52,8 @@ export function verifyPage(ctx: Context, reader: Reader, outcome: Outcome): Prom
       detailCard([
         [words.customer, receipt.maskedName],
         [words.date, reader.day(receipt.date, 'long')],
+        [reader.words.counter.receipt.paidOn, receipt.paidOn && reader.day(receipt.paidOn, 'long')],
+        [words.replaces, receipt.replaces],
         [words.branch, receipt.branch],
         [words.receipt, receipt.number],
         [words.currency, receipt.currency],

@@ -33,6 +33,17 @@ async function showPage(visit: Visit, typed: string): Promise<string> {
   return verifyPage(visit.ctx, visit.reader, await lookUp(visit, typed));
 }
 
+/** Leaves the percent signs of a verify link that cannot be decoded as plain text. */
+export function mendVerifyLink(url: string): string {
+  if (!url.startsWith('/verify/')) return url;
+  try {
+    decodeURI(url);
+    return url;
+  } catch {
+    return url.replaceAll('%', '%25');
+  }
+}
+
 const PAGE = { method: 'GET', access: 'public', page: true, returns: 'text/html' } as const;
 
 export const verifyRoutes: Route[] = [

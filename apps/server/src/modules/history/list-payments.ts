@@ -8,11 +8,14 @@ import { branchesToday } from '../branches/queries';
 import { type Caller, inScope, narrow, type Scope } from '../caller';
 import { PAYMENT_LABEL } from '../ledger/payment-label';
 import { fetchPage, pageFrom, inPageOrder } from '../paging';
+import type { ReceiptLine } from '../payments/issue-receipt';
 import { PAYMENT_SUMMARY } from '../payments/queries';
 import { withDuplicates } from '../proofs/flags';
 
 type Query = z.output<typeof paymentListQuery>;
-type Listed = Omit<Payment, 'customerName' | 'possibleDuplicate'>;
+type Listed = Omit<Payment, 'customerName' | 'possibleDuplicate' | 'paidFor'> & {
+  lines: string | null;
+};
 
 const NEWEST_FIRST = { table: 'payments', by: 'createdAt', direction: 'desc' } as const;
 
@@ -22,17 +25,13 @@ function matching(
 ): SelectQueryBuilder<Tables, 'payments', Listed> {
   let payments = db
     .selectFrom('payments')
+    .leftJoin('receipts', join =>
+      join.onRef('paymentId', '=', 'payments.id').on('voidedAt', 'is', null),
+    )
     .select(PAYMENT_SUMMARY)
     .select(['customerId', 'payments.branchId', 'claimedAmount', 'transferDate', 'bankReference'])
     .select(['receiptPhotoKey', 'processorRef', 'reviewedBy', 'reviewedAt'])
-    .select(eb =>
-      eb
-        .selectFrom('receipts')
-        .select('receipts.id')
-        .whereRef('paymentId', '=', 'payments.id')
-        .where('voidedAt', 'is', null)
-        .as('receiptId'),
-    );
+    .select(['receipts.id as receiptId', 'receipts.lines']);
   if (customerId) payments = payments.where('customerId', '=', customerId);
   if (status) payments = payments.where('status', '=', literal(status));
   if (label) payments = payments.where(PAYMENT_LABEL, '=', label);
@@ -45,15 +44,19 @@ const firstPage = prepared((db, { customerId, rows }: { customerId: string; rows
   inPageOrder(matching(db, { customerId }), NEWEST_FIRST, rows),
 );
 
+function withPaidFor(row: Listed): Payment {
+  return Object.assign(row, { paidFor: JSON.parse(row.lines ?? '[]') as ReceiptLine[] });
+}
+
 async function history(db: Db, customerId: string, query: Query): Promise<Page<Payment>> {
   const { cursor, status, label, idempotencyKey, limit } = query;
   if (cursor || status || label || idempotencyKey)
-    return fetchPage(matching(db, { ...query, customerId }), NEWEST_FIRST, query, row => row);
+    return fetchPage(matching(db, { ...query, customerId }), NEWEST_FIRST, query, withPaidFor);
   return pageFrom(
     await firstPage(db, { customerId, rows: limit + 1 }),
     NEWEST_FIRST,
     limit,
-    row => row,
+    withPaidFor,
   );
 }
 

@@ -51,7 +51,11 @@ export function listInvoices(
   );
 }
 
-export async function invoiceDetail(db: Db, caller: Caller, id: string): Promise<InvoiceDetail> {
+export async function invoiceDetail(
+  db: Db,
+  caller: Caller,
+  id: string,
+): Promise<InvoiceRow & InvoiceDetail> {
   const invoice = await findInvoice(db, caller, id);
   const applied = await appliedBy(db, 'invoiceId', id);
   const linked = db
@@ -67,6 +71,7 @@ export async function invoiceDetail(db: Db, caller: Caller, id: string): Promise
       'status',
       'amount',
       'createdAt',
+      'createdOn',
       'reversedAt',
       PAYMENT_LABEL.as('label'),
     ])

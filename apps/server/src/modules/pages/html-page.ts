@@ -1,8 +1,9 @@
 import escapeHtml from 'escape-html';
 import type { Reader } from '../../i18n/reader';
 import type { Context } from '../../runtime/context';
+import { logoPath } from '../installation/brand';
 import { readInstallation } from '../installation/queries';
-import { PAGE_STYLE } from './html-style';
+import { pageStyle } from './html-style';
 
 /** Markup that is safe to send. Only `html` makes it, so a user's text cannot pass for it. */
 class Markup {
@@ -43,10 +44,11 @@ export function disc(icon: keyof typeof ICONS, tone: Tone): Html {
   </div>`;
 }
 
-/** A card of labels on the left and values on the right. */
-export function detailCard(rows: [label: string, value: string][]): Html {
+/** A card of labels on the left and values on the right. A row with no value is left out. */
+export function detailCard(rows: [label: string, value: string | null][]): Html {
   const entries = rows.map(
     ([label, value]) =>
+      value &&
       html`<div>
         <dt>${label}</dt>
         <dd>${value}</dd>
@@ -62,23 +64,24 @@ export async function htmlPage(
   title: string,
   content: Html,
 ): Promise<string> {
-  const { providerName } = await readInstallation(ctx.db);
-  const provider = providerName ?? reader.say({ en: 'Payment portal', es: 'Portal de pagos' });
-  const style = new Markup(`<style>${PAGE_STYLE}</style>`);
+  const installation = await readInstallation(ctx.db);
+  const provider = installation.providerName ?? reader.words.documents.portal;
+  const logo = logoPath(installation);
+  const style = new Markup(`<style>${pageStyle(installation)}</style>`);
   return html`<!doctype html>
     <html lang="${reader.language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex, nofollow" />
-        <link rel="icon" href="/icons/favicon.png" />
+        <link rel="icon" href="${logo ?? '/icons/favicon.png'}" />
         <title>${title} · ${provider}</title>
         ${style}
       </head>
       <body>
         <header>
           <img
-            src="/icons/icon-192.png"
+            src="${logo ?? '/icons/icon-192.png'}"
             alt=""
             width="28"
             height="28"

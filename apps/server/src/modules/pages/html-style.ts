@@ -1,7 +1,8 @@
-/** The app's look for the pages that the server makes itself. LOOK.md has the values. */
-export const PAGE_STYLE = `
-:root{color-scheme:light dark;--page:#f8f9fa;--surface:#fff;--card:#fff;--text:#333;--quiet:#666;--line:#e1e5e9;--edge:#8a9099;--fill:#1a73e8;--on-fill:#fff;--brand:#1765cc;--brand-tint:#e8f0fe;--good:#1e7e34;--good-tint:#f0fff4;--warning:#8a5a00;--warning-tint:#fff8e1;--bad:#c82333;--bad-tint:#fff5f5}
-@media(prefers-color-scheme:dark){:root{--page:#121212;--surface:#1e1e1e;--card:#2d2d2d;--text:#fff;--quiet:#b0b0b0;--line:#404040;--edge:#808080;--fill:#4a9eff;--on-fill:#121212;--brand:#8ab9ff;--brand-tint:#1a3a5a;--good:#81c784;--good-tint:#1a3a1a;--warning:#ffb74d;--warning-tint:#3a2a10;--bad:#ff8a80;--bad-tint:#3a1a1a}}
+import type { Scheme } from '@portal/contract';
+import type { InstallationRow } from '../../db/tables/installation';
+import { paletteOf } from '../installation/brand';
+
+const RULES = `
 *{box-sizing:border-box;margin:0}
 body{background:var(--page);color:var(--text);font:1rem/1.45 Inter,system-ui,sans-serif;overflow-wrap:anywhere}
 svg{flex:none;fill:none;stroke:currentColor;stroke-width:2;stroke-linecap:round;stroke-linejoin:round}
@@ -34,3 +35,14 @@ dl div{display:flex;justify-content:space-between;gap:16px;font-size:.875rem}
 dt{flex:none;max-width:50%;color:var(--quiet)}
 dd{font-weight:600;text-align:right}
 `.replaceAll('\n', '');
+
+/** The app's look for the pages that the server makes itself, in the provider's colour. */
+export function pageStyle(installation: InstallationRow): string {
+  const colours = (scheme: Scheme): string =>
+    Object.entries(paletteOf(installation, scheme))
+      .map(([name, value]) => `--${name.replace(/[A-Z]/, '-$&').toLowerCase()}:${value}`)
+      .join(';');
+  const light = `:root{color-scheme:light dark;--edge:#8a9099;${colours('light')}}`;
+  const dark = `@media(prefers-color-scheme:dark){:root{--edge:#808080;${colours('dark')}}}`;
+  return light + dark + RULES;
+}

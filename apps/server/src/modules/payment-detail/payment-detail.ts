@@ -1,8 +1,10 @@
 import type { Instant, PaymentDetail, Review } from '@portal/contract';
+import { branchTime } from '../../billing/branch-time';
 import type { CustomerRow } from '../../db/tables/customers';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Db } from '../../db/types';
 import type { Context } from '../../runtime/context';
+import { branchOf } from '../branches/queries';
 import { type Caller, covers, type Scope } from '../caller';
 import { previewReconnection } from '../invoices/stop-and-resume';
 import { unspentOf } from '../ledger/applied';
@@ -66,13 +68,17 @@ export async function paymentDetail(
     .orderBy('sequence', 'desc')
     .limit(1)
     .executeTakeFirst();
+  const { timezone } = await branchOf(db, payment);
   const detail: PaymentDetail = {
     ...payment,
     paidOn: payment.paidOn ?? payment.transferDate,
     correctionId: await correctionOf(db, payment),
     unappliedAmount: await unspentOf(db, id),
     invoices,
-    events,
+    events: events.map(event => ({
+      ...event,
+      utcOffsetMinutes: branchTime(event.at, timezone).utcOffsetMinutes,
+    })),
     receipt: receipt ? presentReceipt(receipt) : null,
     receiptId: receipt && !receipt.voidedAt ? receipt.id : null,
   };

@@ -1,4 +1,5 @@
 import type { Instant } from '@portal/contract';
+import { branchTime } from '../../billing/branch-time';
 import { newId } from '../../db/ids';
 import { insertMany } from '../../db/insert-many';
 import type { BranchRow } from '../../db/tables/branches';
@@ -52,6 +53,7 @@ export async function insertPayment(
       currencyDigits: branch.currencyDigits,
       referenceKey: draft.bankReference ? referenceKeyOf(draft.bankReference) : null,
       createdAt: now,
+      createdOn: branchTime(now, branch.timezone).today,
       ...draft,
     })
     .returningAll()

@@ -16,6 +16,7 @@ export const PAYMENT_SUMMARY = [
   'payments.currency',
   'payments.currencyDigits',
   'payments.createdAt',
+  'payments.createdOn',
   'payments.rejectionReason',
   'payments.failureReason',
   'payments.checkoutUrl',

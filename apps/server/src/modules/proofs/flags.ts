@@ -16,6 +16,7 @@ const ELSEWHERE: PaymentFlag = {
   status: null,
   label: null,
   createdAt: null,
+  createdOn: null,
 };
 
 type Claim = Pick<PaymentRow, 'id' | 'customerId' | 'referenceKey' | 'claimedAmount' | 'createdAt'>;
@@ -86,7 +87,12 @@ export async function flagsOf(db: Db, scope: Scope, payment: PaymentRow): Promis
     .selectFrom('payments')
     .innerJoin('customers', 'customers.id', 'payments.customerId')
     .select(['payments.id', 'customerId', 'referenceKey', 'claimedAmount', 'payments.createdAt'])
-    .select(['status', PAYMENT_LABEL.as('label'), 'customers.name as customerName'])
+    .select([
+      'status',
+      'payments.createdOn',
+      PAYMENT_LABEL.as('label'),
+      'customers.name as customerName',
+    ])
     .where('payments.id', 'not in', [id, movedFrom ?? id])
     .where('movedFrom', 'is distinct from', id)
     .$if(splitId !== null, query => query.where('splitId', 'is distinct from', splitId));
@@ -107,14 +113,17 @@ export async function flagsOf(db: Db, scope: Scope, payment: PaymentRow): Promis
     ['same_reference', references],
   ] as const;
   const flags = matches.flatMap(([kind, rows]) =>
-    rows.map(({ id: paymentId, customerName, status, label, createdAt }): PaymentFlag => ({
-      kind,
-      paymentId,
-      customerName,
-      status,
-      label,
-      createdAt,
-    })),
+    rows.map(
+      ({ id: paymentId, customerName, status, label, createdAt, createdOn }): PaymentFlag => ({
+        kind,
+        paymentId,
+        customerName,
+        status,
+        label,
+        createdAt,
+        createdOn,
+      }),
+    ),
   );
   const hidden = await samePhoto
     .where(eb => eb.not(eb.parens(seen)))

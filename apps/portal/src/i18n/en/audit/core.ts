@@ -14,6 +14,8 @@ export default {
     plan_create: 'Created a plan',
     plan_edit: 'Edited a plan',
     portal_edit: "Edited the provider's details",
+    portal_set_logo: 'Set the logo',
+    portal_remove_logo: 'Removed the logo',
     portal_setup: 'Set up the portal',
     receipt_void: 'Voided a receipt',
     staff_change_password: 'Changed their password',

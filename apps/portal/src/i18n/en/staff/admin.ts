@@ -53,6 +53,22 @@ export default {
   },
   provider: {
     title: 'Provider',
+    colourHint: 'A code such as #1a73e8. It is darkened or lightened where text needs it.',
+    colours: {
+      blue: 'Blue',
+      teal: 'Teal',
+      green: 'Green',
+      orange: 'Orange',
+      pink: 'Pink',
+      purple: 'Purple',
+    },
+    sample: { light: 'Light theme', dark: 'Dark theme', button: 'Pay' },
+    logo: 'Logo',
+    logoHint:
+      'A square picture works best. It is saved at once, and shows in the app and on receipts and invoices.',
+    chooseLogo: 'Choose logo',
+    removeLogo: 'Remove logo',
+    logoUnreadable: 'This file could not be read. Choose a PNG or JPEG picture.',
     addressHint:
       'The QR code on each receipt leads here. Receipts already shared keep the old address, so keep it working.',
   },

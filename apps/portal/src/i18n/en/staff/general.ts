@@ -52,6 +52,7 @@ export default {
     planId: 'Plan',
     processorRef: 'Processor reference',
     providerName: 'Provider name',
+    colour: 'Colour',
     publicUrl: 'Public address',
     reason: 'Reason',
     remaining: 'Left to pay',

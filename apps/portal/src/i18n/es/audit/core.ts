@@ -17,6 +17,8 @@ export default {
     plan_create: 'Creó un plan',
     plan_edit: 'Editó un plan',
     portal_edit: 'Editó los datos del proveedor',
+    portal_set_logo: 'Cambió el logotipo',
+    portal_remove_logo: 'Quitó el logotipo',
     portal_setup: 'Configuró el portal',
     receipt_void: 'Anuló un recibo',
     staff_change_password: 'Cambió su contraseña',

@@ -56,6 +56,22 @@ export default {
   },
   provider: {
     title: 'Proveedor',
+    colourHint: 'Un código como #1a73e8. Se oscurece o se aclara donde el texto lo necesita.',
+    colours: {
+      blue: 'Azul',
+      teal: 'Turquesa',
+      green: 'Verde',
+      orange: 'Naranja',
+      pink: 'Rosa',
+      purple: 'Morado',
+    },
+    sample: { light: 'Tema claro', dark: 'Tema oscuro', button: 'Pagar' },
+    logo: 'Logotipo',
+    logoHint:
+      'Una imagen cuadrada queda mejor. Se guarda al instante y aparece en la app, los recibos y las facturas.',
+    chooseLogo: 'Elegir logotipo',
+    removeLogo: 'Quitar logotipo',
+    logoUnreadable: 'No se pudo leer este archivo. Elige una imagen PNG o JPEG.',
     addressHint:
       'El código QR de cada recibo lleva aquí. Los recibos ya compartidos conservan la dirección anterior, así que mantenla en servicio.',
   },

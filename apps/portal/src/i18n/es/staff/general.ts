@@ -55,6 +55,7 @@ export default {
     planId: 'Plan',
     processorRef: 'Referencia del procesador',
     providerName: 'Nombre del proveedor',
+    colour: 'Color',
     publicUrl: 'Dirección pública',
     reason: 'Motivo',
     remaining: 'Falta por pagar',

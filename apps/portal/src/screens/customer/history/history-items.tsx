@@ -9,6 +9,7 @@ import { PaymentRow } from '../../../components/payment-row';
 import { type Pdf, usePdf } from '../../../hooks/use-pdf';
 import { useReceiptPdf } from '../../../hooks/use-receipt-pdf';
 import { useFormat } from '../../../i18n/format';
+import { useInvoiceTitle } from '../../../i18n/invoice-title';
 import { recordPath } from '../../../store/pay-api';
 import { size } from '../../../theme/theme';
 import { useCustomerNavigation } from '../routes';
@@ -23,15 +24,18 @@ export function PaymentItem({ payment }: { payment: Payment }): ReactNode {
   const { t } = useTranslation('pay');
   const format = useFormat();
   const navigation = useCustomerNavigation();
-  const { id, receiptId, createdAt } = payment;
+  const { id, receiptId, createdOn, paidFor = [] } = payment;
+  const titles = paidFor.map(useInvoiceTitle());
+  const many = { first: titles[0], count: titles.length - 1 };
   const pdf = useReceiptPdf({ id: receiptId ?? '', paymentId: id, voided: false });
   const download = receiptId !== null && (
-    <Download pdf={pdf} label={t('history.downloadReceipt', { day: format.date(createdAt) })} />
+    <Download pdf={pdf} label={t('history.downloadReceipt', { day: format.day(createdOn) })} />
   );
   return (
     <ListCard>
       <PaymentRow
         payment={payment}
+        note={titles.length > 2 ? t('history.paidMany', many) : titles.join(', ')}
         action={download || <View style={styles.noDownload} />}
         onPress={() => navigation.navigate('Payment', { id })}
       />

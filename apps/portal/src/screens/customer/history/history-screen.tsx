@@ -8,7 +8,7 @@ import { PagedList } from '../../../components/paged-list';
 import type { EmptyProps } from '../../../components/states';
 import type { CustomerScreenProps } from '../routes';
 import { InvoiceItem, PaymentItem } from './history-items';
-import { STATUSES, StatusFilter } from './status-filter';
+import { LABELS, StatusFilter } from './status-filter';
 import { SummaryCard } from './summary-card';
 import { useHistory } from './use-history';
 
@@ -18,7 +18,7 @@ export default function HistoryScreen(props: CustomerScreenProps<'History'>): Re
   const { route, navigation } = props;
   const { t } = useTranslation(['pay', 'credits']);
   const tab = TABS.find(one => one === route.params?.tab) ?? 'payments';
-  const status = STATUSES.find(one => one === route.params?.status);
+  const status = LABELS.find(one => one === route.params?.status);
   const { payments, invoices, credits, home } = useHistory(tab, status);
   const filter = (next: typeof status): void => navigation.setParams({ status: next });
 

@@ -1,21 +1,23 @@
-import type { PaymentStatus } from '@portal/contract';
+import type { PaymentLabel } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
 import { Choice } from '../../../components/choice';
 import { Sheet } from '../../../components/sheet';
 
-export const STATUSES: PaymentStatus[] = [
+export const LABELS: PaymentLabel[] = [
   'pending',
   'processing',
   'approved',
   'rejected',
   'failed',
+  'cancelled',
+  'reversed',
 ];
 
 interface StatusFilterProps {
-  value: PaymentStatus | undefined;
-  onChange: (status: PaymentStatus | undefined) => void;
+  value: PaymentLabel | undefined;
+  onChange: (status: PaymentLabel | undefined) => void;
 }
 
 export function StatusFilter({ value, onChange }: StatusFilterProps): ReactNode {
@@ -23,7 +25,7 @@ export function StatusFilter({ value, onChange }: StatusFilterProps): ReactNode 
   const [open, setOpen] = useState(false);
   const options = [
     { value: 'all' as const, label: t('history.all') },
-    ...STATUSES.map(status => ({ value: status, label: t(`common:paymentStatus.${status}`) })),
+    ...LABELS.map(status => ({ value: status, label: t(`common:paymentStatus.${status}`) })),
   ];
   return (
     <>
@@ -35,7 +37,7 @@ export function StatusFilter({ value, onChange }: StatusFilterProps): ReactNode 
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} title={t('history.filterTitle')} onClose={() => setOpen(false)}>
-        <Choice<PaymentStatus | 'all'>
+        <Choice<PaymentLabel | 'all'>
           hideLabel
           label={t('history.filterTitle')}
           options={options}

@@ -1,4 +1,4 @@
-import type { Adjustment, Home, Invoice, Payment, PaymentStatus } from '@portal/contract';
+import type { Adjustment, Home, Invoice, Payment, PaymentLabel } from '@portal/contract';
 import type { PagedRead } from '../../../components/read';
 import { useHome } from '../../../hooks/use-home';
 import { usePagedRead, useSavedRead } from '../../../hooks/use-read';
@@ -18,9 +18,9 @@ export interface History extends Lists {
 }
 
 /** The server's list and balance once it has given both, and until then the device's copy of both. */
-export function useHistory(tab: keyof Lists, status: PaymentStatus | undefined): History {
+export function useHistory(tab: keyof Lists, label: PaymentLabel | undefined): History {
   const live: Lists = {
-    payments: usePagedRead(payApi.endpoints.payments, { status }, { skip: tab !== 'payments' }),
+    payments: usePagedRead(payApi.endpoints.payments, { label }, { skip: tab !== 'payments' }),
     invoices: usePagedRead(payApi.endpoints.invoices, undefined, { skip: tab !== 'invoices' }),
     credits: usePagedRead(creditsApi.endpoints.adjustments, {}, { skip: tab !== 'credits' }),
   };
@@ -31,7 +31,7 @@ export function useHistory(tab: keyof Lists, status: PaymentStatus | undefined):
 
   const { data, fetchedAt: updatedAt } = copy;
   const saved = { updatedAt, error: live[tab].error ?? home.error, fresh: false, hasMore: false };
-  const matching = data.payments.filter(payment => !status || payment.status === status);
+  const matching = data.payments.filter(payment => !label || payment.label === label);
   return {
     ...live,
     payments: { ...live.payments, ...saved, data: matching },

@@ -27,9 +27,10 @@ interface PartProps {
 function Figures({ invoice }: PartProps): ReactNode {
   const { t } = useTranslation('pay');
   const format = useFormat();
-  const { periodStart: start, periodEnd: end, remaining } = invoice;
+  const { periodStart: start, periodEnd: end, creditedFrom: credited, remaining } = invoice;
   const rows = [
     ['period', start && end && `${format.day(start)} – ${format.day(end)}`],
+    ['credited', credited && end && `${format.day(credited)} – ${format.day(end)}`],
     ['plan', invoice.planName],
     ['issued', format.day(invoice.issuedOn)],
     ['due', format.day(invoice.dueDate)],
@@ -61,13 +62,13 @@ function LinkedPayments({ invoice }: PartProps): ReactNode {
   return (
     <Card title={t('history.payments')} gap={space.xs}>
       {payments.map(payment => {
-        const share = payment.appliedAmount > 0 && payment.appliedAmount !== payment.amount;
         const amount = format.money(payment.appliedAmount, invoice);
+        const share = payment.appliedAmount ? t('invoice.share', { amount }) : t('invoice.noShare');
         return (
           <PaymentRow
             key={payment.id}
             payment={{ ...payment, currency, currencyDigits }}
-            note={share ? t('invoice.share', { amount }) : undefined}
+            note={payment.label === 'approved' ? share : undefined}
             onPress={() => navigation.push('Payment', { id: payment.id })}
           />
         );

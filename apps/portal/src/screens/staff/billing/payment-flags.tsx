@@ -10,13 +10,13 @@ export function PaymentFlags({ flags }: { flags: PaymentFlag[] }): ReactNode {
   const { t } = useTranslation(['proof', 'common']);
   const format = useFormat();
   const navigation = useStaffNavigation();
-  return flags.map(({ kind, paymentId, customerName, label, createdAt }) => (
+  return flags.map(({ kind, paymentId, customerName, label, createdOn }) => (
     <Banner
       key={`${kind} ${paymentId}`}
       tone="warning"
       message={t(`flag.${kind}`, {
         name: customerName,
-        date: createdAt && format.date(createdAt),
+        date: createdOn && format.day(createdOn),
         status: label && t(`common:paymentStatus.${label}`).toLowerCase(),
       })}
       onPress={paymentId ? () => navigation.push('Payment', { id: paymentId }) : undefined}

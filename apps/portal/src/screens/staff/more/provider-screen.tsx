@@ -10,13 +10,20 @@ import { adminApi } from '../../../store/staff-admin-api';
 import { forOwners } from '../admin/owner-only';
 import { FormScreen, PageOnceLoaded } from '../parts/form-screen';
 import { useStaffNavigation } from '../routes';
+import { ColourField } from './colour-field';
+import { LogoField } from './logo-field';
 
 function ProviderForm({ portal }: { portal: Portal }): ReactNode {
   const { t } = useTranslation(['staff', 'common']);
   const navigation = useStaffNavigation();
   const [edit] = adminApi.useEditPortalMutation();
   const form = useForm({
-    defaults: { providerName: portal.providerName ?? '', publicUrl: portal.publicUrl ?? '' },
+    defaults: {
+      providerName: portal.providerName ?? '',
+      publicUrl: portal.publicUrl ?? '',
+      colour: portal.colour ?? '',
+    },
+    toInput: values => ({ ...values, colour: values.colour.trim() || null }),
     schema: portalEditRequest,
     async onSubmit(input) {
       await edit(input).unwrap();
@@ -34,6 +41,8 @@ function ProviderForm({ portal }: { portal: Portal }): ReactNode {
         autoCapitalize="none"
         {...form.field('publicUrl')}
       />
+      <ColourField {...form.field('colour')} />
+      <LogoField chosen={Boolean(portal.logo)} />
     </FormScreen>
   );
 }
