@@ -20,7 +20,7 @@ export function wordCharge(
 }
 
 /** Facts on one line. One in Arabic is isolated, or it would pull the next one's digits to its left. */
-export function joinFacts(facts: (string | null | false)[]): string {
+export function joinFacts(facts: (string | null | undefined | false)[]): string {
   return facts
     .flatMap(fact => fact || [])
     .map(fact => (/\p{sc=Arabic}/u.test(fact) ? `\u2068${fact}\u2069` : fact))
