@@ -32,7 +32,7 @@ async function dayPayments(trx: Trx): Promise<void> {
 
 export const branding: Step[] = [
   `ALTER TABLE installation ADD COLUMN colour TEXT`,
-  `ALTER TABLE installation ADD COLUMN logoHash TEXT`,
+  `ALTER TABLE installation ADD COLUMN logoVersion TEXT`,
   `CREATE TABLE logos (hash TEXT PRIMARY KEY, png TEXT NOT NULL)`,
 
   `CREATE INDEX payments_by_day ON payments (branchId, createdAt)`,

@@ -8,7 +8,7 @@ export interface InstallationRow {
   providerName: string | null;
   publicUrl: string | null;
   colour: string | null;
-  logoHash: string | null;
+  logoVersion: string | null;
   setupTokenHash: string | null;
   clockHeldAt: Instant | null;
   /** The last time that was trusted: the jobs ran at it, or an owner confirmed it. */

@@ -30,12 +30,12 @@ function replaceLogo(ctx: Context, actorId: string, png: Buffer | null): Promise
     hash: createHash('sha256').update(png).digest('hex').slice(0, 16),
     png: png.toString('base64'),
   };
-  const logoHash = logo?.hash ?? null;
+  const logoVersion = logo?.hash ?? null;
   return transact(ctx.db, async trx => {
-    if ((await lockInstallation(trx)).logoHash === logoHash) return;
+    if ((await lockInstallation(trx)).logoVersion === logoVersion) return;
     await trx.deleteFrom('logos').execute();
     if (logo) await trx.insertInto('logos').values(logo).execute();
-    await trx.updateTable('installation').set({ logoHash }).execute();
+    await trx.updateTable('installation').set({ logoVersion }).execute();
     const action = logo ? 'portal.set_logo' : 'portal.remove_logo';
     await audit(trx, ctx.clock.now(), { actorId, action, entityId: actorId });
   });

@@ -3,8 +3,8 @@ import type { InstallationRow } from '../../db/tables/installation';
 import type { Db, Tables } from '../../db/types';
 
 /** The address changes with the picture, so that it can be cached for good. */
-export function logoPath({ logoHash }: InstallationRow): string | null {
-  return logoHash && `/api/portal/logo?v=${logoHash}`;
+export function logoPath({ logoVersion }: InstallationRow): string | null {
+  return logoVersion && `/api/portal/logo?v=${logoVersion}`;
 }
 
 export async function readLogo(db: Db): Promise<Tables['logos'] | null> {
