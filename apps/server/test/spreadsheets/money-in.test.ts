@@ -218,3 +218,10 @@ describe('a known ledger, in any shape', () => {
     expect(tally.columns).toBeLessThan(tally.answered / 4);
   });
 });
+
+test("a credit card's purchases above zero are asked about, and are no deposits", async () => {
+  const { found, open } = await readFile(
+    'Date,Description,Amount\n2027-01-02,Purchase corner shop,12.00\n2027-01-03,Fuel station,40.00\n2027-01-04,Payment received,-52.00',
+  );
+  expect([found, open.length]).toEqual([[], 1]);
+});

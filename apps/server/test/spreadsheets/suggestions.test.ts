@@ -48,7 +48,7 @@ test('each kind of clue names its customer, and says why', async () => {
   const [{ invoice, code }] = customers;
   const cases = {
     [`Transfer ${invoice} MARIA JOSE PENA RIOS`]: '0 invoice+name sure',
-    [`pago ${invoice.replace('-', '').toLowerCase()}`]: '0 invoice sure',
+    [`pago ${invoice.replace('-', '').toLowerCase()}`]: '0 invoice weak_clue',
     [`Ref ${code.slice(0, 4)} ${code.slice(4).toLowerCase()}`]: '0 code sure',
     'Abono CC 1032456789': '0 id_number sure',
     'Contrato no. 04471': '0 old_number sure',
@@ -93,7 +93,7 @@ test('the sure ones are recorded together, only when confirmed, and a payer is k
   const [ana, luis, rosa, school] = customers;
   await upload(
     statement(
-      `2026-12-07,Transfer ${ana.invoice} JORGE SALAS,25.00`,
+      `2026-12-07,Transfer ${ana.code} JORGE SALAS,25.00`,
       `2026-12-07,Transfer ${luis.code},25.00`,
       '2026-12-07,Transfer ROSA RUIZ,25.00',
       '2026-12-07,Interest,1.00',

@@ -66,7 +66,9 @@ function contests(rival: Lead, first: Lead): boolean {
 export function cautionOf(first: Lead, rivals: Lead[]): CautionKind | null {
   if (first.byElimination || rivals.some(rival => contests(rival, first))) return 'other_customer';
   if (!first.owesIt) return 'other_amount';
-  return first.clues.length > 1 || first.clues.some(clue => clue.firm) ? null : 'weak_clue';
+  // Invoices are numbered in a row and often have one amount, so one wrong digit fits a neighbour.
+  const telling = first.clues.some(clue => clue.firm && clue.kind !== 'invoice');
+  return first.clues.length > 1 || telling ? null : 'weak_clue';
 }
 
 /**

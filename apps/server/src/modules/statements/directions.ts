@@ -85,9 +85,17 @@ function marksOutrankSigns({ sheet, lines }: File): boolean {
   );
 }
 
+/** A credit card's statement has its purchases above zero. */
+function spendsAboveZero({ sheet, lines }: File): boolean {
+  if (sheet.has('credit') || sheet.has('direction')) return false;
+  const spending = lines.filter(line => spendingWord(line.text));
+  return spending.filter(line => line.amount > 0).length * 2 > spending.length;
+}
+
 /** Null for a bare list of amounts, with nothing in it to suggest that any went out. */
 function chooseRule(file: File, signed: boolean, doubtful: boolean): Decide | null {
   const { sheet, lines, proven } = file;
+  if (signed && spendsAboveZero(file)) return byWording(file);
   if (sheet.has('credit') || (signed && !marksOutrankSigns(file))) return bySigns(file);
   if (sheet.has('direction')) return byMarks(file, line => sheet.text(line.cells, 'direction'));
   const plusOf = (line: Movement): string =>
