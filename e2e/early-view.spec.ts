@@ -76,6 +76,7 @@ for (const [name, use] of Object.entries({
     test.use(use);
 
     test('nothing moves when the app takes over', async ({ page, portal, debtor }) => {
+      ok(await portal.owner.patch('/portal', { colour: '#b4236e' }));
       await expectSameInApp(page, '/', /Language|Idioma/);
       await expectSameInApp(page, '/sign-in?code=ABCD2345', /555/);
       for (const state of ['several invoices', 'cut off with a transfer under review']) {
@@ -182,6 +183,39 @@ test.describe('a return visit', () => {
     await page.route('**/api/home', route => route.abort());
     await button(page, /^Refresh/).click();
     await expect(page.getByRole('status').filter({ hasText: /offline/i })).toBeVisible();
+  });
+
+  test('keeps its last frame only while that is the latest known', async ({
+    page,
+    portal,
+    debtor,
+  }) => {
+    const frame = () => page.evaluate(() => localStorage.getItem('portal.homeFrame'));
+    const name = '<img src=x> & "Sons"';
+    ok(await portal.owner.patch(`/customers/${debtor.customer.id}`, { name }));
+    const release = await openWithoutApp(page, '/home');
+    await expect.poll(frame).toContain('&lt;img');
+    await takeOver(page, release);
+
+    // With only the page's first script, the frame is all that there is.
+    await page.route('/', async route => {
+      const response = await route.fetch();
+      const html = await response.text();
+      await route.fulfill({ response, body: html.slice(0, html.lastIndexOf('<script>')) });
+    });
+    await page.goto('/');
+    await expect(early(page).getByRole('heading', { name })).toBeVisible();
+    await expect(button(page, /^Refresh. Updated/)).toHaveAttribute('aria-busy', 'true');
+    await expect(page.getByText('Due in 2 days')).toBeVisible();
+    await page.clock.setSystemTime(Date.now() + 86_400_000);
+    await page.reload();
+    await expect(page.getByTestId('balance')).toBeVisible();
+    await expect(page.getByTestId('countdown')).toHaveCount(0);
+
+    await takeOver(page, await openWithoutApp(page, '/home'));
+    await portal.addInvoice(debtor.customer);
+    await button(page, /^Refresh/).click();
+    await expect.poll(frame).toBeNull();
   });
 
   test('its buttons lead where they do in the app', async ({ page }) => {

@@ -1,7 +1,8 @@
+import type { Home } from '@portal/contract';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/app';
 import { storageKey } from '../src/config/storage-keys';
-import { headStart, storedSession } from '../src/platform/early-reply/head-start.web';
+import { headStart, readNow, storedSession } from '../src/platform/early-reply/head-start.web';
 import { onForegroundChange } from '../src/platform/foreground';
 import { writeStored } from '../src/platform/storage';
 import { start } from '../src/start';
@@ -9,6 +10,7 @@ import { homeApi } from '../src/store/home-api';
 import { portalApi } from '../src/store/portal';
 import { signedIn } from '../src/store/session';
 import type { AppStore } from '../src/store/store';
+import { figuresOf, FRAME_KEY, type LastFrame } from './boot/last-frame';
 
 /** The worker fetches the whole release, which must not compete with the first screen. */
 const INSTALL_AFTER_MS = 1500;
@@ -35,6 +37,21 @@ function followOtherTabs(store: AppStore): void {
   });
 }
 
+/** The last frame goes with the sign-in, and as soon as the app knows newer figures than it shows. */
+function dropOutdatedFrame(store: AppStore): void {
+  let checked: unknown;
+  const check = (): void => {
+    const { savedReads } = store.getState();
+    if (savedReads === checked) return;
+    checked = savedReads;
+    const home = savedReads?.entries.find(({ key }) => key.startsWith('home('))?.data;
+    if (readNow<LastFrame>(FRAME_KEY)?.figures !== figuresOf(home as Home | undefined))
+      void writeStored(FRAME_KEY, null);
+  };
+  check();
+  store.subscribe(check);
+}
+
 /** Puts what the page has already learnt into the store, so that the first screen is drawn once. */
 async function takeHeadStart(store: AppStore): Promise<void> {
   const { calls, signIn } = headStart();
@@ -52,6 +69,7 @@ void start().then(async store => {
   headStart().reopen = open;
   await takeHeadStart(store);
   open();
+  dropOutdatedFrame(store);
   followOtherTabs(store);
   keepReleaseCached();
   // Earlier releases kept Home's markup here, which no sign-out would now remove.

@@ -1,10 +1,12 @@
 import { storageKey } from '../../src/config/storage-keys';
 import { headStart, readNow, storedSession } from '../../src/platform/early-reply/head-start.web';
 import { call } from './call';
+import { paintLastFrame } from './last-frame';
 import { opensEarly } from './opening';
 
-// Inlined at the top of index.html, so that these calls travel while the rest of the page arrives.
+// Inlined ahead of the early view, so that these calls travel while the rest of the page arrives.
 
+declare const ENTRY_URL: string;
 declare const PAGE_COLOURS: Record<'light' | 'dark', string>;
 
 const session = storedSession();
@@ -18,3 +20,5 @@ const dark =
 const scheme = dark ? 'dark' : 'light';
 document.documentElement.style.colorScheme = scheme;
 document.documentElement.style.background = PAGE_COLOURS[scheme];
+
+if (calls['/home']) paintLastFrame(ENTRY_URL);

@@ -51,9 +51,9 @@ export function shell(): Plugin {
         const boot = await inlineScript('boot/boot.ts', entryUrl, extensions);
         const early = await inlineScript('early/main.tsx', entryUrl, extensions);
         return html
-          .replace(ENTRY_TAG, () => boot)
+          .replace(ENTRY_TAG, '')
           .replace(STYLE_TAG, () => `<style>${String(styles.source)}</style>`)
-          .replace('</body>', () => `${early}</body>`);
+          .replace('</body>', () => `${boot}${early}</body>`);
       },
     },
   };

@@ -10,6 +10,7 @@ import { ProviderLook } from '../../src/provider-look';
 import { useTheme } from '../../src/theme/theme';
 import { opensEarly } from '../boot/opening';
 import { offerHandOver } from './hand-over';
+import { keepFrame } from './keep-frame';
 import { readHome, readOf } from './reads';
 import { onChange, state } from './state';
 
@@ -23,6 +24,9 @@ const GIVE_WAY_MS = 700;
 
 const refused = (): boolean => [401, 403].includes(readHome().error?.status ?? 0);
 
+/** A dialog or sheet has been asked for, and will open with the app. */
+const opening = (): boolean => Object.values(headStart().input).includes(true);
+
 function Screen(): ReactNode {
   if (!opensEarly(state.session) || (state.session && refused())) return <Loading />;
   return state.session ? (
@@ -34,11 +38,10 @@ function Screen(): ReactNode {
 
 function Frame(): ReactNode {
   const { page, scrim } = useTheme().colours;
-  const opening = Object.values(headStart().input).includes(true);
   return (
     <View style={{ flex: 1, backgroundColor: page }}>
       <Screen />
-      {opening && (
+      {opening() && (
         <View style={{ position: 'absolute', inset: 0, backgroundColor: scrim }}>
           <Loading />
         </View>
@@ -47,8 +50,30 @@ function Frame(): ReactNode {
   );
 }
 
-/** Draws the view, and resolves once it shows what the server said. */
+function drawInto(element: HTMLElement): void {
+  const view = (
+    <ProviderLook>
+      <Frame />
+    </ProviderLook>
+  );
+  render(view as ComponentChild, element);
+}
+
+function drawToText(): string {
+  const element = document.createElement('div');
+  drawInto(element);
+  const text = element.innerHTML;
+  render(null, element);
+  return text;
+}
+
+const pause = (ms: number): Promise<void> => new Promise(done => setTimeout(done, ms));
+const painted = (): Promise<void> =>
+  new Promise(done => requestAnimationFrame(() => setTimeout(done)));
+
+/** Draws the view, and resolves once what the server said is on screen. */
 async function show(): Promise<void> {
+  const lastFrame = document.getElementById('early');
   const layer = Object.assign(document.createElement('div'), { id: 'early' });
   const stop = new AbortController();
   const portal = readOf('/portal');
@@ -58,12 +83,8 @@ async function show(): Promise<void> {
     state.portal = (portal.data as Portal | undefined) ?? state.portal;
     // A first visit waits for the provider's name, logo and colour, and never shows the defaults.
     if (!state.portal && portal.refreshing) return;
-    const view = (
-      <ProviderLook>
-        <Frame />
-      </ProviderLook>
-    );
-    render(view as ComponentChild, layer);
+    lastFrame?.remove();
+    drawInto(layer);
     if (!layer.isConnected) document.body.append(layer);
   }
   function remove(): void {
@@ -72,16 +93,16 @@ async function show(): Promise<void> {
     layer.remove();
   }
 
+  if (lastFrame && !document.hidden) await Promise.race([painted(), pause(GIVE_WAY_MS / 2)]);
   onChange(draw, stop.signal);
   addEventListener('popstate', () => headStart().reopen?.(), { signal: stop.signal });
   offerHandOver(layer, remove, stop.signal);
   draw();
   await (home ?? portal).settled;
+  await painted();
+  if (home && opensEarly(state.session) && !opening() && !stop.signal.aborted)
+    keepFrame(ENTRY_URL, drawToText);
 }
-
-const pause = (ms: number): Promise<void> => new Promise(done => setTimeout(done, ms));
-const painted = (): Promise<void> =>
-  new Promise(done => requestAnimationFrame(() => setTimeout(done)));
 
 function addToHead(tag: string, attributes: object): void {
   document.head.append(Object.assign(document.createElement(tag), attributes));
@@ -90,7 +111,7 @@ function addToHead(tag: string, attributes: object): void {
 const runApp = (): void => addToHead('script', { type: 'module', src: ENTRY_URL });
 
 if (opensEarly(state.session)) {
-  void Promise.race([show().then(painted), pause(GIVE_WAY_MS)]).finally(runApp);
+  void Promise.race([show(), pause(GIVE_WAY_MS)]).finally(runApp);
   // The download can start meanwhile. Where the worker has the app, this would only cost time.
   if (!navigator.serviceWorker?.controller)
     addToHead('link', { rel: 'modulepreload', href: ENTRY_URL });
