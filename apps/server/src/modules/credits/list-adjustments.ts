@@ -32,6 +32,7 @@ export function listAdjustments(
       .where(inScope(own ? 'all' : caller.scope, 'branchId')),
     { table: 'adjustments', by: 'createdAt', direction: 'desc' },
     query,
-    row => row,
+    // Staff are told that the customer reads every reason but a card refund's.
+    row => (own && row.method === 'card' ? { ...row, reason: null, cancelReason: null } : row),
   );
 }

@@ -63,6 +63,7 @@ export const creditRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/credit-batches',
+    retry: 'resume',
     summary:
       'Credit a branch or sector, or write off its small debts. The same batchId credits nobody twice',
     access: 'staff',
@@ -73,6 +74,7 @@ export const creditRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/credit-batches/:id/cancel',
+    retry: 'resume',
     summary: 'Take back a batch. The reply counts what could not be taken back',
     access: 'staff',
     params: creditBatchParams,

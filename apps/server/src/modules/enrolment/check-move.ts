@@ -34,7 +34,15 @@ export async function checkMove(
     .where('paymentId', 'is', null)
     .limit(1)
     .executeTakeFirst();
-  if (invoice || credit) throw invalid('branchId', 'branchOtherCurrency');
+  // Cancelling a refund would bring back credit in the old currency.
+  const refund = await trx
+    .selectFrom('refunds')
+    .select('id')
+    .where('customerId', '=', customer.id)
+    .where('cancelledAt', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  if (invoice || credit || refund) throw invalid('branchId', 'branchOtherCurrency');
   if (customer.ownPrice !== null && monthlyPrice === undefined)
     throw invalid('monthlyPrice', 'ownPriceOtherCurrency');
 }

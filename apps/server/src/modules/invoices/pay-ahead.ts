@@ -1,4 +1,5 @@
 import { type BillingChange, type Instant, LIMITS } from '@portal/contract';
+import { type RawBuilder, sql } from 'kysely';
 import { branchTime } from '../../billing/branch-time';
 import { billingHorizon, type Charge, type Cycle, nextCharges } from '../../billing/cycle';
 import type { PaymentRow } from '../../db/tables/payments';
@@ -55,9 +56,16 @@ export async function issueAhead(
   return billCycles(trx, now, [cycle], () => charges, { quiet: true });
 }
 
+/** Whether a row's period starts in a month that one of the payments chose, however it was repriced since. */
+function inMonthsOf(table: string, payments: RawBuilder<unknown>): RawBuilder<boolean> {
+  return sql`exists (select 1 from payment_invoices join invoices as chosen on chosen.id = payment_invoices."invoiceId"
+    where payment_invoices."paymentId" in (${payments}) and chosen.kind = 'monthly'
+    and ${sql.ref(`${table}.periodStart`)} between chosen."periodStart" and chosen."periodEnd")`;
+}
+
 /**
- * After a payment is rejected or fails: voids the invoices that it chose and that would not exist
- * yet, unless money has reached them or another payment waits for them. Their days go back to the cycle.
+ * After a payment is rejected, fails or is reversed: voids the invoices for its months that would not
+ * exist yet, unless money has reached them or another payment waits for them. Their days go back to the cycle.
  */
 export async function releaseAhead(
   trx: Trx,
@@ -65,20 +73,25 @@ export async function releaseAhead(
   payment: Pick<PaymentRow, 'id' | 'customerId' | 'branchId'>,
 ): Promise<void> {
   const { today } = branchTime(now, (await branchOf(trx, payment)).timezone);
-  const chosenBy = trx.selectFrom('payment_invoices').select('invoiceId');
-  const awaited = chosenBy
-    .innerJoin('payments', 'payments.id', 'paymentId')
-    .where('payments.customerId', '=', payment.customerId)
-    .where('payments.id', '<>', payment.id)
-    .where('payments.status', 'in', ['pending', 'processing']);
+  const own = sql`${payment.id}`;
+  const waiting = sql`select id from payments where "customerId" = ${payment.customerId}
+    and id <> ${payment.id} and status in ('pending', 'processing')`;
+  // Credit for the unused days of these same months is not money: it goes when they do.
+  const reached = sql<boolean>`exists (select 1 from allocations join credits on credits.id = "creditId"
+    where allocations."invoiceId" = invoices.id and "undoneAt" is null and not ${inMonthsOf('credits', own)})`;
+  // Once that credit was paid out, its invoice is what the customer owes for it.
+  const refunded = sql<boolean>`exists (select 1 from credits join refund_draws on "creditId" = credits.id
+    where credits."customerId" = invoices."customerId" and "paymentId" is null
+    and "invoiceId" = invoices.id and "undoneAt" is null)`;
   const early = await trx
     .selectFrom('invoices')
     .selectAll()
-    .where('id', 'in', chosenBy.where('paymentId', '=', payment.id))
-    .where('id', 'not in', awaited)
+    .where('customerId', '=', payment.customerId)
+    .where('voidedAt', 'is', null)
     .where('kind', '=', 'monthly')
     .where('periodStart', '>', billingHorizon(today))
-    .whereRef('remaining', '=', 'amount')
+    .where(inMonthsOf('invoices', own))
+    .where(({ not, or }) => not(or([inMonthsOf('invoices', waiting), reached, refunded])))
     .orderBy('periodStart', 'desc')
     .execute();
   for (const invoice of early) {
