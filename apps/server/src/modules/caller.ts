@@ -33,7 +33,10 @@ export function covers(scope: Scope, branchId: string): boolean {
 }
 
 /** A customer sees their own records, and staff those of their branches. */
-export function visibleTo(caller: Caller, table: 'invoices' | 'payments'): Expression<SqlBool> {
+export function visibleTo(
+  caller: Caller,
+  table: 'invoices' | 'payments' | 'credits',
+): Expression<SqlBool> {
   if (caller.role === 'customer') return sql`${sql.ref(`${table}.customerId`)} = ${caller.id}`;
   return inScope(caller.scope, `${table}.branchId`);
 }

@@ -85,6 +85,7 @@ export async function invoiceDetail(
     .selectAll()
     .where('id', 'in', linked)
     .where('paymentId', 'is', null)
+    .where(visibleTo(caller, 'credits'))
     .orderBy('createdAt')
     .orderBy('id')
     .execute();

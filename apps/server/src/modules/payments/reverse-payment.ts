@@ -2,6 +2,7 @@ import type { Instant } from '@portal/contract';
 import { branchTime } from '../../billing/branch-time';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Trx } from '../../db/types';
+import { lockCounter } from '../branches/lock';
 import { branchOf } from '../branches/queries';
 import { releaseAhead } from '../invoices/pay-ahead';
 import { cancelCredit } from '../ledger/credits';
@@ -26,6 +27,8 @@ export async function reversePayment(
   await voidValidReceipt(trx, now, id, reason);
   await cancelCredit(trx, now, payment, reason);
   await releaseAhead(trx, now, payment);
+  // A statement that is joining this payment to its line holds the same lock.
+  await lockCounter(trx, payment.branchId, 'receipt');
   await freeDeposit(trx, now, id);
   await trx
     .updateTable('payments')

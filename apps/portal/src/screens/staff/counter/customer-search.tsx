@@ -45,7 +45,9 @@ export function CustomerSearch(props: CustomerSearchProps): ReactNode {
   const [enteredEarly, setEnteredEarly] = useState(Boolean(entered));
   const typed = text.replace(/\s+/g, ' ').trim();
   const paused = useSearchText(text);
-  const q = enteredEarly ? typed : paused;
+  // Text that was entered stays the query, even before the pause in typing has run out.
+  const [asked, setAsked] = useState(typed);
+  const q = asked === typed ? typed : paused;
   const list = usePagedRead(
     customersApi.endpoints.customers,
     { q, limit: PAGE },
@@ -71,7 +73,10 @@ export function CustomerSearch(props: CustomerSearchProps): ReactNode {
   function enter(): void {
     if (!typed) onEmptyEnter?.();
     else if (current) choose(matches?.[place]);
-    else setEnteredEarly(true);
+    else {
+      setAsked(typed);
+      setEnteredEarly(true);
+    }
   }
 
   return (
