@@ -1,6 +1,5 @@
 import type { FieldProblems, Problem, ProblemKey, RefusalBody } from '@portal/contract';
 import { CATALOGUES, type Message } from './i18n/catalogue';
-import type { Text } from './i18n/reader';
 
 export type RefusalKind =
   | 'unauthenticated'
@@ -23,13 +22,10 @@ export class Refusal extends Error {
     readonly kind: RefusalKind,
     readonly code: string,
     /** Null when the first field's problem says it all. */
-    readonly text: Message | Text | null,
+    readonly text: Message | null,
     readonly details: Details = {},
   ) {
-    super(
-      (typeof text === 'function' ? text(CATALOGUES.en) : text?.en) ??
-        JSON.stringify(details.fields),
-    );
+    super(text?.(CATALOGUES.en) ?? JSON.stringify(details.fields));
   }
 }
 
@@ -51,7 +47,7 @@ export function found<Row>(row: Row | null | undefined): Row {
   return row;
 }
 
-export function alreadyDecided(text: Message | Text): Refusal {
+export function alreadyDecided(text: Message): Refusal {
   return new Refusal('conflict', 'already_decided', text);
 }
 

@@ -1,4 +1,10 @@
-import { DEFAULT_MIGRATION_TABLE, type Migration, Migrator, sql } from 'kysely';
+import {
+  DEFAULT_MIGRATION_TABLE,
+  type Migration,
+  type MigrationResultSet,
+  Migrator,
+  sql,
+} from 'kysely';
 import { StartError } from '../runtime/start-error';
 import { core } from './migrations/001-core';
 import { cards } from './migrations/002-cards';
@@ -67,6 +73,25 @@ async function refuseBrokenReferences(trx: Trx): Promise<void> {
   if (row) throw new Error(`a row of ${row.table} refers to a record that does not exist`);
 }
 
+const UPGRADE_CACHE_KIB = 256 * 1024;
+
+/**
+ * SQLite changes a constraint by rebuilding its table, which it cannot do while it enforces foreign
+ * keys. That setting is fixed inside a transaction, so they are checked before the commit instead.
+ */
+async function rebuilding<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
+  const set = (pragma: string): Promise<unknown> => sql.raw(`pragma ${pragma}`).execute(db);
+  const [usual] = (await sql<{ cache_size: number }>`pragma cache_size`.execute(db)).rows;
+  await set('foreign_keys = off');
+  await set(`cache_size = -${UPGRADE_CACHE_KIB}`);
+  try {
+    return await work();
+  } finally {
+    await set('foreign_keys = on');
+    await set(`cache_size = ${usual?.cache_size}`);
+  }
+}
+
 /**
  * Applies every pending migration in one transaction. Servers that start together take turns.
  * `beforeUpgrade` runs first when there is data of an earlier version to protect.
@@ -76,8 +101,6 @@ export async function migrate(db: Db, beforeUpgrade?: () => Promise<void>): Prom
   if (pending.length === 0) return;
   if (applied.length > 0) await beforeUpgrade?.();
 
-  // SQLite changes a constraint by rebuilding its table, which it cannot do while it enforces
-  // foreign keys. That setting is fixed inside a transaction, so they are checked before the commit.
   const sqlite = engineOf(db) === 'sqlite';
   const migrations: Record<string, Migration> = {};
   for (const [name, steps] of Object.entries(MIGRATIONS)) {
@@ -89,8 +112,7 @@ export async function migrate(db: Db, beforeUpgrade?: () => Promise<void>): Prom
     };
   }
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  if (sqlite) await sql`pragma foreign_keys = off`.execute(db);
-  const { error } = await migrator.migrateToLatest();
-  if (sqlite) await sql`pragma foreign_keys = on`.execute(db);
+  const run = (): Promise<MigrationResultSet> => migrator.migrateToLatest();
+  const { error } = await (sqlite ? rebuilding(db, run) : run());
   if (error) throw error;
 }

@@ -49,12 +49,7 @@ function word(
   const worded = Object.entries(fields ?? {}).flatMap(([field, problem]) =>
     problem ? [[field, reader.problem(problem)] as const] : [],
   );
-  const message =
-    typeof text === 'function'
-      ? text(reader.words)
-      : text
-        ? reader.say(text)
-        : (worded[0]?.[1] ?? code);
+  const message = text ? text(reader.words) : (worded[0]?.[1] ?? code);
   return { code, message, ...details, ...(fields && { fields: Object.fromEntries(worded) }) };
 }
 

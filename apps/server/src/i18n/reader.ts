@@ -14,9 +14,6 @@ import acceptLanguage from 'accept-language-parser';
 import i18next from 'i18next';
 import { type Catalogue, CATALOGUES } from './catalogue';
 
-/** One message in every language. Spanish is model-translated throughout. */
-export type Text<Value = string> = Record<Language, Value>;
-
 const problems = i18next.createInstance();
 void problems.init({
   initAsync: false,
@@ -39,10 +36,6 @@ export class Reader {
 
   get words(): Catalogue {
     return CATALOGUES[this.language];
-  }
-
-  say<Value>(text: Text<Value>): Value {
-    return text[this.language];
   }
 
   problem({ key, params }: Problem): string {
