@@ -8,16 +8,8 @@ import { Column, Row } from '../../../components/layout';
 import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
 import type { FieldBinding } from '../../../hooks/use-form';
+import { OFFERED } from '../../../theme/offered-colours';
 import { radius, size, space, ThemeContext, themeFor } from '../../../theme/theme';
-
-const OFFERED = {
-  blue: '#1a73e8',
-  teal: '#00796b',
-  green: '#2e7d32',
-  orange: '#c2410c',
-  pink: '#c2185b',
-  purple: '#6a3fc8',
-} as const;
 
 /** A colour's code, some ready ones, and how it will read in each theme. */
 export function ColourField(field: FieldBinding<string>): ReactNode {
