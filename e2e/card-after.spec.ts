@@ -3,13 +3,7 @@ import { hurryStandIn, payByCard } from '../apps/server/test/support/stand-in';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { button, openHome } from './support/home';
-import {
-  approveAndWatch,
-  heading,
-  openCheckout,
-  paymentsOf,
-  shown,
-} from './support/paying';
+import { approveAndWatch, heading, openCheckout, paymentsOf, shown } from './support/paying';
 import { openStaff } from './support/staff';
 
 test('when the reply is lost and the card was charged, the payment opens', async ({

@@ -26,7 +26,11 @@ export default {
   },
   outage: {
     pill: 'Outage',
-    title: { planned: 'Planned work', ongoing: 'Outage in your area', overrun: 'Outage in your area' },
+    title: {
+      planned: 'Planned work',
+      ongoing: 'Outage in your area',
+      overrun: 'Outage in your area',
+    },
     planned: 'Planned work: {{time}}',
     ongoing: 'Expected back: {{time}}',
     overrun: 'Taking longer than expected',

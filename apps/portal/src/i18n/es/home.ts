@@ -29,7 +29,11 @@ export default {
   },
   outage: {
     pill: 'Avería',
-    title: { planned: 'Trabajos programados', ongoing: 'Avería en tu zona', overrun: 'Avería en tu zona' },
+    title: {
+      planned: 'Trabajos programados',
+      ongoing: 'Avería en tu zona',
+      overrun: 'Avería en tu zona',
+    },
     planned: 'Trabajos: {{time}}',
     ongoing: 'Fin previsto: {{time}}',
     overrun: 'Tarda más de lo previsto',

@@ -32,7 +32,11 @@ export function OpenInvoicesCard({ home }: { home: Home }): ReactNode {
         <ListRow
           title={t('moreInvoices', { count: hidden })}
           onPress={() =>
-            navigation.navigate('HistoryTab', { screen: 'History', params: { tab: 'invoices' }, pop: true })
+            navigation.navigate('HistoryTab', {
+              screen: 'History',
+              params: { tab: 'invoices' },
+              pop: true,
+            })
           }
         />
       )}
@@ -50,7 +54,9 @@ export function LastPaymentsCard({ home }: { home: Home }): ReactNode {
       variant="plain"
       label={t('payments.seeAll')}
       style={styles.seeAll}
-      onPress={() => navigation.navigate('HistoryTab', { screen: 'History', params: {}, pop: true })}
+      onPress={() =>
+        navigation.navigate('HistoryTab', { screen: 'History', params: {}, pop: true })
+      }
     />
   );
   return (

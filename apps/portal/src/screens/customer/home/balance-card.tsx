@@ -74,7 +74,11 @@ function DueRows({ home }: { home: Home }): ReactNode {
   );
 }
 
-function PaidUp({ home: { paidThrough, today, balance, nextBillDate } }: { home: Home }): ReactNode {
+function PaidUp({
+  home: { paidThrough, today, balance, nextBillDate },
+}: {
+  home: Home;
+}): ReactNode {
   const { t } = useTranslation('home');
   const format = useFormat();
   const until = paidThrough && paidThrough >= today && format.day(paidThrough, 'long');

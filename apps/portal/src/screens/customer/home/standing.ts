@@ -1,4 +1,12 @@
-import { type Day, daysBetween, type Home, type OutageNews, type PaymentSummary, SCHEDULE, type StatusCause } from '@portal/contract';
+import {
+  type Day,
+  daysBetween,
+  type Home,
+  type OutageNews,
+  type PaymentSummary,
+  SCHEDULE,
+  type StatusCause,
+} from '@portal/contract';
 import type { Tone } from '../../../theme/palette';
 import { onItsWay, remainingOn } from '../amounts';
 

@@ -30,9 +30,7 @@ export function Warnings(): ReactNode {
           tone="warning"
           icon="lock"
           message={t('operations.lockedOut', { name })}
-          onPress={() =>
-            navigation.navigate('CustomersTab', { screen: 'Customers', params: { id }, pop: true })
-          }
+          onPress={() => navigation.push('Customer', { id })}
         />
       ))}
     </>
