@@ -31,7 +31,9 @@ async function submitAndBeCut(page: Page) {
 
 test.beforeEach(async ({ page, debtor }) => {
   await openAs(page, debtor.customer, '/transfer');
+  const uploaded = page.waitForResponse('**/api/proofs');
   await fillTransfer(page);
+  await uploaded;
 });
 
 for (const [cut, when, made] of [
