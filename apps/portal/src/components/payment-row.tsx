@@ -11,6 +11,13 @@ interface PaymentRowProps extends Pick<ListRowProps, 'onPress' | 'action'> {
   note?: string;
 }
 
+const METHOD_ICONS = {
+  card: 'credit-card',
+  terminal: 'credit-card',
+  transfer: 'repeat',
+  cash: 'dollar-sign',
+} as const;
+
 export function PaymentRow({ payment, note, ...row }: PaymentRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -21,7 +28,7 @@ export function PaymentRow({ payment, note, ...row }: PaymentRowProps): ReactNod
   ];
   return (
     <ListRow
-      icon={payment.method === 'card' ? 'credit-card' : 'repeat'}
+      icon={METHOD_ICONS[payment.method]}
       title={format.money(payment.amount, payment)}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={<PaymentPill payment={payment} />}

@@ -9,7 +9,7 @@ import { callBranch } from '../call-branch';
 import type { OutageProps } from './outage-notice';
 
 export default function OutageDialog(props: OutageProps & { onClose: () => void }): ReactNode {
-  const { outage, stage, phone, onClose } = props;
+  const { outage, stage, phone, utcOffsetMinutes, onClose } = props;
   const { t } = useTranslation('home');
   const format = useFormat();
   const call = phone ? (
@@ -24,12 +24,22 @@ export default function OutageDialog(props: OutageProps & { onClose: () => void 
     <Dialog open title={t(`outage.title.${stage}`)} onClose={onClose} footer={call}>
       <Text selectable>{outage.message}</Text>
       <DetailRow label={t('outage.area')} value={outage.sector} />
-      <DetailRow label={t('outage.start')} value={format.dateTime(outage.startsAt)} />
+      <DetailRow
+        label={t('outage.start')}
+        value={format.dateTime(outage.startsAt, utcOffsetMinutes)}
+      />
       <DetailRow
         label={t('outage.end')}
-        value={outage.expectedEnd ? format.dateTime(outage.expectedEnd) : t('outage.noEnd')}
+        value={
+          outage.expectedEnd
+            ? format.dateTime(outage.expectedEnd, utcOffsetMinutes)
+            : t('outage.noEnd')
+        }
       />
-      <DetailRow label={t('outage.updated')} value={format.dateTime(outage.updatedAt)} />
+      <DetailRow
+        label={t('outage.updated')}
+        value={format.dateTime(outage.updatedAt, utcOffsetMinutes)}
+      />
     </Dialog>
   );
 }

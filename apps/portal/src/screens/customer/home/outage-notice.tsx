@@ -18,6 +18,8 @@ export interface OutageProps {
   outage: OutageNews;
   stage: OutageStage;
   phone: string | null;
+  /** Times read on the branch's clock, as they do in the outage's notice. */
+  utcOffsetMinutes: number;
 }
 
 /** An outage in a few lines, which opens the whole of it. `brief` leaves the message one line. */
@@ -38,7 +40,9 @@ export function OutageNotice({ brief, ...props }: OutageProps & { brief: boolean
       >
         <Column grow gap={0}>
           <Text variant="label" tone={tone}>
-            {time ? t(`outage.${stage}`, { time: format.dateTime(time) }) : t('outage.noEnd')}
+            {time
+              ? t(`outage.${stage}`, { time: format.dateTime(time, props.utcOffsetMinutes) })
+              : t('outage.noEnd')}
           </Text>
           <Text variant="detail" tone={tone} numberOfLines={brief ? 1 : 2}>
             {outage.message}

@@ -63,7 +63,13 @@ export function ServiceCard({ home, fetchedAt, spacing }: ServiceCardProps): Rea
   return (
     <Card title={t('service.title')} action={pill} spacing={spacing}>
       {!active && <WhyOff home={home} status={serviceStatus} />}
-      {outage && stage && <OutageNotice {...{ outage, stage, phone }} brief={tight && !active} />}
+      {outage && stage && (
+        <OutageNotice
+          utcOffsetMinutes={home.utcOffsetMinutes}
+          {...{ outage, stage, phone }}
+          brief={tight && !active}
+        />
+      )}
       {tight && (outage || comingOf(home)) ? (
         <DetailRow label={planText} value={t('service.perMonth', { price })} />
       ) : (

@@ -15,10 +15,10 @@ import { useIsOwner } from '../admin/owner-only';
 import type { StaffScreenProps } from '../routes';
 
 const TILES = [
-  { screen: 'CreditMany', icon: 'gift', label: 'credits:many.title', owners: false },
   { screen: 'Report', icon: 'bar-chart-2', label: 'report.title', owners: false },
   { screen: 'Plans', icon: 'wifi', label: 'plans.title', owners: false },
   { screen: 'Statements', icon: 'file-text', label: 'more.statements', owners: false },
+  { screen: 'CreditMany', icon: 'gift', label: 'credits:many.title', owners: false },
   { screen: 'Import', icon: 'upload', label: 'more.import', owners: false },
   { screen: 'CardAlerts', icon: 'credit-card', label: 'alerts.title', owners: false },
   { screen: 'Branches', icon: 'map-pin', label: 'branches.title', owners: true },
