@@ -70,6 +70,7 @@ test("a copy in another branch is flagged, with nothing of that branch's custome
     status: null,
     label: null,
     createdAt: null,
+    createdOn: null,
   };
   expect(await flagsOn((await portal.addAdmin([south])).api, copy)).toEqual([
     { kind: 'same_photo_elsewhere', ...untold },
