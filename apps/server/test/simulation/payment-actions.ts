@@ -182,6 +182,16 @@ export const PAYMENT_ACTIONS = {
     },
   ],
 
+  splitDeposit: [
+    2,
+    async world => {
+      const calls = await deposit(world, 'For two accounts', world.between(2, 4000));
+      const line = world.pick(await calls.unclaimed());
+      const split = line && { parts: partsOf(world, line.remaining), separate: true };
+      return split && attempt(await world.owner.post(`/deposits/${line.id}/split`, split));
+    },
+  ],
+
   finishCard: [
     6,
     async world => {
