@@ -11,17 +11,17 @@ import { verifyLoad } from './support/verify-load';
 interface Records {
   balances: Map<string, number>;
   /** The amount, receipt and photo of each approved payment. */
-  approved: Map<string, string>;
+  approved: Map<string, Pick<PaymentDetail, 'amount' | 'receipt'> & { photo: string | null }>;
 }
 
 async function readRecords(url: string): Promise<Records> {
   const owner = await signInOwner(url);
-  const approved = new Map<string, string>();
+  const approved: Records['approved'] = new Map();
   for (const { id, status, receiptPhotoKey } of await everyItem<Payment>(owner, '/payments')) {
     if (status !== 'approved') continue;
     const { amount, receipt }: PaymentDetail = await owner.read(`/payments/${id}`);
     const photo = receiptPhotoKey && sha256(await owner.read(`/payments/${id}/photo`));
-    approved.set(id, JSON.stringify({ amount, receipt, photo }));
+    approved.set(id, { amount, receipt, photo });
   }
   const customers = await everyItem<Customer>(owner, '/customers');
   return { approved, balances: new Map(customers.map(({ id, balance }) => [id, balance])) };
@@ -69,7 +69,12 @@ export async function backup({ cli, short }: Options): Promise<string> {
   for (const { folder, approvedBefore } of backups) {
     const { approved } = await restoreAndRead(emptyServer(), folder);
     for (const id of approvedBefore) assert(approved.has(id), `Payment ${id} is not in the backup`);
-    for (const [id, facts] of approved) assert.equal(facts, final.approved.get(id));
+    for (const [id, facts] of approved) {
+      const last = final.approved.get(id);
+      // A payment may have been reversed since, which voids its receipt and changes nothing else.
+      const since = facts.receipt?.voided ? {} : { voided: false, voidReason: null };
+      assert.deepEqual(facts, { ...last, receipt: { ...last?.receipt, ...since } });
+    }
   }
   await server.stop();
   await server.command('check');
