@@ -79,7 +79,7 @@ export async function rememberPhoto(ctx: Context, customerId: string, proof: Pro
  */
 export function kinOf(photoHash: Expression<string | null>): RawBuilder<string> {
   return sql`(
-    select ${photoHash}
+    select ${photoHash} as "photoHash"
     union select other."photoHash" from photo_prints own
       join photo_prints other on other.family = own.family
       where own."photoHash" = ${photoHash}

@@ -42,14 +42,10 @@ async function withReusedPhoto(db: Db, ids: string[]): Promise<Set<string>> {
     .selectFrom('payments as claim')
     .select('claim.id')
     .where('claim.id', 'in', ids)
-    .where(eb =>
-      eb.exists(
-        eb
-          .selectFrom('payments')
-          .select('payments.id')
-          .where('payments.photoHash', 'in', kinOf(eb.ref('claim.photoHash')))
-          .whereRef('payments.id', '<>', 'claim.id'),
-      ),
+    // From the kin to their payments. Asked the other way round, PostgreSQL reads every payment.
+    .where(
+      sql<boolean>`exists (select 1 from ${kinOf(sql.ref('claim.photoHash'))} kin
+      join payments on payments."photoHash" = kin."photoHash" where payments.id <> claim.id)`,
     )
     .execute();
   return new Set(rows.map(row => row.id));
