@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { hash as digest, randomBytes, randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { CODE_ALPHABET } from '@portal/contract';
 import pLimit from 'p-limit';
@@ -44,7 +44,7 @@ export async function secretMatches(
 }
 
 export function sha256(data: string | Buffer): string {
-  return createHash('sha256').update(data).digest('hex');
+  return digest('sha256', data);
 }
 
 export function randomToken(): string {

@@ -18,6 +18,7 @@ import { operations } from './migrations/009-operations';
 import { proofs } from './migrations/010-proofs';
 import { cardKinds } from './migrations/011-card-kinds';
 import { branding } from './migrations/012-branding';
+import { history } from './migrations/013-history';
 import { engineOf } from './snapshot';
 import { forEngine, type Step } from './steps';
 import type { Db, Trx } from './types';
@@ -36,6 +37,7 @@ export const MIGRATIONS: Record<string, Step[]> = {
   '010-proofs': proofs,
   '011-card-kinds': cardKinds,
   '012-branding': branding,
+  '013-history': history,
 };
 
 /** Refuses data that a later version has written, which this one could misread or damage. */

@@ -1,5 +1,12 @@
 import Database from 'better-sqlite3';
-import { type Dialect, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import {
+  type Dialect,
+  type LimitNode,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  ValueNode,
+} from 'kysely';
 import { SharedFileDriver } from './sqlite-driver';
 
 /** SQLite can roll back schema changes, though Kysely's adapter says that it cannot. */
@@ -7,6 +14,23 @@ class TransactionalAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
   }
+}
+
+/** SQLite plans for the value of a bare `limit ?`, and so compiles its statement again at every run. */
+class PlanOnceCompiler extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode): void {
+    super.visitLimit(node);
+    if (ValueNode.is(node.limit) && !node.limit.immediate) this.append(' + 0');
+  }
+}
+
+/**
+ * From 2 to 8 MB. The system's own cache holds the file too, and shares it between processes, so
+ * this one needs room only for the top of each index and for one transaction's pages.
+ */
+function cachedPages(database: Database.Database): number {
+  const pages = Number(database.pragma('page_count', { simple: true }));
+  return Math.min(2000, Math.max(500, Math.round(pages / 64)));
 }
 
 export function sqliteDialect(file: string): Dialect {
@@ -17,12 +41,11 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma('foreign_keys = ON');
   // Otherwise each insert of many rows writes its undo log to a temporary file.
   database.pragma('temp_store = MEMORY');
-  // The system's own cache holds the file too, and shares it between processes.
-  database.pragma('cache_size = -2000');
+  database.pragma(`cache_size = ${cachedPages(database)}`);
   return {
     createDriver: () => new SharedFileDriver(database),
     createAdapter: () => new TransactionalAdapter(),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createQueryCompiler: () => new PlanOnceCompiler(),
     createIntrospector: db => new SqliteIntrospector(db),
   };
 }

@@ -63,22 +63,23 @@ export function mount(app: FastifyInstance, ctx: Context, tag: string, route: Ro
       if (ctx.sandbox) await syncClock(ctx);
       request.caller = await authenticate(ctx, route.access, request.headers.authorization);
     },
-    handler(request, reply) {
+    async handler(request, reply) {
       reply.header('cache-control', 'no-store');
       if (typeof returns === 'string')
         reply.type(returns.startsWith('text/') ? `${returns}; charset=utf-8` : returns);
-      return answer({
+      const answered = await answer({
         ctx,
         caller: request.caller,
         params: checkedParams(route, request),
         query: route.query && checked(route.query, withoutEmpty(request.query)),
         body: checked(route.body, request.body ?? {}),
-        get reader() {
-          return new Reader(request.headers['accept-language']);
-        },
+        reader: new Reader(request.headers['accept-language']),
         request,
         reply,
       });
+      if (typeof answered === 'string' && typeof returns !== 'string')
+        reply.type('application/json; charset=utf-8');
+      return answered;
     },
   });
 }

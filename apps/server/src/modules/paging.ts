@@ -1,5 +1,6 @@
 import { hasHiddenCharacters, type Page, type PageQuery } from '@portal/contract';
 import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Json } from '../db/json-rows';
 import { invalid } from '../refusal';
 
 interface Order<Row> {
@@ -45,6 +46,10 @@ export function pageFrom<Row extends { id: string }, Item>(
     items: rows.slice(0, limit).map(present),
     nextCursor: last ? Buffer.from(last.id + String(last[by])).toString('base64url') : null,
   };
+}
+
+export function pageAsJson<Item>({ items, nextCursor }: Page<Json<Item>>): Json<Page<Item>> {
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
 
 export async function fetchPage<

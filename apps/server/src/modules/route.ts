@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import type { z } from 'zod';
+import type { Json } from '../db/json-rows';
 import type { Reader } from '../i18n/reader';
 import type { Context } from '../runtime/context';
 import type { Caller, CustomerCaller, StaffCaller } from './caller';
@@ -69,7 +70,8 @@ export interface Route<
    * `repeat` runs it at every try, and `resume` runs it in full until one try has answered.
    */
   retry?: 'repeat' | 'resume';
-  handle(call: Call<Who, Params, Query, Body>): Promise<NoInfer<Reply>>;
+  /** JSON text is sent as it is, so it must hold only the fields of `returns`. */
+  handle(call: Call<Who, Params, Query, Body>): Promise<NoInfer<Reply | Json<Reply>>>;
   /** Answers a retry when the reply holds a PIN or key, which `first` lacks: it is never stored. */
   reissue?(call: Call<Who, Params, Query, Body>, first: NoInfer<Reply>): Promise<NoInfer<Reply>>;
 }

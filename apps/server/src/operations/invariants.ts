@@ -99,8 +99,9 @@ const strayAllocations = `
 const validReceipts = `
   with figures as (
     select p.id, coalesce(r.total, 0) as held, case when ${COUNTS} then 1 else 0 end as due
-    from payments p left join (select "paymentId" as id, count(*) as total
-      from receipts where "voidedAt" is null group by "paymentId") r on r.id = p.id)
+    from payments p left join (select "paymentId" as id, "payerId", count(*) as total
+      from receipts where "voidedAt" is null group by "payerId", "paymentId") r
+      on r.id = p.id and r."payerId" = p."customerId")
   select ${PAYMENT} || 'it has ' || held || ' valid receipts, but should have ' || due as problem
   from figures p where held <> due`;
 

@@ -26,3 +26,18 @@ test('books of the first release give every balance, record and document as they
     expect.soft(figuresIn(text), path).toEqual(expect.arrayContaining(figuresIn(before)));
   }
 });
+
+test('History names the valid receipt of each payment of the first release', async () => {
+  const settings = await useSettings();
+  await storeInFirstFormat(settings);
+  const { owner, ctx } = await useServer(settings);
+  const valid = await ctx.db
+    .selectFrom('receipts')
+    .select(['paymentId as id', 'id as receiptId'])
+    .where('voidedAt', 'is', null)
+    .execute();
+  const { items } = await owner.read('/payments?limit=200');
+  const listed = items.flatMap(({ id, receiptId }) => (receiptId ? [{ id, receiptId }] : []));
+  expect(listed.length).toBeGreaterThan(0);
+  expect(new Set(listed)).toEqual(new Set(valid));
+});

@@ -49,12 +49,9 @@ export const paymentSchema = paymentSummarySchema.extend({
   /** In a customer's own list: the charges on the valid receipt. */
   paidFor: z
     .array(
-      invoiceSummarySchema.pick({
-        kind: true,
-        description: true,
-        periodStart: true,
-        periodEnd: true,
-      }),
+      invoiceSummarySchema
+        .pick({ number: true, kind: true, description: true, periodStart: true, periodEnd: true })
+        .extend({ appliedAmount: z.int() }),
     )
     .optional(),
   /** For staff. */

@@ -61,6 +61,8 @@ export interface PaymentEventRow {
 export interface ReceiptRow {
   id: string;
   paymentId: string;
+  /** The payment's customer. */
+  payerId: string;
   branchId: string;
   sequence: number;
   number: string;

@@ -15,15 +15,11 @@ import { PAYMENT_SUMMARY, UNSETTLED } from '../payments/queries';
 
 const RECENT_PAYMENTS = 3;
 
-/** The paid invoice that reaches furthest, with no unpaid or unbilled day of service before it. */
-const LAST_PAID = sql<SqlBool>`paid.id = (
-  select id from invoices i
-  where i."customerId" = customers.id and i."periodEnd" is not null and i.status = 'paid'
-    and i."periodStart" < coalesce(i."creditedFrom", '9999')
-    and i."periodStart" < coalesce(customers."nextBillDate", '9999')
-    and not exists (select 1 from invoices o where o."customerId" = customers.id
-      and o.status = 'open' and o."periodStart" <= i."periodStart")
-  order by i."periodEnd" desc, i."periodStart" desc limit 1)`;
+/** With no unpaid or unbilled day of service before it. */
+const PAID_IN_TURN = sql<SqlBool>`paid."periodStart" < coalesce(paid."creditedFrom", '9999')
+  and paid."periodStart" < coalesce(customers."nextBillDate", '9999')
+  and not exists (select 1 from invoices o where o."customerId" = customers.id
+    and o.status = 'open' and o."periodStart" <= paid."periodStart")`;
 
 /** One statement: one round trip, and figures that agree while a payment is being approved. */
 const standing = prepared((db, { customerId }: { customerId: string }) => {
@@ -40,6 +36,16 @@ const standing = prepared((db, { customerId }: { customerId: string }) => {
     .where('status', '=', literal('open'))
     .orderBy('dueDate')
     .orderBy('id');
+  const lastPaid = db
+    .selectFrom('invoices as paid')
+    .select(['periodEnd', 'creditedFrom'])
+    .where('customerId', '=', customerId)
+    .where('periodEnd', 'is not', null)
+    .where('status', '=', literal('paid'))
+    .where(PAID_IN_TURN)
+    .orderBy('periodEnd', 'desc')
+    .orderBy('periodStart', 'desc')
+    .limit(literal(1));
   const outages = db
     .selectFrom('outages')
     .select(['id', 'sector', 'message', 'startsAt', 'expectedEnd', 'updatedAt'])
@@ -49,7 +55,6 @@ const standing = prepared((db, { customerId }: { customerId: string }) => {
     .selectFrom('customers')
     .innerJoin('branches', 'branches.id', 'customers.branchId')
     .innerJoin('plans', 'plans.id', 'customers.planId')
-    .leftJoin('invoices as paid', join => join.on(LAST_PAID))
     .select(['customers.name', 'code', 'remindersOn', 'customers.sector'])
     .select(['serviceStatus', 'statusSince', 'statusCause'])
     .select(['balance', 'oldestDueDate', 'nextBillDate', 'dueDay'])
@@ -57,9 +62,9 @@ const standing = prepared((db, { customerId }: { customerId: string }) => {
     .select(['branches.name as branchName', 'branches.phone'])
     .select(['bankName', 'bankAccount', 'bankHolder'])
     .select(['branches.currency', 'branches.currencyDigits', 'timezone', 'cardEnabled'])
-    .select(['paid.periodEnd', 'paid.creditedFrom'])
     .select([
       jsonRows(db, invoices).as('invoices'),
+      jsonRows(db, lastPaid).as('lastPaid'),
       jsonRows(db, payments.select('reviewedAt').limit(literal(RECENT_PAYMENTS))).as('recent'),
       jsonRows(db, payments.where(UNSETTLED)).as('unsettled'),
       jsonRows(db, outages).as('outages'),
@@ -75,6 +80,7 @@ export async function readHome({ db, clock, cards }: Context, customerId: string
   const due = nextDueDate(row);
   const { phone, bankName, bankAccount, bankHolder } = row;
   const openInvoices = parseRows(row.invoices);
+  const [paid] = parseRows(row.lastPaid);
   const outages = parseRows(row.outages).filter(outage => reaches(outage, row.sector));
   return {
     customer: {
@@ -98,7 +104,7 @@ export async function readHome({ db, clock, cards }: Context, customerId: string
     currencyDigits: row.currencyDigits,
     balance: row.balance,
     arrears: arrearsOn(today, openInvoices),
-    paidThrough: row.creditedFrom ? addDays(row.creditedFrom, -1) : row.periodEnd,
+    paidThrough: paid?.creditedFrom ? addDays(paid.creditedFrom, -1) : (paid?.periodEnd ?? null),
     dueDay: row.dueDay,
     nextBillDate: row.nextBillDate,
     nextDueDate: due,

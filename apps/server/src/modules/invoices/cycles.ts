@@ -1,6 +1,7 @@
 import type { Instant } from '@portal/contract';
 import { advance, type Charge, type Cycle, type Period } from '../../billing/cycle';
 import { standingPeriod } from '../../billing/unused-days';
+import { literal } from '../../db/literal';
 import type { CustomerRow } from '../../db/tables/customers';
 import type { Db, Trx } from '../../db/types';
 import { found } from '../../refusal';
@@ -41,7 +42,7 @@ export async function loadCycles(db: Db, customers: Billable[]): Promise<Custome
     .select(['customerId', 'periodStart', 'periodEnd', 'creditedFrom'])
     .where('customerId', 'in', ids)
     .where('periodEnd', '>=', earliest)
-    .where('voidedAt', 'is', null)
+    .where('status', '<>', literal('void'))
     .$narrowType<Period>()
     .execute();
   const waived = await db

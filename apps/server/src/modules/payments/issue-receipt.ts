@@ -44,6 +44,7 @@ export async function issueReceipt(
     .values({
       id: newId(),
       paymentId: payment.id,
+      payerId: payment.customerId,
       branchId: branch.id,
       sequence,
       number: documentNumber(branch, 'receipt', sequence),
