@@ -130,3 +130,18 @@ test('the reader starts again after a crash, and leaves when idle', async () => 
   expect(pid).not.toBe(process.pid);
   await expect.poll(() => isRunning(pid)).toBe(false);
 });
+
+test('a reader that was woken takes the next picture, and leaves if none comes', async () => {
+  const reader = new PictureReader({ waiting: 1, readingMs: 60_000, idleMs: 50 });
+  onTestFinished(() => reader.stop());
+  const photo = await samplePhoto();
+  reader.wake();
+  const woken = reader.pid!;
+  const reading = reader.read(photo);
+  reader.wake();
+  expect([await reading, reader.pid]).toEqual([[], woken]);
+  reader.stop();
+  reader.wake();
+  const unused = reader.pid!;
+  await expect.poll(() => isRunning(unused)).toBe(false);
+});

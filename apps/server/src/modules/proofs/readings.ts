@@ -13,6 +13,8 @@ import { type Fields, readFields } from './reader/read-fields';
 
 const reader = new PictureReader();
 
+export const expectPicture = (): void => reader.wake();
+
 /** No receipt is legible in fewer pixels, or has its text on a ground this even. */
 const LEAST_SIDE = 150;
 const LEAST_SPREAD = 1;

@@ -15,6 +15,7 @@ import { spendTurn } from './limit';
 import { takeProof } from './proof';
 import { readProof } from './read-proof';
 import { PHOTO_PARTS, readPhotoUpload } from './read-upload';
+import { expectPicture } from './readings';
 
 export const proofRoutes: Route[] = [
   route({
@@ -26,6 +27,7 @@ export const proofRoutes: Route[] = [
     returns: heldProofSchema,
     async handle({ ctx, caller, request }) {
       await spendTurn(ctx, caller, 'upload');
+      expectPicture();
       const { photo } = await readPhotoUpload(request);
       const proof = await takeProof(ctx, caller.id, { photo });
       if (!proof) throw invalid('photo', 'photoRequired');

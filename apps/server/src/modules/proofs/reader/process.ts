@@ -40,9 +40,21 @@ export class PictureReader {
     return this.inTurn(() => this.ask(jpeg)).finally(() => this.underWay--);
   }
 
+  /** Starts the process, which takes about half as long as a reading, for a picture on its way. */
+  wake(): void {
+    if (this.underWay > 0) return;
+    this.child ??= this.start();
+    this.stopWhenIdle();
+  }
+
   stop(): void {
     this.child?.kill('SIGKILL');
     this.child = undefined;
+  }
+
+  private stopWhenIdle(): void {
+    clearTimeout(this.idle);
+    this.idle = setTimeout(() => this.stop(), this.limits.idleMs).unref();
   }
 
   private start(): ChildProcess {
@@ -78,7 +90,7 @@ export class PictureReader {
     } finally {
       clearTimeout(timer);
       child.off('exit', giveUp);
-      this.idle = setTimeout(() => this.stop(), this.limits.idleMs).unref();
+      this.stopWhenIdle();
     }
   }
 }
