@@ -39,3 +39,11 @@ export function jsonObject<Value>(
 export function nested(db: Db, text: RawBuilder<unknown>): RawBuilder<unknown> {
   return engineOf(db) === 'postgres' ? sql`cast(${text} as json)` : sql`json(${text})`;
 }
+
+/** A subquery of these texts, as one parameter however many there are. */
+export function eachOf(db: Db, texts: Iterable<string>): RawBuilder<string> {
+  const json = JSON.stringify([...texts]);
+  return engineOf(db) === 'postgres'
+    ? sql`(select json_array_elements_text(cast(${json} as json)))`
+    : sql`(select value from json_each(${json}))`;
+}

@@ -102,3 +102,26 @@ test('a batch credits a sector or writes off small debts, once however often it 
   expect(await balances()).toEqual([2500, 0, 51]);
   expect(await checkBooks(portal.ctx.db)).toEqual([]);
 });
+
+test('undoing a batch leaves credit that was refunded, and takes back the rest once', async () => {
+  const portal = await usePortal();
+  const { owner } = portal;
+  const branch = await portal.addBranch();
+  const customers = await Promise.all([1, 2, 3].map(() => portal.addCustomer(branch)));
+  await portal.addInvoice(customers[0]);
+  const batchId = randomUUID();
+  const batch = { branchId: branch.id, kind: 'each', amount: 300, batchId, reason };
+  ok(await owner.post('/credit-batches', batch));
+  ok(await owner.post('/refunds', { customerId: customers[1].id, amount: 100, reason }));
+
+  const left = ok(await owner.post(`/credit-batches/${batchId}/cancel`, { reason }));
+  expect(left).toMatchObject({ customers: 1, total: 300 });
+  const homes = await Promise.all(customers.map(({ api }) => api.read('/home')));
+  expect(homes.map(home => home.balance)).toEqual([2500, -200, 0]);
+  const { items } = await owner.read('/audit?each=true');
+  const undone = items.filter(({ action }) => action === 'credit.cancel');
+  expect(undone.map(({ entityId }) => entityId).sort()).toEqual(
+    [customers[0].id, customers[2].id].sort(),
+  );
+  expect(await checkBooks(portal.ctx.db)).toEqual([]);
+});

@@ -17,6 +17,10 @@ export const history: Step[] = [
   `DROP INDEX invoices_open`,
   `CREATE INDEX invoices_open ON invoices (customerId, status, dueDate, id, remaining, periodStart, branchId)
     WHERE status = 'open'`,
+  // A bank line finds the transfers that it may name, with no scan of the month's.
+  `CREATE INDEX payments_bare_reference
+    ON payments ((replace(replace(replace(referenceKey, '-', ''), '/', ''), '.', '')), transferDate)
+    WHERE referenceKey IS NOT NULL`,
   {
     sqlite: [
       `CREATE INDEX receipts_history ON receipts (payerId, paymentId, id, lines, voidedAt)

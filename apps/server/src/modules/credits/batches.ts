@@ -1,22 +1,20 @@
 import type { CreditBatch, CreditBatchQuery, creditBatchRequest } from '@portal/contract';
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { z } from 'zod';
 import { newId } from '../../db/ids';
 import { transact } from '../../db/transact';
-import type { Db } from '../../db/types';
+import type { Db, Tables } from '../../db/types';
 import { fold } from '../../fold';
 import { found, Refusal } from '../../refusal';
 import type { Context } from '../../runtime/context';
 import { slicesOf } from '../../runtime/pace';
-import { audit, auditAsOne } from '../audit/record';
+import { auditAsOne } from '../audit/record';
 import { findBranch } from '../branches/queries';
 import { inScope, type Scope, type StaffCaller } from '../caller';
-import { lockCustomer } from '../customers/lock';
-import { addCredit } from '../ledger/credits';
-import { announce } from './announce';
-import { takeBackCredit } from './give-credit';
+import { lockCustomers } from '../customers/lock';
+import { giveCredits, takeBackCredits } from './give-credit';
 
-const PER_TRANSACTION = 50;
+const PER_TRANSACTION = 100;
 
 /** Who is still to be credited, and with how much. */
 async function recipients(
@@ -81,34 +79,17 @@ export async function giveToMany(
   request: z.output<typeof creditBatchRequest>,
 ): Promise<CreditBatch> {
   const { branchId, batchId, reason } = request;
-  const { currency, currencyDigits } = await findBranch(db, staff.scope, branchId);
+  await findBranch(db, staff.scope, branchId);
   const ids = (await recipients(db, request)).map(row => row.customerId);
   const bulkId = newId();
   for await (const among of slicesOf(ids, PER_TRANSACTION)) {
     await transact(db, async trx => {
-      const now = clock.now();
       auditAsOne(trx, bulkId);
-      for (const id of among) await lockCustomer(trx, id, 'all');
+      await lockCustomers(trx, among, 'all');
       // Asked again under the locks, since someone may have paid or moved meanwhile.
-      const credits = await recipients(trx, request, among);
-      for (const credit of credits) {
-        const given = { ...credit, branchId, batchId, reason, createdBy: staff.id };
-        const creditId = await addCredit(trx, now, { ...given, source: 'given' });
-        const after = { creditId, amount: credit.amount, currency, currencyDigits };
-        await audit(trx, now, {
-          actorId: staff.id,
-          action: 'credit.give',
-          entityId: credit.customerId,
-          after,
-          reason,
-        });
-      }
-      await announce(
-        trx,
-        now,
-        'credit',
-        credits.map(credit => ({ ...credit, currency, currencyDigits })),
-      );
+      const still = await recipients(trx, request, among);
+      const gifts = still.map(gift => ({ ...gift, branchId, batchId }));
+      await giveCredits(trx, clock.now(), staff, gifts, reason);
     });
   }
   return batchTotals(db, staff.scope, branchId, batchId);
@@ -121,26 +102,41 @@ export async function takeBackBatch(
   batchId: string,
   reason: string,
 ): Promise<CreditBatch> {
-  const credits = await db
-    .selectFrom('credits')
-    .select(['id', 'branchId', 'cancelledAt'])
-    .where('batchId', '=', batchId)
-    .where(inScope(staff.scope, 'branchId'))
+  const inBatch = (from: Db): SelectQueryBuilder<Tables, 'credits', object> =>
+    from
+      .selectFrom('credits')
+      .where('batchId', '=', batchId)
+      .where(inScope(staff.scope, 'branchId'));
+  const credits = await inBatch(db)
+    .select(['customerId', 'branchId', 'cancelledAt'])
+    .orderBy('customerId')
     .execute();
   const { branchId } = found(credits[0]);
   const bulkId = newId();
-  for await (const some of slicesOf(
-    credits.filter(credit => !credit.cancelledAt),
-    PER_TRANSACTION,
-  )) {
-    for (const { id } of some) {
-      await transact(db, trx => {
+
+  async function takeBack(customerIds: string[]): Promise<void> {
+    try {
+      await transact(db, async trx => {
         auditAsOne(trx, bulkId);
-        return takeBackCredit(trx, clock.now(), staff, id, reason);
-      }).catch((error: unknown) => {
-        if (!(error instanceof Refusal)) throw error;
+        const locked = new Set(
+          (await lockCustomers(trx, customerIds, staff.scope)).map(row => row.id),
+        );
+        const standing = await inBatch(trx)
+          .selectAll()
+          .where('customerId', 'in', customerIds)
+          .where('cancelledAt', 'is', null)
+          .execute();
+        const own = standing.filter(({ customerId }) => locked.has(customerId));
+        await takeBackCredits(trx, clock.now(), staff, own, reason);
       });
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      // One refusal undid the transaction, so the others are taken back without it.
+      if (customerIds.length > 1) for (const id of customerIds) await takeBack([id]);
     }
   }
+
+  const customerIds = credits.filter(credit => !credit.cancelledAt).map(row => row.customerId);
+  for await (const some of slicesOf(customerIds, PER_TRANSACTION)) await takeBack(some);
   return batchTotals(db, staff.scope, branchId, batchId);
 }

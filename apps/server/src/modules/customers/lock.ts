@@ -4,16 +4,19 @@ import { found } from '../../refusal';
 import { inScope, type Scope } from '../caller';
 
 /**
- * Opens every money transaction. The update changes nothing, but holds the customer's row until
+ * Opens every money transaction. The update changes nothing, but holds the customers' rows until
  * the commit, so that two actions on one customer take turns. Read their other records after it.
  */
-export async function lockCustomer(trx: Trx, id: string, scope: Scope): Promise<CustomerRow> {
-  const customer = await trx
+export function lockCustomers(trx: Trx, ids: string[], scope: Scope): Promise<CustomerRow[]> {
+  return trx
     .updateTable('customers')
     .set(eb => ({ remindersOn: eb.ref('remindersOn') }))
-    .where('id', '=', id)
+    .where('id', 'in', ids)
     .where(inScope(scope, 'branchId'))
     .returningAll()
-    .executeTakeFirst();
-  return found(customer);
+    .execute();
+}
+
+export async function lockCustomer(trx: Trx, id: string, scope: Scope): Promise<CustomerRow> {
+  return found((await lockCustomers(trx, [id], scope))[0]);
 }

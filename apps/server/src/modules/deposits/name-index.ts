@@ -51,7 +51,10 @@ export class NameIndex<Person extends { name: string }> {
     }
     let best: NameMatch<Person>[] = [];
     let most = 1;
+    const last = line.at(-1) ?? '';
+    const mayBeThere = (word: string): boolean => line.includes(word) || word.startsWith(last);
     for (const { person, words } of entries) {
+      if (words.filter(mayBeThere).length < most) continue;
       const count = this.wordsFound(words, line);
       if (count > most) [best, most] = [[], count];
       if (count === most) best.push({ person, whole: count === words.length });

@@ -1,12 +1,13 @@
-import type { Instant } from '@portal/contract';
+import type { Currency, Instant } from '@portal/contract';
 import { newId } from '../../db/ids';
+import { insertMany } from '../../db/insert-many';
 import type { CreditRow } from '../../db/tables/ledger';
 import type { Trx } from '../../db/types';
-import { Refusal } from '../../refusal';
+import { found, Refusal } from '../../refusal';
 import { cancellation, entryStamp } from './entry';
 import { undoAllocations } from './move-money';
 import { draw, undoDraws } from './refunds';
-import { settle } from './settle';
+import { settle, settleAll } from './settle';
 
 export type CreditDraft = Pick<CreditRow, 'customerId' | 'branchId' | 'source' | 'amount'> &
   Partial<
@@ -16,6 +17,20 @@ export type CreditDraft = Pick<CreditRow, 'customerId' | 'branchId' | 'source' |
     >
   >;
 
+type Stored = CreditDraft & Currency & Pick<CreditRow, 'id'>;
+
+async function store(trx: Trx, now: Instant, drafts: CreditDraft[]): Promise<Stored[]> {
+  const stamp = await entryStamp(trx, now, found(drafts[0]));
+  const rows = drafts.map(draft => ({
+    id: draft.paymentId ?? newId(),
+    ...draft,
+    ...stamp,
+    unspent: draft.amount,
+  }));
+  await insertMany(trx, 'credits', rows);
+  return rows;
+}
+
 /** Credits a locked customer, and spends it on their invoices, `chosenInvoiceIds` first. */
 export async function addCredit(
   trx: Trx,
@@ -23,15 +38,20 @@ export async function addCredit(
   draft: CreditDraft,
   chosenInvoiceIds: string[] = [],
 ): Promise<CreditRow['id']> {
-  const id = draft.paymentId ?? newId();
-  const stamp = await entryStamp(trx, now, draft);
-  await trx
-    .insertInto('credits')
-    .values({ id, ...draft, ...stamp, unspent: draft.amount })
-    .execute();
+  const [credit] = await store(trx, now, [draft]);
   await settle(trx, now, draft.customerId, chosenInvoiceIds);
-  return id;
+  return found(credit).id;
 }
+
+/** Credits many locked customers of one branch, and spends it on their invoices. */
+export async function addCredits(trx: Trx, now: Instant, drafts: CreditDraft[]): Promise<Stored[]> {
+  if (drafts.length === 0) return [];
+  const credits = await store(trx, now, drafts);
+  await settleAll(trx, now, drafts);
+  return credits;
+}
+
+type Withdrawn = Pick<CreditRow, 'id' | 'customerId' | 'branchId'>;
 
 /**
  * Takes a credit back, spent or not. What was refunded from it comes out of the customer's other
@@ -40,7 +60,7 @@ export async function addCredit(
 export async function withdrawCredit(
   trx: Trx,
   now: Instant,
-  credit: Pick<CreditRow, 'id' | 'customerId' | 'branchId'>,
+  credit: Withdrawn,
   reason: string | null,
 ): Promise<void> {
   await undoAllocations(trx, now, 'creditId', credit.id);
@@ -56,9 +76,14 @@ export async function withdrawCredit(
   }
 }
 
-/** Takes back a locked customer's credit. The invoices that it paid reopen. */
-export async function cancelCredit(...call: Parameters<typeof withdrawCredit>): Promise<void> {
-  const [trx, now, { customerId }] = call;
-  await withdrawCredit(...call);
-  await settle(trx, now, customerId);
+/** Takes back locked customers' credits. The invoices that they paid reopen. */
+export async function cancelCredits(
+  trx: Trx,
+  now: Instant,
+  credits: Withdrawn[],
+  reason: string | null,
+): Promise<void> {
+  if (credits.length === 0) return;
+  for (const credit of credits) await withdrawCredit(trx, now, credit, reason);
+  await settleAll(trx, now, credits);
 }

@@ -1,13 +1,12 @@
 import type { Instant } from '@portal/contract';
 import type { Insertable } from 'kysely';
 import { insertMany } from '../../db/insert-many';
-import { literal } from '../../db/literal';
 import type { InvoiceRow } from '../../db/tables/invoices';
 import type { Trx } from '../../db/types';
 import { withdrawCredit } from './credits';
 import { entryStamp } from './entry';
 import { undoAllocations } from './move-money';
-import { refreshStanding, settle } from './settle';
+import { settle, settleAll } from './settle';
 
 type NewInvoice = Omit<Insertable<InvoiceRow>, 'remaining' | 'status'>;
 
@@ -24,19 +23,8 @@ export async function addDebts(
   }));
   await insertMany(trx, 'invoices', rows);
   const remaining = new Map(rows.map(row => [row.id, row.remaining]));
-  const customerIds = [...new Set(rows.map(row => row.customerId))];
-  const inCredit = await trx
-    .selectFrom('credits')
-    .select('customerId')
-    .distinct()
-    .where('customerId', 'in', customerIds)
-    .where('unspent', '>', literal(0))
-    .execute();
-  for (const { customerId } of inCredit) {
-    for (const { invoiceId, amount } of await settle(trx, now, customerId))
-      remaining.set(invoiceId, (remaining.get(invoiceId) ?? 0) - amount);
-  }
-  await refreshStanding(trx, customerIds);
+  for (const { invoiceId, amount } of await settleAll(trx, now, rows))
+    remaining.set(invoiceId, (remaining.get(invoiceId) ?? 0) - amount);
   return remaining;
 }
 

@@ -20,15 +20,11 @@ export async function refreshStanding(trx: Trx, customerIds: string[]): Promise<
     .execute();
 }
 
-/**
- * Spends a locked customer's credit on their open invoices, `chosenInvoiceIds` first.
- * Every movement of money ends with this.
- */
-export async function settle(
+async function spendCredit(
   trx: Trx,
   now: Instant,
   customerId: string,
-  chosenInvoiceIds: string[] = [],
+  chosenInvoiceIds: string[],
 ): Promise<Allocation[]> {
   const funds = await fundsOf(trx, customerId);
   const debts = await trx
@@ -54,6 +50,45 @@ export async function settle(
       .execute();
     await moveMoney(trx, allocation);
   }
+  return allocations;
+}
+
+/**
+ * Spends a locked customer's credit on their open invoices, `chosenInvoiceIds` first.
+ * Every movement of money ends with this.
+ */
+export async function settle(
+  trx: Trx,
+  now: Instant,
+  customerId: string,
+  chosenInvoiceIds: string[] = [],
+): Promise<Allocation[]> {
+  const allocations = await spendCredit(trx, now, customerId, chosenInvoiceIds);
   await refreshStanding(trx, [customerId]);
+  return allocations;
+}
+
+/** `settle` for the locked customers of many records. Only those with credit and a debt cost a query each. */
+export async function settleAll(
+  trx: Trx,
+  now: Instant,
+  records: { customerId: string }[],
+): Promise<Allocation[]> {
+  const customerIds = [...new Set(records.map(record => record.customerId))];
+  const unsettled = await trx
+    .selectFrom('credits')
+    .select('customerId')
+    .distinct()
+    .where('customerId', 'in', customerIds)
+    .where('unspent', '>', literal(0))
+    .where(
+      sql<boolean>`exists (select 1 from invoices
+        where "customerId" = credits."customerId" and status = 'open')`,
+    )
+    .execute();
+  const allocations: Allocation[] = [];
+  for (const { customerId } of unsettled)
+    allocations.push(...(await spendCredit(trx, now, customerId, [])));
+  await refreshStanding(trx, customerIds);
   return allocations;
 }

@@ -5,7 +5,7 @@ import type { Trx } from '../../db/types';
 import { lockCounter } from '../branches/lock';
 import { branchOf } from '../branches/queries';
 import { releaseAhead } from '../invoices/pay-ahead';
-import { cancelCredit } from '../ledger/credits';
+import { cancelCredits } from '../ledger/credits';
 import { moneyOf } from '../notifications/facts';
 import { notify } from '../notifications/notify';
 import { addEvent } from './events';
@@ -25,7 +25,7 @@ export async function reversePayment(
   const { id, customerId } = payment;
   const { today } = branchTime(now, (await branchOf(trx, payment)).timezone);
   await voidValidReceipt(trx, now, id, reason);
-  await cancelCredit(trx, now, payment, reason);
+  await cancelCredits(trx, now, [payment], reason);
   await releaseAhead(trx, now, payment);
   // A statement that is joining this payment to its line holds the same lock.
   await lockCounter(trx, payment.branchId, 'receipt');

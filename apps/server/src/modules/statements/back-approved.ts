@@ -104,7 +104,7 @@ export async function backApproved(
       for (const [deposit, { parts }] of slice) {
         // A colleague may have reversed or matched one since it was read.
         const ids = parts.map(({ id }) => id);
-        const standing = await claimsOf(trx, branchIds).where('payments.id', 'in', ids).execute();
+        const standing = await claimsOf(trx, 'all').where('payments.id', 'in', ids).execute();
         await joinDeposit(trx, clock.now(), staff.id, deposit, standing);
       }
     });

@@ -18,6 +18,7 @@ import { slicesOf } from '../../runtime/pace';
 import { auditAsOne } from '../audit/record';
 import { lockBranch } from '../branches/lock';
 import { inScope, type Scope, type StaffCaller } from '../caller';
+import { lockCustomers } from '../customers/lock';
 import { customersWithLikelyDeposit } from '../deposits/suggest';
 import { BILLABLE, type Billable } from '../invoices/cycles';
 import { previewCutOff, previewReconnection } from '../invoices/stop-and-resume';
@@ -129,17 +130,8 @@ export async function changeMany(
   for await (const some of slicesOf(customers, PER_TRANSACTION[request.serviceStatus])) {
     const done = await transact(ctx.db, async trx => {
       if (customers.length > 1) auditAsOne(trx, bulkId);
-      const locked = await trx
-        .updateTable('customers')
-        .set(eb => ({ remindersOn: eb.ref('remindersOn') }))
-        .where(
-          'id',
-          'in',
-          some.map(({ id }) => id),
-        )
-        .where(inScope(staff.scope, 'branchId'))
-        .returningAll()
-        .execute();
+      const ids = some.map(({ id }) => id);
+      const locked = await lockCustomers(trx, ids, staff.scope);
       const parts: StatusChange[] = [];
       for (const branchId of [...new Set(locked.map(row => row.branchId))].sort()) {
         const ofBranch = locked.filter(row => row.branchId === branchId);
