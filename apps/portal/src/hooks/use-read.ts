@@ -4,8 +4,9 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import type { PagedRead, Read } from '../components/read';
 import type { ApiError } from '../services/http';
 import type { SavedRead } from '../store/saved-reads';
+import type { RootState } from '../store/store';
 import { useBackOnline } from './use-back-online';
-import { useScreenFocused } from './use-screen-focused';
+import { useInView, useSelectorInView } from './use-in-view';
 import { useAppSelector } from './use-store';
 
 /** Twice within the 30 seconds in which a change must reach an open screen. */
@@ -27,14 +28,17 @@ interface Endpoint {
 }
 
 /** The part of RTK Query's two hook results that is used here. */
-interface QueryResult {
+interface QueryState {
   data?: unknown;
   currentData?: unknown;
   error?: ApiError;
   fulfilledTimeStamp?: number;
-  refetch: () => Promise<unknown>;
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
+}
+
+interface QueryResult extends QueryState {
+  refetch: () => Promise<unknown>;
   fetchNextPage?: () => unknown;
 }
 
@@ -48,11 +52,19 @@ export interface LiveRead<Data> extends Read<Data> {
 /** How to read again each thing that is in view, so that one refresh leaves none of them behind. */
 const inView = new Set<() => Promise<unknown>>();
 
-function useSaved(endpointName: string, queryArgs: unknown, skip = false): SavedRead | undefined {
-  const key = defaultSerializeQueryArgs({ endpointName, queryArgs } as never);
-  return useAppSelector(state =>
-    skip ? undefined : state.savedReads?.entries.find(entry => entry.key === key),
-  );
+const keyOf = (endpointName: string, queryArgs: unknown): string =>
+  defaultSerializeQueryArgs({ endpointName, queryArgs } as never);
+
+function useSaved(focused: boolean, key: string): SavedRead | undefined {
+  const select = (state: RootState): SavedRead | undefined =>
+    state.savedReads?.entries.find(entry => entry.key === key);
+  return useAppSelector(useSelectorInView(focused, key, select));
+}
+
+/** Leaves out whether a call is under way, which no screen shows and each would be drawn again for. */
+function shownOf(state: QueryState): QueryState {
+  const { data, currentData, error, fulfilledTimeStamp, hasNextPage, isFetchingNextPage } = state;
+  return { data, currentData, error, fulfilledTimeStamp, hasNextPage, isFetchingNextPage };
 }
 
 /** The reply that the device has saved for an endpoint. It asks the server for nothing. */
@@ -60,7 +72,7 @@ export function useSavedRead<Query extends Endpoint>(
   endpoint: Query,
   arg: Query['Types']['QueryArg'],
 ): { data: Query['Types']['ResultType']; fetchedAt: number } | undefined {
-  return useSaved(endpoint.name, arg);
+  return useSaved(useInView(), keyOf(endpoint.name, arg));
 }
 
 function useSavedQuery(
@@ -69,9 +81,11 @@ function useSavedQuery(
   queryArgs: unknown,
   { skip = false, pollMs = 0, keepPrevious = false, freshSeconds }: ReadOptions,
 ): [LiveRead<unknown>, QueryResult] {
-  const focused = useScreenFocused();
+  const focused = useInView();
+  const key = skip ? '' : keyOf(endpointName, queryArgs);
   const result = useQuery(queryArgs, {
     skip,
+    selectFromResult: useSelectorInView(focused, key, shownOf),
     refetchOnMountOrArgChange: freshSeconds ?? true,
     refetchOnFocus: focused,
     refetchOnReconnect: focused,
@@ -102,7 +116,7 @@ function useSavedQuery(
   }, [cutOff, pollMs, refetch]);
   useBackOnline(() => void (cutOff && refetch()));
 
-  const saved = useSaved(endpointName, queryArgs, skip);
+  const saved = useSaved(focused, key);
   const withdrawn = error?.status === 403 || error?.status === 404;
   const previous = keepPrevious && !error ? result.data : undefined;
   const data = withdrawn ? undefined : (result.currentData ?? saved?.data ?? previous);

@@ -1,5 +1,6 @@
 import { lazy, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
+import { onDemand } from '../components/on-demand';
 import { useUnreadCount } from '../hooks/use-unread-count';
 import HomeScreen from '../screens/customer/home/home-screen';
 import type { CustomerScreens, CustomerTab } from '../screens/customer/routes';
@@ -12,19 +13,21 @@ const screens: ScreenTable<CustomerScreens, CustomerTab> = {
   Inbox: {
     path: 'inbox',
     tab: 'InboxTab',
-    component: lazy(() => import('../screens/customer/inbox/inbox-screen')),
+    component: onDemand(() => import('../screens/customer/inbox/inbox-screen')),
   },
   Settings: {
     path: 'settings',
     tab: 'SettingsTab',
-    component: lazy(() => import('../screens/customer/settings/settings-screen')),
+    component: onDemand(() => import('../screens/customer/settings/settings-screen')),
   },
   ChangePin: {
     path: 'settings/pin',
     tab: 'SettingsTab',
-    component: lazy(() => import('../screens/customer/settings/change-pin-screen')),
+    component: onDemand(() => import('../screens/customer/settings/change-pin-screen')),
   },
 };
+
+const NAMESPACES = ['pay', 'card', 'proof', 'problems', 'device', 'credits', 'account'] as const;
 
 // Without this code the screens still work, and its work starts at the next load.
 const NoticeSync = lazy(() => import('./notice-sync').catch(() => ({ default: () => null })));
@@ -39,7 +42,7 @@ export function CustomerArea(): ReactNode {
     SettingsTab: { first: 'Settings', icon: 'menu', label: t('tabs.settings') },
   };
   return (
-    <TabbedArea screens={screens} tabs={tabs}>
+    <TabbedArea screens={screens} tabs={tabs} namespaces={NAMESPACES}>
       {openPath => (
         <Suspense>
           <NoticeSync openPath={openPath} />

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../components/on-demand';
 import type { PaymentScreens } from '../screens/customer/payment-routes';
 import type { CustomerTab } from '../screens/customer/routes';
 import type { ScreenTable } from './tabbed-area';
@@ -7,26 +7,26 @@ export const paymentScreens: ScreenTable<PaymentScreens, CustomerTab> = {
   Transfer: {
     path: 'transfer',
     tab: 'HomeTab',
-    component: lazy(() => import('../screens/customer/transfer/transfer-screen')),
+    component: onDemand(() => import('../screens/customer/transfer/transfer-screen')),
   },
   History: {
     path: 'history',
     tab: 'HistoryTab',
-    component: lazy(() => import('../screens/customer/history/history-screen')),
+    component: onDemand(() => import('../screens/customer/history/history-screen')),
   },
   Payment: {
     path: 'payments/:id',
     tab: 'HistoryTab',
-    component: lazy(() => import('../screens/customer/payment/payment-screen')),
+    component: onDemand(() => import('../screens/customer/payment/payment-screen')),
   },
   Invoice: {
     path: 'invoices/:id',
     tab: 'HistoryTab',
-    component: lazy(() => import('../screens/customer/invoice/invoice-screen')),
+    component: onDemand(() => import('../screens/customer/invoice/invoice-screen')),
   },
   Receipt: {
     path: 'receipts/:id',
     tab: 'HistoryTab',
-    component: lazy(() => import('../screens/customer/receipt/receipt-screen')),
+    component: onDemand(() => import('../screens/customer/receipt/receipt-screen')),
   },
 };

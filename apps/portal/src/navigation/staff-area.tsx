@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountSync } from '../hooks/use-account-sync';
 import { POLL_MS, useRead } from '../hooks/use-read';
 import { useAppDispatch, useAppSelector } from '../hooks/use-store';
+import { catalogues, type Namespace } from '../i18n/catalogues';
 import { BranchChoice } from '../screens/staff/branch-choice';
 import type { StaffScreens, StaffTab } from '../screens/staff/routes';
 import { PaidUpNotice } from '../screens/staff/service/paid-up-notice';
@@ -10,6 +11,8 @@ import { billingApi } from '../store/staff-billing-api';
 import { staffChose } from '../store/staff-choices';
 import { staffScreens } from './staff-screens';
 import { TabbedArea, type TabTable } from './tabbed-area';
+
+const NAMESPACES = Object.keys(catalogues) as Namespace[];
 
 export default function StaffArea(): ReactNode {
   // The text of dialogs and of the photo viewer loads now, so that opening one never blanks a page.
@@ -42,7 +45,7 @@ export default function StaffArea(): ReactNode {
   };
   return (
     <BranchChoice value={branchChoice}>
-      <TabbedArea screens={staffScreens} tabs={tabs} />
+      <TabbedArea screens={staffScreens} tabs={tabs} namespaces={NAMESPACES} />
       <PaidUpNotice />
     </BranchChoice>
   );

@@ -8,9 +8,11 @@ import {
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { TabsContext } from '../components/shell';
 import { useAccount } from '../hooks/use-account';
+import type { Namespace } from '../i18n/catalogues';
 import { useIsWide } from '../theme/theme';
 import { Area, ScreenStack } from './area';
 import { linksFor, routeAt, type ScreenEntry } from './links';
+import { useLoadAhead } from './load-ahead';
 import { TabBar, type TabLook } from './tab-bar';
 import { rememberWantedPath, wantedPath } from './wanted-path';
 
@@ -23,13 +25,15 @@ export type TabTable<Screens, Tab extends string> = Record<Tab, TabLook & { firs
 interface TabbedAreaProps {
   screens: Record<string, ScreenEntry & { tab: string }>;
   tabs: Record<string, TabLook & { first: string }>;
+  /** The text that its screens use. */
+  namespaces: readonly Namespace[];
   /** Drawn once navigation is ready, with a way to open an address of the app. */
   children?: (openPath: (path: string) => void) => ReactNode;
 }
 
 const Tabs = createBottomTabNavigator();
 
-export function TabbedArea({ screens, tabs, children }: TabbedAreaProps): ReactNode {
+export function TabbedArea({ screens, tabs, namespaces, children }: TabbedAreaProps): ReactNode {
   const rail = useIsWide();
   const account = useAccount();
   const accountName = account?.name ?? '';
@@ -65,6 +69,7 @@ export function TabbedArea({ screens, tabs, children }: TabbedAreaProps): ReactN
     };
   });
   useEffect(() => rememberWantedPath(null), []);
+  useLoadAhead(namespaces);
 
   const shell = useMemo(
     () => ({ accountName, openAccount: () => ref.navigate(accountTab), openPath }),

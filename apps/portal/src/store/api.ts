@@ -1,4 +1,5 @@
 import type { Page, SignIn } from '@portal/contract';
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import { type ApiError, type ApiRequest, offlineError } from '../services/http';
 import { sendOnce } from '../services/idempotency';
@@ -69,4 +70,22 @@ export function pagedQuery<Filter extends object | void>(url: string): PagedQuer
       params: { ...queryArg, cursor: pageParam || undefined },
     }),
   };
+}
+
+interface Writing {
+  dispatch: (action: UnknownAction) => unknown;
+  queryFulfilled: Promise<{ data: { id: string } }>;
+}
+
+/** Files a write's reply as the read of that record, so that the next screen opens without a wait. */
+export function showsAs(endpointName: string): (arg: unknown, writing: Writing) => void {
+  return (_arg, { dispatch, queryFulfilled }) =>
+    void queryFulfilled.then(
+      ({ data }) =>
+        dispatch(
+          api.util.upsertQueryEntries([{ endpointName, arg: data.id, value: data } as never]),
+        ),
+      // Whoever wrote reports the failure.
+      () => undefined,
+    );
 }

@@ -10,7 +10,7 @@ import type {
   ReportQuery,
   ReportRow,
 } from '@portal/contract';
-import { api, pagedQuery } from './api';
+import { api, pagedQuery, showsAs } from './api';
 import { type About, LEDGER_TAGS, postToRecord, recordUrl } from './staff-requests';
 
 export const counterApi = api.injectEndpoints({
@@ -30,6 +30,7 @@ export const counterApi = api.injectEndpoints({
         headers: { 'Content-Type': 'multipart/form-data' },
       }),
       invalidatesTags: LEDGER_TAGS,
+      onQueryStarted: showsAs('staffPayment'),
     }),
     reversePayment: build.mutation<PaymentDetail, About<ReasonRequest>>({
       query: postToRecord('/payments', 'reverse'),

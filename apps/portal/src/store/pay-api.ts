@@ -7,7 +7,7 @@ import type {
   PaymentLabel,
   Receipt,
 } from '@portal/contract';
-import { api, pagedQuery } from './api';
+import { api, pagedQuery, showsAs } from './api';
 import { MULTIPART } from './proofs-api';
 
 interface Keyed {
@@ -66,6 +66,7 @@ export const payApi = api.injectEndpoints({
       }),
       // A refusal often means that the balance or an invoice has changed meanwhile.
       invalidatesTags: (_payment, error) => (error?.status === 0 ? [] : MONEY),
+      onQueryStarted: showsAs('payment'),
     }),
   }),
 });

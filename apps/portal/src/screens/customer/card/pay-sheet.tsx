@@ -1,5 +1,5 @@
 import { type Home, type Payer, payerDetail, type PaymentDetail } from '@portal/contract';
-import { lazy, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
@@ -8,6 +8,7 @@ import { DetailRow } from '../../../components/detail-row';
 import { Divider, Row } from '../../../components/layout';
 import { ListRow } from '../../../components/list-row';
 import { MonthsPicker } from '../../../components/months-picker';
+import { onDemand } from '../../../components/on-demand';
 import { Sheet } from '../../../components/sheet';
 import { Loaded } from '../../../components/states';
 import { Text } from '../../../components/text';
@@ -24,7 +25,7 @@ import { type Choice, orderOf } from './order';
 import UnfinishedCheckout from './unfinished-checkout';
 import { useCardPayment } from './use-card-payment';
 
-const PayerDialog = lazy(() => import('./payer-dialog'));
+const PayerDialog = onDemand(() => import('./payer-dialog'));
 
 interface PaySheetProps {
   home: Home;

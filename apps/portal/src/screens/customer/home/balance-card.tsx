@@ -1,5 +1,5 @@
 import type { Home } from '@portal/contract';
-import { lazy, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/banner';
@@ -8,6 +8,7 @@ import { Card, type CardSpacing } from '../../../components/card';
 import { LazyPart } from '../../../components/crash-boundary';
 import { DetailRow } from '../../../components/detail-row';
 import { Row } from '../../../components/layout';
+import { onDemand } from '../../../components/on-demand';
 import { Pill } from '../../../components/pill';
 import { Text } from '../../../components/text';
 import { useFormat } from '../../../i18n/format';
@@ -15,7 +16,7 @@ import { space } from '../../../theme/theme';
 import { useCustomerNavigation } from '../routes';
 import { comingOf, countdownOf, type PaymentNews, paymentNewsOf } from './standing';
 
-const UnfinishedCheckout = lazy(() => import('../card/unfinished-checkout'));
+const UnfinishedCheckout = onDemand(() => import('../card/unfinished-checkout'));
 
 function News({ kind, payment, count }: PaymentNews): ReactNode {
   const { t } = useTranslation('home');

@@ -1,11 +1,12 @@
 import type { Home } from '@portal/contract';
-import { lazy, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Banner } from '../../../components/banner';
 import { Card } from '../../../components/card';
 import { LazyPart } from '../../../components/crash-boundary';
 import { ListRow } from '../../../components/list-row';
+import { onDemand } from '../../../components/on-demand';
 import { showToast } from '../../../components/toast';
 import { useOpenPart } from '../../../hooks/use-early-input';
 import { useLoadBytes } from '../../../hooks/use-load-bytes';
@@ -13,7 +14,7 @@ import { saveFile } from '../../../platform/files';
 import { space } from '../../../theme/theme';
 import { callBranch } from '../call-branch';
 
-const BankDialog = lazy(() => import('./bank-dialog'));
+const BankDialog = onDemand(() => import('./bank-dialog'));
 
 /** A closed tab cannot remind anyone, so the web offers what a phone schedules by itself. */
 function CalendarRow(): ReactNode {

@@ -1,9 +1,10 @@
 import type { Home } from '@portal/contract';
-import { lazy, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { LazyPart } from '../../../components/crash-boundary';
 import { Column } from '../../../components/layout';
+import { onDemand } from '../../../components/on-demand';
 import { Page } from '../../../components/page';
 import type { Read } from '../../../components/read';
 import { Loaded } from '../../../components/states';
@@ -22,7 +23,7 @@ import { Greeting } from './greeting';
 import { HelpCard } from './help-card';
 import { ServiceCard } from './service-card';
 
-const PaySheet = lazy(() => import('../card/pay-sheet'));
+const PaySheet = onDemand(() => import('../card/pay-sheet'));
 
 /** A card payment is settled within seconds, and its customer is watching. */
 const PROCESSING_POLL_MS = 4000;

@@ -1,10 +1,11 @@
 import type { OutageNews } from '@portal/contract';
-import { lazy, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LazyPart } from '../../../components/crash-boundary';
 import { Icon } from '../../../components/icon';
 import { Column } from '../../../components/layout';
+import { onDemand } from '../../../components/on-demand';
 import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
 import { useOpenPart } from '../../../hooks/use-early-input';
@@ -12,7 +13,7 @@ import { useFormat } from '../../../i18n/format';
 import { radius, size, space, useTheme } from '../../../theme/theme';
 import type { OutageStage } from './standing';
 
-const OutageDialog = lazy(() => import('./outage-dialog'));
+const OutageDialog = onDemand(() => import('./outage-dialog'));
 
 export interface OutageProps {
   outage: OutageNews;

@@ -1,7 +1,6 @@
 import { customerFilter } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field } from '../../../components/field';
 import { Freshness } from '../../../components/freshness';
 import { PageTabs } from '../../../components/page-tabs';
 import { Loaded } from '../../../components/states';
@@ -14,7 +13,7 @@ import { Directory } from '../parts/directory';
 import { useListMoney } from '../parts/use-list-money';
 import type { StaffScreenProps } from '../routes';
 import { CustomerDetail } from './customer-detail';
-import { useSearchText } from './use-search-text';
+import { SearchBox } from './search-box';
 
 const VIEWS = ['all', ...customerFilter.options] as const;
 
@@ -28,8 +27,7 @@ export default function CustomersScreen({
   // On a phone the tab's first page is always the list, since it has no way back.
   const id = wide || route.name === 'Customer' ? route.params?.id : undefined;
   const filter = customerFilter.safeParse(route.params?.filter).data;
-  const [search, setSearch] = useState('');
-  const q = useSearchText(search);
+  const [q, setQ] = useState<string>();
   const list = usePagedRead(
     customersApi.endpoints.customers,
     { q, filter, branchId: useBranchId() },
@@ -39,22 +37,16 @@ export default function CustomersScreen({
   const view = filter ?? 'all';
   const why = q ? 'search' : view;
 
+  function recordPayment(typed: string): void {
+    const [sole, second] = (list.fresh && typed.trim() === q && list.data) || [];
+    if (sole && !second) navigation.push('RecordPayment', { id: sole.id });
+    else navigation.push('Counter', { q: typed });
+  }
+
   const filters = (
     <>
       <BranchPicker />
-      <Field
-        hideLabel
-        icon="search"
-        label={t('customers.search')}
-        placeholder={t('customers.searchBy')}
-        inputMode="search"
-        autoCapitalize="none"
-        maxLength={100}
-        value={search}
-        onChange={setSearch}
-        hint={wide && search.trim() ? t('counter.enterRecords') : undefined}
-        onSubmit={() => wide && search.trim() && navigation.push('Counter', { q: search })}
-      />
+      <SearchBox onSearch={setQ} onEnter={wide ? recordPayment : undefined} />
       <PageTabs
         options={VIEWS.map(value => ({ value, label: t(`customers.view.${value}`) }))}
         value={view}

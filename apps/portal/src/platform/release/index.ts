@@ -1,0 +1,3 @@
+import type { ReleaseOnDevice } from './types';
+
+export const releaseOnDevice: ReleaseOnDevice = () => Promise.resolve();
