@@ -24,7 +24,7 @@ async function stored(outcome: PhotoOutcome) {
 
 describe('the gallery', () => {
   it('turns a sideways 12-megapixel photo into an upright JPEG of at most 500 kB', async () => {
-    gallery.choose(await sidewaysPhoto(3000, 4000));
+    gallery.choose(await sidewaysPhoto(3000, 4000, 14));
     const { jpeg, bytes } = await stored(await pickPhoto());
     expect(await sharp(jpeg).metadata()).toMatchObject({
       format: 'jpeg',

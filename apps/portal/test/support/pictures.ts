@@ -1,9 +1,12 @@
 import sharp from 'sharp';
 
-/** A grainy photo with a dark band along its top, stored on its side with EXIF orientation 6. */
-export async function sidewaysPhoto(width = 600, height = 800) {
+/**
+ * A photo with a dark band along its top, stored on its side with EXIF orientation 6.
+ * Grain makes it heavy, and keeps the server's reader looking for text.
+ */
+export async function sidewaysPhoto(width = 600, height = 800, grain = 0) {
   const band = { width, height: height / 4, channels: 3, background: 'black' } as const;
-  const noise = { type: 'gaussian', mean: 200, sigma: 14 } as const;
+  const noise = { type: 'gaussian', mean: 200, sigma: grain } as const;
   const upright = await sharp({ create: { ...band, height, noise } })
     .composite([{ input: { create: band }, top: 0, left: 0 }])
     .jpeg({ quality: 95 })

@@ -10,7 +10,7 @@ const hashing = pLimit(2);
 /** A few seconds of hashing. A sign-in behind more would time out before its turn. */
 const LONGEST_QUEUE = 200;
 
-/** A stranger who is waiting for a hash. */
+/** A caller who is waiting in a queue for slow work. */
 export interface Waiter {
   hasLeft(): boolean;
 }

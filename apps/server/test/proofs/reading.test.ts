@@ -145,3 +145,10 @@ test('a reader that was woken takes the next picture, and leaves if none comes',
   const unused = reader.pid!;
   await expect.poll(() => isRunning(unused)).toBe(false);
 });
+
+test('a picture whose sender has left is not read', async () => {
+  const reader = new PictureReader();
+  const reading = reader.read(await samplePhoto(), { hasLeft: () => true });
+  await expect(reading).rejects.toMatchObject({ code: 'reader_busy' });
+  expect(reader.pid).toBeUndefined();
+});

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import type { Waiter } from '../../adapters/secrets';
 
-/** Someone who is signing in. */
+/** Whoever is at the other end of a request. */
 export interface Visitor extends Waiter {
   address: string;
 }

@@ -1,4 +1,5 @@
 import type { ProofCheck, ProofVerdict } from '@portal/contract';
+import type { Waiter } from '../../adapters/secrets';
 import type { PaymentRow } from '../../db/tables/payments';
 import { found } from '../../refusal';
 import type { Context } from '../../runtime/context';
@@ -12,13 +13,19 @@ import type { Fields } from './reader/read-fields';
 import { readPicture, storedFields } from './readings';
 
 /** A photo that came with no reading is read when a reviewer first opens it. */
-async function fieldsOf(ctx: Context, staff: StaffCaller, payment: PaymentRow): Promise<Fields> {
+async function fieldsOf(
+  ctx: Context,
+  staff: StaffCaller,
+  payment: PaymentRow,
+  waiter: Waiter,
+): Promise<Fields> {
   const hash = found(payment.photoHash);
   const stored = await storedFields(ctx, hash, payment.branchId);
   if (stored) return stored;
   await spendTurn(ctx, staff, 'reading');
   const bytes = await ctx.files.get(found(payment.receiptPhotoKey));
-  return readPicture(ctx, { bytes, hash }, await branchOf(ctx.db, payment), payment.createdAt);
+  const branch = await branchOf(ctx.db, payment);
+  return readPicture(ctx, { bytes, hash }, branch, payment.createdAt, waiter);
 }
 
 function verdict<Value>(read: Value | null, claimed: Value | null): ProofVerdict {
@@ -35,9 +42,10 @@ export async function checkProof(
   ctx: Context,
   staff: StaffCaller,
   id: string,
+  waiter: Waiter,
 ): Promise<ProofCheck> {
   const payment = await findPayment(ctx.db, staff, id);
-  const { account, ...read } = await fieldsOf(ctx, staff, payment);
+  const { account, ...read } = await fieldsOf(ctx, staff, payment, waiter);
   return {
     read,
     verdicts: {

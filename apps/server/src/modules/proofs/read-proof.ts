@@ -1,5 +1,6 @@
 import type { ProofReading, readProofRequest } from '@portal/contract';
 import type { z } from 'zod';
+import type { Waiter } from '../../adapters/secrets';
 import { branchTime } from '../../billing/branch-time';
 import type { BranchRow } from '../../db/tables/branches';
 import { invalid } from '../../refusal';
@@ -32,6 +33,7 @@ export async function readProof(
   ctx: Context,
   caller: Caller,
   request: Request,
+  waiter: Waiter,
 ): Promise<ProofReading> {
   const branch = await branchFor(ctx, caller, request);
   const proof = await takeProof(ctx, caller.id, request);
@@ -39,6 +41,6 @@ export async function readProof(
   const now = ctx.clock.now();
   const fields =
     (await storedFields(ctx, proof.hash, branch.id)) ??
-    (await readPicture(ctx, proof, branch, now));
+    (await readPicture(ctx, proof, branch, now, waiter));
   return suggestionFrom(fields, branchTime(now, branch.timezone).today);
 }

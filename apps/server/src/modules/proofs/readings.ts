@@ -1,5 +1,6 @@
 import type { Day, Instant, ProofReading } from '@portal/contract';
 import { minutesAfter } from '../../adapters/clock';
+import type { Waiter } from '../../adapters/secrets';
 import { branchTime } from '../../billing/branch-time';
 import type { BranchRow } from '../../db/tables/branches';
 import type { Context } from '../../runtime/context';
@@ -47,8 +48,9 @@ export async function readPicture(
   { bytes, hash }: Proof,
   branch: BranchRow,
   sentAt: Instant,
+  waiter: Waiter,
 ): Promise<Fields> {
-  const lines = (await mayHoldText(bytes)) ? await reader.read(bytes) : [];
+  const lines = (await mayHoldText(bytes)) ? await reader.read(bytes, waiter) : [];
   const fields = readFields(lines, { ...branch, today: branchTime(sentAt, branch.timezone).today });
   await ctx.db
     .insertInto('photo_readings')

@@ -8,6 +8,7 @@ import {
 } from '@portal/contract';
 import { z } from 'zod';
 import { invalid, invalidFields } from '../../refusal';
+import { visitorOf } from '../auth/visitor';
 import { type Route, route } from '../route';
 import { checkProof } from './check-proof';
 import { holdPhoto } from './held-photos';
@@ -50,7 +51,7 @@ export const proofRoutes: Route[] = [
         Object.fromEntries([...fields].filter(([, value]) => value)),
       );
       if (!named.ok) throw invalidFields(named.fields);
-      return readProof(ctx, caller, { ...named.value, ...source });
+      return readProof(ctx, caller, { ...named.value, ...source }, visitorOf(request));
     },
   }),
   route({
@@ -60,6 +61,7 @@ export const proofRoutes: Route[] = [
     access: 'staff',
     params: idParams,
     returns: proofCheckSchema,
-    handle: ({ ctx, caller, params }) => checkProof(ctx, caller, params.id),
+    handle: ({ ctx, caller, params, request }) =>
+      checkProof(ctx, caller, params.id, visitorOf(request)),
   }),
 ];

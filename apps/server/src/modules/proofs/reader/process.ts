@@ -2,6 +2,7 @@ import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { getPriority, setPriority } from 'node:os';
 import pLimit from 'p-limit';
+import type { Waiter } from '../../../adapters/secrets';
 import { besideCode } from '../../../paths';
 import { Refusal } from '../../../refusal';
 import type { Word } from './page';
@@ -34,10 +35,12 @@ export class PictureReader {
     return this.child?.pid;
   }
 
-  async read(jpeg: Buffer): Promise<Word[][]> {
+  /** A picture whose sender has left by its turn is not read. */
+  async read(jpeg: Buffer, waiter?: Waiter): Promise<Word[][]> {
     if (this.underWay > this.limits.waiting) throw busy();
     this.underWay++;
-    return this.inTurn(() => this.ask(jpeg)).finally(() => this.underWay--);
+    const turn = this.inTurn(() => (waiter?.hasLeft() ? Promise.reject(busy()) : this.ask(jpeg)));
+    return turn.finally(() => this.underWay--);
   }
 
   /** Starts the process, which takes about half as long as a reading, for a picture on its way. */
@@ -68,7 +71,7 @@ export class PictureReader {
     if (child.pid) setPriority(child.pid, Math.min(19, getPriority() + NICENESS));
     const forget = (): void => void (this.child === child && this.stop());
     child.on('error', forget).on('exit', forget);
-    // An idle reader does not keep the server from stopping, and ends with it.
+    // The reader does not keep the server from stopping, and ends with it.
     child.unref();
     child.channel?.unref();
     return child;
@@ -79,7 +82,7 @@ export class PictureReader {
     const child = (this.child ??= this.start());
     const ended = new AbortController();
     const giveUp = (): void => ended.abort();
-    const timer = setTimeout(giveUp, this.limits.readingMs);
+    const timer = setTimeout(giveUp, this.limits.readingMs).unref();
     child.once('exit', giveUp).send(jpeg);
     try {
       const [lines] = await once(child, 'message', { signal: ended.signal });
