@@ -61,6 +61,7 @@
   src: url('./fonts/feather-core.woff2');
   font-display: block;
   unicode-range:
-    U+F184, U+F16C, U+F11E, U+F11F, U+F19C, U+F12C, U+F1B3, U+F217, U+F139, U+F102, U+F104, U+F151,
-    U+F1C9, U+F1C8, U+F214, U+F1B6, U+F130, U+F12F, U+F187, U+F216;
+    U+F102, U+F104, U+F11E, U+F11F, U+F126, U+F127, U+F12C, U+F12F, U+F130, U+F139, U+F151, U+F163,
+    U+F164, U+F16C, U+F17C, U+F184, U+F187, U+F193, U+F19C, U+F1A7, U+F1B3, U+F1B6, U+F1C8, U+F1C9,
+    U+F1D6, U+F205, U+F214, U+F216, U+F217;
 }

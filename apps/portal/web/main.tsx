@@ -10,6 +10,7 @@ import { homeApi } from '../src/store/home-api';
 import { portalApi } from '../src/store/portal';
 import { signedIn } from '../src/store/session';
 import type { AppStore } from '../src/store/store';
+import { shareToken } from './boot/home-ahead';
 import { figuresOf, FRAME_KEY, type LastFrame } from './boot/last-frame';
 
 /** The worker fetches the whole release, which must not compete with the first screen. */
@@ -52,6 +53,18 @@ function dropOutdatedFrame(store: AppStore): void {
   store.subscribe(check);
 }
 
+/** The worker's copy of a customer's token goes with the sign-in. */
+function shareTokenWithWorker(store: AppStore): void {
+  let shared: string | undefined | null = null;
+  const check = (): void => {
+    const { session } = store.getState();
+    const token = session?.account.role === 'customer' ? session.token : undefined;
+    if (token !== shared) shareToken((shared = token));
+  };
+  check();
+  store.subscribe(check);
+}
+
 /** Puts what the page has already learnt into the store, so that the first screen is drawn once. */
 async function takeHeadStart(store: AppStore): Promise<void> {
   const { calls, signIn } = headStart();
@@ -71,6 +84,7 @@ void start().then(async store => {
   open();
   dropOutdatedFrame(store);
   followOtherTabs(store);
+  shareTokenWithWorker(store);
   keepReleaseCached();
   // Earlier releases kept Home's markup here, which no sign-out would now remove.
   void writeStored(storageKey('homeView'), null);

@@ -1,9 +1,12 @@
 // The service worker. Each release has a cache of its own. A new one takes over as soon as it is
 // complete, and the ones before it stay, so a tab that is still open can load the rest of its code.
 import { SHARE_TARGET } from '../src/config/share-target';
+import { askAhead, HOME_PAGE, takeAsked } from './boot/home-ahead';
 
 interface WorkerEvent {
   request: Request;
+  clientId: string;
+  resultingClientId: string;
   waitUntil(work: Promise<unknown>): void;
   respondWith(reply: Promise<Response>): void;
 }
@@ -37,7 +40,7 @@ async function install(): Promise<void> {
 
 async function activate(): Promise<void> {
   const others = (await caches.keys()).filter(
-    name => name !== release && name !== SHARE_TARGET.cache,
+    name => name !== release && name.startsWith('release-'),
   );
   await Promise.all(others.slice(0, 1 - RELEASES_KEPT).map(name => caches.delete(name)));
   await self.clients.claim();
@@ -77,7 +80,10 @@ self.addEventListener('fetch', event => {
   if (request.method === 'POST' && pathname === SHARE_TARGET.action)
     event.respondWith(receiveShare(request));
   if (request.method !== 'GET') return;
-  if (request.mode === 'navigate' && APP_PAGE.test(pathname))
+  if (request.mode === 'navigate' && HOME_PAGE.test(pathname)) askAhead(event.resultingClientId);
+  const asked = takeAsked(event.clientId, request);
+  if (asked) event.respondWith(asked);
+  else if (request.mode === 'navigate' && APP_PAGE.test(pathname))
     event.respondWith(cachedOrFetched(request, '/', release));
   else if (pathname.startsWith('/assets/'))
     event.respondWith(cachedOrFetched(request, request.url));

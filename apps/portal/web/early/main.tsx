@@ -11,8 +11,8 @@ import { useTheme } from '../../src/theme/theme';
 import { opensEarly } from '../boot/opening';
 import { offerHandOver } from './hand-over';
 import { keepFrame } from './keep-frame';
-import { readHome, readOf } from './reads';
-import { onChange, state } from './state';
+import { dataOf, readHome } from './reads';
+import { onChange, redraw, state } from './state';
 
 // Inlined in index.html: the app's own Welcome, sign-in and Home, run by Preact until the app has
 // loaded. web/build/early-view.ts lists what stands in for the libraries and the store.
@@ -21,6 +21,9 @@ declare const ENTRY_URL: string;
 
 /** How long the app's start, which holds the thread, gives way to a reply that is on its way. */
 const GIVE_WAY_MS = 700;
+
+/** How long the last frame stays for a reply, so that Home is drawn once and not twice. */
+const REPLY_SOON_MS = 60;
 
 const refused = (): boolean => [401, 403].includes(readHome().error?.status ?? 0);
 
@@ -71,18 +74,30 @@ const pause = (ms: number): Promise<void> => new Promise(done => setTimeout(done
 const painted = (): Promise<void> =>
   new Promise(done => requestAnimationFrame(() => setTimeout(done)));
 
+/** Resolves once the server has answered, with whether the provider's look differs from the saved one. */
+async function readPortal(): Promise<boolean> {
+  const before = JSON.stringify(state.portal);
+  const made = headStart().calls['/portal'];
+  const portal = made && (await dataOf(made).catch(() => undefined));
+  state.portal = (portal as Portal | undefined) ?? state.portal;
+  return !state.portal || JSON.stringify(state.portal) !== before;
+}
+
 /** Draws the view, and resolves once what the server said is on screen. */
 async function show(): Promise<void> {
   const lastFrame = document.getElementById('early');
   const layer = Object.assign(document.createElement('div'), { id: 'early' });
   const stop = new AbortController();
-  const portal = readOf('/portal');
   const home = state.session && readHome();
+  // A first visit waits for the provider's name, logo and colour, and never shows the defaults.
+  let mayDraw = state.portal !== null;
+  const portal = readPortal().then(changed => {
+    mayDraw = true;
+    if (changed) redraw();
+  });
 
   function draw(): void {
-    state.portal = (portal.data as Portal | undefined) ?? state.portal;
-    // A first visit waits for the provider's name, logo and colour, and never shows the defaults.
-    if (!state.portal && portal.refreshing) return;
+    if (!mayDraw) return;
     lastFrame?.remove();
     drawInto(layer);
     if (!layer.isConnected) document.body.append(layer);
@@ -93,12 +108,15 @@ async function show(): Promise<void> {
     layer.remove();
   }
 
-  if (lastFrame && !document.hidden) await Promise.race([painted(), pause(GIVE_WAY_MS / 2)]);
+  if (lastFrame && !document.hidden) {
+    await Promise.race([painted(), pause(GIVE_WAY_MS / 2)]);
+    await Promise.race([home?.settled, pause(REPLY_SOON_MS)]);
+  }
   onChange(draw, stop.signal);
   addEventListener('popstate', () => headStart().reopen?.(), { signal: stop.signal });
   offerHandOver(layer, remove, stop.signal);
   draw();
-  await (home ?? portal).settled;
+  await (home?.settled ?? portal);
   await painted();
   if (home && opensEarly(state.session) && !opening() && !stop.signal.aborted)
     keepFrame(ENTRY_URL, drawToText);
