@@ -11,8 +11,11 @@ export type WorkerReport = { url: string } | { failure: string };
 const DEFAULT_MOST = 3;
 const RESTART_MS = 1000;
 
-/** A request's garbage is small and short-lived. V8's default for it costs more memory, and less is slower. */
-const WORKER_FLAGS = ['--max-semi-space-size=8'];
+/**
+ * A request's garbage is small and short-lived. V8's default for it costs more memory, and less is
+ * slower. What outlives a request would otherwise be left to double a worker's memory.
+ */
+const WORKER_FLAGS = ['--max-semi-space-size=8', '--heap-growing-percent=20'];
 
 /** One process serves thousands of calls a second, and each further one costs its own memory. */
 const CUSTOMERS_FOR_WORKERS = 10_000;
