@@ -20,6 +20,8 @@ export interface ReadOptions {
   keepPrevious?: boolean;
   /** A reply younger than this is not asked for again when the screen opens. */
   freshSeconds?: number;
+  /** For a read that goes through a whole branch: a change does not repeat it until it is in view. */
+  costly?: boolean;
 }
 
 interface Endpoint {
@@ -79,12 +81,13 @@ function useSavedQuery(
   endpointName: string,
   useQuery: QueryHook,
   queryArgs: unknown,
-  { skip = false, pollMs = 0, keepPrevious = false, freshSeconds }: ReadOptions,
+  { skip = false, pollMs = 0, keepPrevious = false, freshSeconds, costly = false }: ReadOptions,
 ): [LiveRead<unknown>, QueryResult] {
   const focused = useInView();
   const key = skip ? '' : keyOf(endpointName, queryArgs);
+  const resting = skip || (costly && !focused);
   const result = useQuery(queryArgs, {
-    skip,
+    skip: resting,
     selectFromResult: useSelectorInView(focused, key, shownOf),
     refetchOnMountOrArgChange: freshSeconds ?? true,
     refetchOnFocus: focused,
@@ -119,7 +122,11 @@ function useSavedQuery(
   const saved = useSaved(focused, key);
   const withdrawn = error?.status === 403 || error?.status === 404;
   const previous = keepPrevious && !error ? result.data : undefined;
-  const data = withdrawn ? undefined : (result.currentData ?? saved?.data ?? previous);
+  // A change drops the reply of a resting read, which the screen shows until the next one has come.
+  const last = useRef<{ key: string; data: unknown }>(undefined);
+  if (result.currentData !== undefined) last.current = { key, data: result.currentData };
+  const kept = costly && last.current?.key === key ? last.current.data : undefined;
+  const data = withdrawn ? undefined : (result.currentData ?? kept ?? saved?.data ?? previous);
 
   const [refreshing, setRefreshing] = useState(false);
   const read: LiveRead<unknown> = {
@@ -129,12 +136,12 @@ function useSavedQuery(
     updatedAt: result.fulfilledTimeStamp ?? saved?.fetchedAt,
     refreshing,
     refresh: () => {
-      if (skip) return;
+      if (resting) return;
       setRefreshing(true);
       const reads = [...new Set([refetch, ...inView])].map(again => again());
       void Promise.all(reads).finally(() => setRefreshing(false));
     },
-    readAgain: () => void (skip || refetch()),
+    readAgain: () => void (resting || refetch()),
   };
   return [read, result];
 }

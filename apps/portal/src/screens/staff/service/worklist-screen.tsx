@@ -41,7 +41,7 @@ function Worklist({
   const reconnecting = list === 'reconnect';
   // A list of debtors holds still while it is being checked. The server checks again at the click.
   const pollMs = reconnecting ? POLL_MS : 0;
-  const read = useRead(serviceApi.endpoints.worklist, { list, branchId }, { pollMs });
+  const read = useRead(serviceApi.endpoints.worklist, { list, branchId }, { pollMs, costly: true });
   const waiting = useRead(billingApi.endpoints.dashboard, { branchId }).data?.awaitingReconnection;
   const outages = usePagedRead(serviceApi.endpoints.outages, { branchId, state: 'open' }).data;
   const [view, setView] = useState(FIRST_VIEWS[list]);

@@ -77,7 +77,11 @@ export function DepositList({ branch, header }: { branch: Branch; header: ReactN
   const { t } = useTranslation('spreadsheets');
   const [state, setState] = useState<DepositListState>('open');
   const [opened, setOpened] = useState<UnclaimedDeposit>();
-  const deposits = usePagedRead(statementsApi.endpoints.deposits, { branchId: branch.id, state });
+  const deposits = usePagedRead(
+    statementsApi.endpoints.deposits,
+    { branchId: branch.id, state },
+    { costly: true },
+  );
   const Opened = opened?.returnedOn ? ReturnedDialog : DepositDialog;
   return (
     <>

@@ -24,7 +24,11 @@ function BranchStatements({ branch }: { branch: Branch }): ReactNode {
   const { t } = useTranslation('spreadsheets');
   const format = useFormat();
   const navigation = useStaffNavigation();
-  const read = useRead(statementsApi.endpoints.reconciliation, { branchId: branch.id });
+  const read = useRead(
+    statementsApi.endpoints.reconciliation,
+    { branchId: branch.id },
+    { costly: true },
+  );
   const [chosen, setList] = useState<(typeof LISTS)[number]>();
   const upload = {
     icon: 'upload',
