@@ -58,7 +58,7 @@ export const earlyView: Plugin = {
         file => inputs[file]!.bytesInOutput && /node_modules\/(?!preact\/).*js$/.test(file),
       );
       if (!heavy) return undefined;
-      const text = `Welcome, sign-in or Home now imports ${heavy}. Load that part with lazy(), or give it a stand-in in web/build/early-view.ts.`;
+      const text = `Welcome, sign-in or Home now imports ${heavy}. Load that part with onDemand(), or give it a stand-in in web/build/early-view.ts.`;
       return { errors: [{ text }] };
     });
   },
