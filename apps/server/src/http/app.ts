@@ -3,6 +3,7 @@ import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import type { Context } from '../runtime/context';
 import { type Settings, trustedProxies } from '../runtime/settings';
+import { compressLongReplies } from './compress';
 import { drainOnClose } from './drain';
 import { closeCheckoutsAfterChanges } from './outdated-checkouts';
 import { mendVerifyLink } from '../modules/documents/verify-routes';
@@ -58,6 +59,7 @@ export async function buildApp(ctx: Context, settings: Settings): Promise<Fastif
   limitUploads(app);
   drainOnClose(app);
   closeCheckoutsAfterChanges(app, ctx);
+  compressLongReplies(app);
   await registerOpenApi(app);
 
   const routes = Object.entries({ ...ROUTES, Reference: [openApiRoute] })

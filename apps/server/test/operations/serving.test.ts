@@ -26,6 +26,23 @@ test('private replies and refusals carry the security headers and are never cach
   }
 });
 
+test('a long reply is compressed for a caller who accepts that, and a short one never', async () => {
+  const { portal, owner, branch, customer } = await useDebtor();
+  const address = 'Calle Peñón 示例 '.repeat(8).trim();
+  await Promise.all(Array.from({ length: 30 }, () => portal.addNewCustomer(branch, { address })));
+  const plain = await owner.get('/customers', { 'accept-encoding': 'identity' });
+  for (const [accepted, encoding] of [
+    ['gzip, deflate, br', 'gzip'],
+    ['br;q=1, gzip;q=0.05', 'gzip'],
+    ['gzip;q=0.0, br', null],
+    ['identity', null],
+  ]) {
+    const { headers, body } = await owner.get('/customers', { 'accept-encoding': accepted });
+    expect([headers.get('content-encoding'), body], accepted).toEqual([encoding, plain.body]);
+  }
+  expect((await customer.api.get('/home')).headers.get('content-encoding')).toBeNull();
+});
+
 test('the rate limit stops one account and spares its neighbours at the same address', async () => {
   const { portal, branch, customer } = await useDebtor({ env: { CALLS_PER_MINUTE: '5' } });
   const neighbour = await portal.addCustomer(branch);
