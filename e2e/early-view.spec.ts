@@ -260,3 +260,18 @@ test.describe('a return visit', () => {
     await expect(page.getByText('Your sign-in has ended.')).toBeVisible();
   });
 });
+
+test('a device that turns dark while the app starts gets the dark theme', async ({ page }) => {
+  // Each query turns dark just before it is listened to, so no event tells of the change.
+  await page.addInitScript(() => {
+    const real = matchMedia.bind(window);
+    window.matchMedia = text => {
+      if (!text.includes('color-scheme')) return real(text);
+      const turn = () => (query.matches = true);
+      const query = { matches: false, addListener: turn, addEventListener: turn };
+      return query as unknown as MediaQueryList;
+    };
+  });
+  await takeOver(page, await openWithoutApp(page, '/'));
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+});

@@ -1,8 +1,8 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme } from 'react-native';
 import { resolveLanguage } from '../i18n/i18n';
 import { applyChrome } from '../platform/chrome';
+import { useSystemScheme } from '../platform/system-scheme';
 import { type Theme, themeFor } from '../theme/theme';
 import { useAppSelector } from './use-store';
 
@@ -10,7 +10,7 @@ import { useAppSelector } from './use-store';
 export function useAppearance(): Theme {
   const { i18n } = useTranslation();
   const preferences = useAppSelector(state => state.preferences);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useSystemScheme();
   const colour = useAppSelector(state => state.portal?.colour);
   const choice = preferences.theme;
   const theme = themeFor(choice === 'system' ? systemScheme : choice, colour);

@@ -33,6 +33,7 @@ const STAND_INS: Record<string, string> = {
   'navigation/links': 'parts/left-out.ts',
   'navigation/wanted-path': 'parts/left-out.ts',
   'platform/early-view': 'parts/left-out.ts',
+  'platform/system-scheme': 'state.ts',
   'screens/auth/new-pin-screen': 'parts/left-out.ts',
   'screens/auth/setup-screen': 'parts/left-out.ts',
   'screens/auth/staff-sign-in-screen': 'parts/left-out.ts',

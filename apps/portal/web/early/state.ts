@@ -16,7 +16,9 @@ export const state: EarlyState = {
   savedReads: usable ? savedReads : null,
 };
 
-export const darkScheme = matchMedia('(prefers-color-scheme: dark)');
+const darkScheme = matchMedia('(prefers-color-scheme: dark)');
+
+export const useSystemScheme = (): string => (darkScheme.matches ? 'dark' : 'light');
 
 const CHANGED = 'early-change';
 

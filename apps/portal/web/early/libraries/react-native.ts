@@ -1,5 +1,4 @@
 import { cloneElement, type ComponentChildren, h, type VNode } from 'preact';
-import { darkScheme } from '../state';
 import { cssOf } from './css';
 
 // The parts of React Native that the early screens use, as the elements that react-native-web
@@ -105,5 +104,3 @@ addEventListener('resize', () => (dimensions = undefined));
 
 export const useWindowDimensions = (): typeof dimensions =>
   (dimensions ??= { width: innerWidth, height: innerHeight, fontScale: 1 });
-
-export const useColorScheme = (): string => (darkScheme.matches ? 'dark' : 'light');
