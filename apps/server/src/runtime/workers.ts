@@ -14,8 +14,13 @@ const RESTART_MS = 1000;
 /**
  * A request's garbage is small and short-lived. V8's default for it costs more memory, and less is
  * slower. What outlives a request would otherwise be left to double a worker's memory.
+ * The other workers fill the cores, so a collection that shares its work out only waits for one.
  */
-const WORKER_FLAGS = ['--max-semi-space-size=8', '--heap-growing-percent=20'];
+const WORKER_FLAGS = [
+  '--max-semi-space-size=8',
+  '--heap-growing-percent=20',
+  '--single-threaded-gc',
+];
 
 /** One process serves thousands of calls a second, and each further one costs its own memory. */
 const CUSTOMERS_FOR_WORKERS = 10_000;
