@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { SPREADSHEET_LIMITS } from '@portal/contract';
 import { expect, test } from 'vitest';
 import { customersWithLikelyDeposit } from '../../src/modules/deposits/suggest';
 import { depositTotals } from '../../src/modules/deposits/totals';
@@ -133,4 +135,19 @@ test('the sure ones are recorded together, only when confirmed, and a payer is k
     '0 payer weak_clue',
     '2 payer+name sure',
   ]);
+});
+
+test('a full call of sure deposits fits in a request, and one more is refused', async () => {
+  const { owner, branch } = await useBranch();
+  const send = (length: number) =>
+    owner.post('/reconciliation/record', {
+      branchId: branch.id,
+      deposits: Array.from({ length }, () => ({
+        depositId: randomUUID(),
+        customerId: randomUUID(),
+      })),
+    });
+  const most = SPREADSHEET_LIMITS.approvalsPerCall;
+  expect(ok(await send(most))).toEqual({ approved: 0, skipped: most });
+  expect((await send(most + 1)).status).toBe(422);
 });

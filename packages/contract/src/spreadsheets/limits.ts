@@ -9,7 +9,8 @@ export const SPREADSHEET_LIMITS = {
   /** A longer statement line is cut here. */
   lineCharacters: 400,
   problemsShown: 100,
-  approvalsPerCall: 100,
+  /** Each call works out the whole branch's matches again. This many fit in a request's 64 kB. */
+  approvalsPerCall: 400,
   customersPerCall: 100,
   pinsPerCall: 25,
   slipsPerPdf: 5_000,

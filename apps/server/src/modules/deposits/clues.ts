@@ -76,11 +76,13 @@ export class Directory {
 
   addLine(line: Wording): void {
     const { payerKeys, numbers } = line;
+    this.names.addLine(line.words);
     const keys = new Set([...payerKeys, ...numbers.map(({ key }) => key)]);
     for (const key of keys) this.mentions.set(key, (this.mentions.get(key) ?? 0) + 1);
     for (const { sequence } of invoicesQuoted(line)) this.sequences.add(sequence);
   }
 
+  /** Add the unclaimed lines first. */
   addPerson(person: Person): void {
     this.people.set(person.id, person);
     this.names.add(person);

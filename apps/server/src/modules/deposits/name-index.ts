@@ -21,10 +21,22 @@ function pairKey(one: string, other: string): string {
   return first < second ? `${first} ${second}` : `${second} ${first}`;
 }
 
+function keysIn(line: string[]): string[] {
+  return line.flatMap((word, at) => [
+    word,
+    ...line.slice(at + 1, at + 1 + SPAN).map(next => pairKey(word, next)),
+  ]);
+}
+
 /** Finds people by their names in a line, in any order, however many people there are. */
 export class NameIndex<Person extends { name: string }> {
   private readonly filed = new Map<string, Entry<Person>[]>();
   private readonly nameWords = new Set<string>();
+
+  /** Add the lines first: people are filed only where some line will look for them. */
+  addLine(line: string[]): void {
+    for (const key of keysIn(line)) this.filed.set(key, []);
+  }
 
   add(person: Person): void {
     const words = wordsOf(person.name);
@@ -34,21 +46,15 @@ export class NameIndex<Person extends { name: string }> {
     // One short Latin word, such as Ana or Sol, is in too many lines to name anybody.
     if (rest.length === 0 && /^[a-z]{1,4}$/.test(first)) return;
     const entry = { person, words };
-    for (const key of new Set(rest.length ? rest.map(word => pairKey(first, word)) : [first])) {
-      const entries = this.filed.get(key);
-      if (entries) entries.push(entry);
-      else this.filed.set(key, [entry]);
-    }
+    for (const key of new Set(rest.length ? rest.map(word => pairKey(first, word)) : [first]))
+      this.filed.get(key)?.push(entry);
   }
 
   /** Those with the most words of their name among a line's. More than one are namesakes. */
   find(line: string[]): NameMatch<Person>[] {
     const entries = new Set<Entry<Person>>();
-    for (const [at, word] of line.entries()) {
-      const keys = line.slice(at + 1, at + 1 + SPAN).map(next => pairKey(word, next));
-      for (const key of [word, ...keys])
-        for (const entry of this.filed.get(key) ?? []) entries.add(entry);
-    }
+    for (const key of keysIn(line))
+      for (const entry of this.filed.get(key) ?? []) entries.add(entry);
     let best: NameMatch<Person>[] = [];
     let most = 1;
     const last = line.at(-1) ?? '';

@@ -6,7 +6,6 @@ import { ReferenceSet } from '../deposits/references';
 /** Deposits filed by day under any key, so that looking one up costs the same in any statement. */
 export class DepositShelf<Line extends Deposit = Deposit> {
   private readonly filed = new Map<string, Map<Day, Line[]>>();
-  private readonly closeDays = new Map<Day, Day[]>();
 
   add(key: string, deposit: Line): void {
     const byDay = this.filed.get(key) ?? new Map<Day, Line[]>();
@@ -20,10 +19,9 @@ export class DepositShelf<Line extends Deposit = Deposit> {
   near(key: string, transferDate: Day, limit: number): Line[] {
     const byDay = this.filed.get(key);
     if (!byDay) return [];
-    const days = this.closeDays.get(transferDate) ?? depositDays(transferDate);
-    this.closeDays.set(transferDate, days);
     const found: Line[] = [];
-    for (const day of days) found.push(...(byDay.get(day)?.slice(0, limit - found.length) ?? []));
+    for (const day of depositDays(transferDate))
+      found.push(...(byDay.get(day)?.slice(0, limit - found.length) ?? []));
     return found;
   }
 }
