@@ -8,11 +8,12 @@ import { badRequests } from './bad-requests';
 import { crash } from './crash';
 import { oversize } from './oversize';
 import { radius } from './radius';
-import { spreadsheets, workbook } from './spreadsheets';
+import { spreadsheets } from './spreadsheets';
 import { cleanUp, loggedErrors } from './support/processes';
 import type { Options } from './support/server';
 import { twoServers } from './two-servers';
 import { unwritable } from './unwritable';
+import { workbook } from './workbook';
 
 const DRILLS: Record<string, (options: Options) => Promise<string>> = {
   crash,

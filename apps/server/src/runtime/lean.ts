@@ -5,7 +5,7 @@ import { setFlagsFromString } from 'node:v8';
  * Left to itself, glibc keeps what each thread has used for a hash or a photo: about 90 MiB in all.
  * It reads these only when a process starts. Other C libraries ignore them.
  */
-const ALLOCATOR = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '131072' };
+export const ALLOCATOR = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '131072' };
 
 export const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 

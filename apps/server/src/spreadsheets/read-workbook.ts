@@ -4,6 +4,7 @@ import { createInterface } from 'node:readline';
 import { SPREADSHEET_LIMITS } from '@portal/contract';
 import pLimit from 'p-limit';
 import { besideCode } from '../paths';
+import { ALLOCATOR } from '../runtime/lean';
 import type { SpreadsheetRow } from './cells';
 import {
   notASpreadsheet,
@@ -38,7 +39,7 @@ async function runReader(
   const reader = spawn(
     process.execPath,
     [...HEAP_FLAGS, besideCode('assets/read-workbook.mjs'), options],
-    { timeout: TIMEOUT_MS, stdio: ['pipe', 'pipe', 'ignore'], env: { TZ: 'UTC' } },
+    { timeout: TIMEOUT_MS, stdio: ['pipe', 'pipe', 'ignore'], env: { TZ: 'UTC', ...ALLOCATOR } },
   );
   // A reader that stops early breaks the pipe, and its exit status already says so.
   reader.stdin.on('error', () => {}).end(input);
