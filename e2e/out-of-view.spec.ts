@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
+import { ok } from '../apps/server/test/support/portal';
 import { expect, test } from './support/fixtures';
 import { button } from './support/home';
-import { DESK, dialog, fill, openStaff, press, shown } from './support/staff';
+import { DESK, dialog, expectRow, fill, openStaff, press, shown } from './support/staff';
 
 test.use(DESK);
 
@@ -65,4 +66,32 @@ test('Enter on the sole match of a search opens its payment with no second searc
   await page.keyboard.press('Enter');
   await expect(shown(page, 'Recorded for Sample Customer')).toBeVisible();
   await expect(page.getByLabel('Next customer')).toBeFocused();
+});
+
+test('an edit shows from its own reply, and then what a colleague has changed since', async ({
+  page,
+  portal,
+  debtor: { customer },
+}) => {
+  const path = `/customers/${customer.id}`;
+  await openStaff(page, portal.owner, path);
+  await press(page, 'Edit details');
+  await fill(page, { Address: 'Hill Road 4' });
+  let release = () => {};
+  const released = new Promise<void>(resolve => (release = resolve));
+  let saved = false;
+  await page.route(`**/api${path}`, async route => {
+    if (route.request().method() === 'GET') {
+      if (saved) await released;
+      return route.fallback();
+    }
+    const response = await route.fetch();
+    ok(await portal.owner.patch(path, { phone: '555 0199' }));
+    saved = true;
+    await route.fulfill({ response });
+  });
+  await press(page, 'Save');
+  await expectRow(page, 'Address', 'Hill Road 4');
+  release();
+  await expectRow(page, 'Phone', '555 0199');
 });

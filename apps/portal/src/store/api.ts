@@ -83,7 +83,10 @@ export function showsAs(endpointName: string): (arg: unknown, writing: Writing) 
     void queryFulfilled.then(
       ({ data }) =>
         dispatch(
-          api.util.upsertQueryEntries([{ endpointName, arg: data.id, value: data } as never]),
+          api.util.upsertQueryEntries([{ endpointName, arg: data.id, value: data } as never], {
+            // The read that the write sets off must still land: the reply to a retry can be an old one.
+            keepRequestState: true,
+          }),
         ),
       // Whoever wrote reports the failure.
       () => undefined,

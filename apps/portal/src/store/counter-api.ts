@@ -35,10 +35,12 @@ export const counterApi = api.injectEndpoints({
     reversePayment: build.mutation<PaymentDetail, About<ReasonRequest>>({
       query: postToRecord('/payments', 'reverse'),
       invalidatesTags: [...LEDGER_TAGS, 'CardAlert'],
+      onQueryStarted: showsAs('staffPayment'),
     }),
     movePayment: build.mutation<PaymentDetail, About<MoveRequest>>({
       query: postToRecord('/payments', 'move'),
       invalidatesTags: LEDGER_TAGS,
+      onQueryStarted: showsAs('staffPayment'),
     }),
     owners: build.query<Page<Owner>, void>({ query: () => '/owners', providesTags: ['Staff'] }),
     // The report has no tags. It is costly, and is read again whenever its screen comes into view.

@@ -10,7 +10,7 @@ import type {
   Page,
   BillingChange,
 } from '@portal/contract';
-import { api, pagedQuery } from './api';
+import { api, pagedQuery, showsAs } from './api';
 import {
   type About,
   type BranchFilter,
@@ -70,6 +70,7 @@ export const customersApi = api.injectEndpoints({
     editCustomer: build.mutation<Customer, About<CustomerEditRequest>>({
       query: patchIn('/customers'),
       invalidatesTags: LEDGER_TAGS,
+      onQueryStarted: showsAs('customer'),
     }),
     resetPin: build.mutation<OneTimePin, About>({
       query: postToRecord('/customers', 'reset-pin'),
