@@ -1,4 +1,4 @@
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, PDFWorker } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 /** Wide enough for the QR code to scan from a zoomed screen. */
 const MOST_PIXELS = 1600;
@@ -10,13 +10,17 @@ export function pixelsFor(holder: HTMLElement | null): number {
   return Math.min(2 * shown * devicePixelRatio, MOST_PIXELS);
 }
 
+/** Kept between documents, since starting it takes longer than drawing a receipt. */
+let worker: PDFWorker | undefined;
+
 /** Draws each page on a canvas that takes its container's width. pdf.js consumes `data`. */
 export async function drawPages(
   data: Uint8Array,
   pixels: number = MOST_PIXELS,
   mostPages: number = Infinity,
 ): Promise<HTMLCanvasElement[]> {
-  const task = getDocument({ data, isEvalSupported: false });
+  worker ??= new PDFWorker();
+  const task = getDocument({ data, worker, isEvalSupported: false });
   try {
     const pdf = await task.promise;
     const canvases = [];
