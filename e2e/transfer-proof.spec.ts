@@ -1,12 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import type { Page, Route } from '@playwright/test';
-import PDFDocument from 'pdfkit';
 import { receipt } from '../apps/server/test/proofs/pictures';
 import { PIN } from '../apps/server/test/support/seeding';
 import { expectAccessible } from './support/axe';
 import { test } from './support/bad-line';
+import { heicReceipt, pdfReceipt } from './support/converted-receipts';
 import { expect } from './support/fixtures';
 import { button, openHome, workerInControl } from './support/home';
 import { choosePhoto, openAs, paymentsOf, submitTransfer } from './support/paying';
@@ -68,14 +65,6 @@ test('a reading never replaces what was typed, goes with its photo, and is never
   expect(await paymentsOf(customer)).toMatchObject([{ amount: 2000, bankReference: 'R-200' }]);
 });
 
-function pdfReceipt(): Promise<Buffer> {
-  const pdf = new PDFDocument().fontSize(12);
-  for (const row of ['Amount: $25.00', 'Date: 4 January 2027', 'Reference: 66204873'])
-    pdf.text(row).moveDown();
-  pdf.addPage().text('Reference: 99999999').end();
-  return buffer(pdf);
-}
-
 test('a PDF and a HEIC photo become JPEGs on the device, each with its own converter', async ({
   page,
   debtor: { customer },
@@ -85,20 +74,11 @@ test('a PDF and a HEIC photo become JPEGs on the device, each with its own conve
     converters.add(/assets\/(pdf\.worker|heic)/.exec(request.url())?.[1] ?? ''),
   );
   await openAs(page, customer, '/transfer');
-  await choosePhoto(page, {
-    name: 'receipt.pdf',
-    mimeType: 'application/pdf',
-    buffer: await pdfReceipt(),
-  });
+  await choosePhoto(page, await pdfReceipt());
   await expect(reference(page)).toHaveValue('66204873');
   expect([...converters]).toEqual(['', 'pdf.worker']);
 
-  const heic = readFileSync(join(import.meta.dirname, 'support/receipt.heic'));
-  await choosePhoto(page, {
-    name: 'IMG_0001.HEIC',
-    mimeType: 'application/octet-stream',
-    buffer: heic,
-  });
+  await choosePhoto(page, heicReceipt());
   await expect(reference(page)).toHaveValue('TRX-735902');
   await submitTransfer(page);
 });
