@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { daysBetween, type Home } from '@portal/contract';
 import { expect, test } from 'vitest';
 import { OWNER } from '../../src/demo/provider';
@@ -51,13 +52,20 @@ test.each(['2027-01-28T03:30:00.000Z', '2027-03-31T20:00:00.000Z'] as const)(
   'made at %s, every customer is in the state that the demo prints',
   async now => {
     const { ctx, url, stranger } = await usePortal({ setUp: false, now });
-    const signIns = await seedDemo(ctx, Date.parse(now));
-    expect(ctx.clock.heldAt).toBeNull();
+    // Each call sets the server's clock from the database, as the jobs do every minute.
+    let seeded = false;
+    const keepCalling = async () => {
+      while (!seeded) await stranger.read('/branch-phones').then(() => setTimeout(50));
+    };
+    const [signIns] = await Promise.all([
+      seedDemo(ctx, Date.parse(now)).finally(() => (seeded = true)),
+      keepCalling(),
+    ]);
+    expect(ctx.clock.now()).toBe(now);
     expect(await checkBooks(ctx.db)).toEqual([]);
 
     const owner = client(url, ok(await stranger.post('/auth/staff', OWNER)).token);
     expect(signIns.map(({ shows }) => shows)).toEqual(Object.keys(STATES));
-    ctx.clock.heldAt = now;
     for (const { id, shows } of signIns)
       expect(STATES[shows]!(await readHome(ctx, id)), shows).toBeTruthy();
 

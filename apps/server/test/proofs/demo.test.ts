@@ -7,7 +7,6 @@ import { usePortal } from '../support/use-portal';
 test("the demo's claim of $25.00 over a picture of $20.00 is flagged, and its claim in pesos agrees", async () => {
   const { ctx, url, stranger } = await usePortal({ setUp: false });
   const signIns = await seedDemo(ctx, Date.parse(START));
-  ctx.clock.heldAt = START;
   const owner = client(url, ok(await stranger.post('/auth/staff', OWNER)).token);
   async function checkOf(story: string) {
     const { id } = signIns.find(({ shows }) => shows === story)!;
