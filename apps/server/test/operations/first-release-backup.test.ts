@@ -5,12 +5,13 @@ import { schemaVersion } from '../../src/db/migrate';
 import { withDatabase } from '../../src/db/open';
 import { backUp } from '../../src/operations/back-up';
 import { restore } from '../../src/operations/restore';
-import { replies, storeInFirstFormat } from './released-books';
+import { booksOf, storeAsReleased } from './released-books';
 import { runCli, useFolder, useServer, useSettings } from './installation';
 
 test("the first release's database is checked and backed up as it is, and its backup restores", async () => {
   const settings = await useSettings();
-  await storeInFirstFormat(settings);
+  const books = booksOf('1.0');
+  await storeAsReleased(books, settings);
   const env = { DATA_DIR: settings.DATA_DIR, DATABASE_URL: settings.DATABASE_URL };
   expect(await runCli(env, 'check', '--books-only')).toMatchObject({ code: 0, stderr: '' });
   const folder = useFolder();
@@ -24,8 +25,8 @@ test("the first release's database is checked and backed up as it is, and its ba
   writeFileSync(file, JSON.stringify({ createdAt, engine, migrations, databaseSha256 }));
   const target = await useSettings();
   expect(ofBooks(await restore(target, folder, false))).toEqual([]);
-  const path = Object.keys(replies).find(call => call.startsWith('/customers'))!;
-  expect(await (await useServer(target)).owner.read(path)).toMatchObject(replies[path]);
+  const path = Object.keys(books.replies).find(call => call.startsWith('/customers'))!;
+  expect(await (await useServer(target)).owner.read(path)).toMatchObject(books.replies[path]);
 
   await withDatabase(settings, async db => {
     expect((await schemaVersion(db)).applied).toEqual(migrations);

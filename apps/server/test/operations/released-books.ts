@@ -6,16 +6,24 @@ import { closing, connectPostgres } from '../../src/db/open';
 import { sqliteDialect } from '../../src/db/sqlite';
 import { databaseFile } from '../../src/db/sqlite-file';
 
-/**
- * The rows that version 1.0 held after 15 simulated months, with its replies and the text of its
- * documents. Never make it again: every later version must give the same.
- */
-export const { tables, replies, documents } = JSON.parse(
-  gunzipSync(readFileSync(new URL('first-format-books.json.gz', import.meta.url))).toString(),
-);
+export const RELEASES = {
+  '1.0': { file: 'first-format-books.json.gz', migrations: 3 },
+  '1.1': { file: 'second-format-books.json.gz', migrations: 12 },
+};
 
-export async function storeInFirstFormat({ DATABASE_URL: url, DATA_DIR }) {
-  const later = Object.entries(MIGRATIONS).slice(3);
+/**
+ * The rows that a released version held after simulated months of business, with its replies and
+ * the text of its documents. Never make these files again: every later version must give the same.
+ * Each call gives a copy of its own, which a test may alter.
+ */
+export function booksOf(version: string) {
+  const { file, migrations } = RELEASES[version];
+  const stored = gunzipSync(readFileSync(new URL(file, import.meta.url)));
+  return { ...JSON.parse(stored.toString()), migrations };
+}
+
+export async function storeAsReleased({ tables, migrations }, { DATABASE_URL: url, DATA_DIR }) {
+  const later = Object.entries(MIGRATIONS).slice(migrations);
   const db: any = url
     ? connectPostgres(url)
     : new Kysely({ dialect: sqliteDialect(databaseFile(DATA_DIR)) });

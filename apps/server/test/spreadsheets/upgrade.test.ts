@@ -1,11 +1,13 @@
 import { expect, test } from 'vitest';
 import { checkBooks } from '../../src/operations/check-books';
 import { useServer, useSettings } from '../operations/installation';
-import { storeInFirstFormat, tables } from '../operations/released-books';
+import { booksOf, storeAsReleased } from '../operations/released-books';
 import { ok } from '../support/client';
 import { tableCalls } from './support';
 
 test('a released deposit that two branches credited keeps both payments, and alerts owners', async () => {
+  const books = booksOf('1.0');
+  const { tables } = books;
   const [north, south] = tables.branches;
   const stands = (id: string) =>
     tables.payments.some((one: any) => one.id === id && !one.reversedAt);
@@ -21,7 +23,7 @@ test('a released deposit that two branches credited keeps both payments, and ale
     tables.deposits.push({ ...line, ...cash, id: `${line.id.slice(0, -4)}000${at}` });
 
   const settings = await useSettings();
-  await storeInFirstFormat(settings);
+  await storeAsReleased(books, settings);
   const { owner, ctx, addAdmin } = await useServer(settings);
   const calls = tableCalls(owner, south);
   const lines = async () =>

@@ -1,35 +1,38 @@
 import { expect, test } from 'vitest';
 import { checkBooks } from '../../src/operations/check-books';
 import { readPdf } from '../support/read-pdf';
-import { documents, replies, storeInFirstFormat } from './released-books';
+import { booksOf, RELEASES, storeAsReleased } from './released-books';
 import { useServer, useSettings } from './installation';
 
 /** A document's amounts and its own and other documents' numbers. */
 const figuresIn = (text: string) =>
   text.match(/(?<=[$ ])\d[\d,]*\.\d{2,3}\b|\b[A-Z]\d*-R?\d{6}/g) ?? [];
 
-test('books of the first release give every balance, record and document as they did', async () => {
+const eachRelease = test.each(Object.keys(RELEASES));
+
+eachRelease('books of %s give every balance, record and document as they did', async version => {
   const settings = await useSettings();
-  await storeInFirstFormat(settings);
+  const books = booksOf(version);
+  await storeAsReleased(books, settings);
   const { owner, signIn, ctx } = await useServer(settings);
   expect(await checkBooks(ctx.db)).toEqual([]);
 
-  for (const [call, before] of Object.entries<any>(replies)) {
+  for (const [call, before] of Object.entries<any>(books.replies)) {
     const [path, code] = call.split(' ').reverse();
     const after = await (code ? await signIn(code) : owner).read(path);
     // A reviewer's hints follow the present rules, and are no record.
     const { review, ...record } = before;
     expect.soft(after, call).toMatchObject(record);
   }
-  for (const [path, before] of Object.entries<string>(documents)) {
+  for (const [path, before] of Object.entries<string>(books.documents)) {
     const { text } = await readPdf((await owner.get(path)).body);
     expect.soft(figuresIn(text), path).toEqual(expect.arrayContaining(figuresIn(before)));
   }
 });
 
-test('History names the valid receipt of each payment of the first release', async () => {
+eachRelease('History names the valid receipt of each payment of %s', async version => {
   const settings = await useSettings();
-  await storeInFirstFormat(settings);
+  await storeAsReleased(booksOf(version), settings);
   const { owner, ctx } = await useServer(settings);
   const valid = await ctx.db
     .selectFrom('receipts')
