@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SPREADSHEET_LIMITS } from '@portal/contract';
+import { normalizeCode, SPREADSHEET_LIMITS } from '@portal/contract';
 import { expect, test } from 'vitest';
 import { customersWithLikelyDeposit } from '../../src/modules/deposits/suggest';
 import { depositTotals } from '../../src/modules/deposits/totals';
@@ -136,6 +136,24 @@ test('the sure ones are recorded together, only when confirmed, and a payer is k
     '2 payer+name sure',
   ]);
 });
+
+test.each(['KQ4MX9TB', 'KQWMXZTB', 'KQWM-X9TB', 'kq4m xztb', 'KQWM-XZTB'])(
+  'a payer is the same with or without the code %s',
+  async written => {
+    const { portal, owner, customers, upload, unclaimed, verdicts } = await usePeople('Ana Díaz');
+    const [ana] = customers;
+    const code = normalizeCode(written);
+    await portal.ctx.db.updateTable('customers').set({ code }).where('id', '=', ana.id).execute();
+    await upload(statement(`2026-12-07,Transfer ${written} JORGE SALAS,25.00`));
+    const [deposit] = await unclaimed();
+    ok(await owner.post(`/deposits/${deposit.id}/record`, { customerId: ana.id }));
+    await portal.addInvoice(ana);
+
+    expect(await verdicts('Pago JORGE SALAS')).toEqual(['0 payer weak_clue']);
+    expect(await verdicts(`JORGE SALAS ${code}`)).toEqual(['0 code+payer sure']);
+    expect(await verdicts(`Transfer ${written} PABLO VEGA`)).toEqual(['0 code sure']);
+  },
+);
 
 test('a full call of sure deposits fits in a request, and one more is refused', async () => {
   const { owner, branch } = await useBranch();

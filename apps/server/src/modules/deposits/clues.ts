@@ -3,7 +3,7 @@ import type { CustomerRow } from '../../db/tables/customers';
 import type { InvoiceRow } from '../../db/tables/invoices';
 import { NameIndex } from './name-index';
 import { textKeyOf } from './references';
-import { numberKeyOf, readWording, type Wording } from './wording';
+import { numberKeyOf, payerKeysOf, readWording, type Wording } from './wording';
 
 export type Person = Pick<
   CustomerRow,
@@ -75,10 +75,7 @@ export class Directory {
   readonly sequences = new Set<number>();
 
   addLine(line: Wording): void {
-    const { payerKeys, numbers } = line;
     this.names.addLine(line.words);
-    const keys = new Set([...payerKeys, ...numbers.map(({ key }) => key)]);
-    for (const key of keys) this.mentions.set(key, (this.mentions.get(key) ?? 0) + 1);
     for (const { sequence } of invoicesQuoted(line)) this.sequences.add(sequence);
   }
 
@@ -98,9 +95,15 @@ export class Directory {
     file(this.invoices, invoice.sequence, invoice);
   }
 
-  /** A line that backs one of the customer's payments. Add the unclaimed lines first. */
+  /** Counts an unclaimed line's payer and numbers. Add the people first. */
+  countMentions(line: Wording): void {
+    const keys = new Set([...this.payerKeysIn(line), ...line.numbers.map(({ key }) => key)]);
+    for (const key of keys) this.mentions.set(key, (this.mentions.get(key) ?? 0) + 1);
+  }
+
+  /** A line that backs one of the customer's payments. Count the mentions first. */
   addPaid(text: string, customerId: string): void {
-    for (const key of readWording(text).payerKeys)
+    for (const key of this.payerKeysIn(readWording(text)))
       if (this.mentions.has(key)) file(this.payers, key, customerId);
   }
 
@@ -112,6 +115,11 @@ export class Directory {
       firm: false,
     }));
     return [...this.byInvoice(line), ...this.byNumber(line), ...this.byPayer(line), ...named];
+  }
+
+  private payerKeysIn(line: Wording): string[] {
+    const codes = codesQuoted(line.folded).filter(code => this.codes.has(code));
+    return payerKeysOf(line, codes);
   }
 
   private isCommon(key: string): boolean {
@@ -149,8 +157,8 @@ export class Directory {
     return clues;
   }
 
-  private byPayer({ payerKeys }: Wording): Clue[] {
-    return payerKeys.flatMap(key => {
+  private byPayer(line: Wording): Clue[] {
+    return this.payerKeysIn(line).flatMap(key => {
       const paidFor = this.payers.get(key) ?? [];
       const customers = [...new Set(paidFor)];
       if (this.isCommon(key) || customers.length > COMMON_ABOVE) return [];

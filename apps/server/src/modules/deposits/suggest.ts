@@ -41,7 +41,7 @@ interface Lines {
 async function readDirectory(
   db: Db,
   { branchIds, last }: Lines,
-  wordings: Iterable<Wording>,
+  wordings: Wording[],
 ): Promise<Directory> {
   const directory = new Directory();
   await eachPaced(wordings, wording => directory.addLine(wording));
@@ -51,6 +51,7 @@ async function readDirectory(
     .where('branchId', 'in', branchIds);
   for await (const page of scan(customers, { table: 'customers', by: 'id' }))
     await eachPaced(page, person => directory.addPerson(person));
+  await eachPaced(wordings, wording => directory.countMentions(wording));
   for await (const sequences of slicesOf([...directory.sequences], IDS_PER_QUERY)) {
     const invoices = await db
       .selectFrom('invoices')
@@ -127,7 +128,7 @@ async function sameMoneyTest(
 async function readLeads(db: Db, lines: Lines): Promise<Map<StoredDeposit, Lead[]>> {
   const wordings = new Map<StoredDeposit, Wording>();
   await eachPaced(lines.deposits, deposit => wordings.set(deposit, readWording(deposit.text)));
-  const directory = await readDirectory(db, lines, wordings.values());
+  const directory = await readDirectory(db, lines, [...wordings.values()]);
   const clues = new Map<StoredDeposit, Clue[]>();
   await eachPaced(wordings, ([deposit, wording]) => clues.set(deposit, directory.cluesIn(wording)));
   const owed = await amountsOwed(db, new Set([...clues.values()].flat().map(clue => clue.person)));

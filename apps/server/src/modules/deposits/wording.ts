@@ -58,8 +58,6 @@ export interface Wording {
   folded: string;
   words: string[];
   numbers: WrittenNumber[];
-  /** What would be the same on the payer's next line: their name, and any long number. */
-  payerKeys: string[];
 }
 
 export function readWording(text: string): Wording {
@@ -68,7 +66,17 @@ export function readWording(text: string): Wording {
   const numbers = [...folded.matchAll(NUMBER)]
     .map(([, label = '', written = '']) => ({ key: numberKeyOf(written), written, label }))
     .filter(({ key, written }) => key && !/[/:,]/.test(written));
-  const name = words.filter(word => !isBankWord(word)).join(' ');
+  return { folded, words, numbers };
+}
+
+/**
+ * What would be the same on the payer's next line: their name, and any long number.
+ * `codes` are the customer codes that the line quotes. One with no digit, or half of one, reads as a word.
+ */
+export function payerKeysOf({ words, numbers }: Wording, codes: string[]): string[] {
+  const isOfCode = (word: string): boolean =>
+    codes.map(plain).some(code => code.startsWith(word) || code.endsWith(word));
+  const name = words.filter(word => !isBankWord(word) && !isOfCode(word)).join(' ');
   const accounts = numbers.map(({ key }) => key).filter(key => key.length >= ACCOUNT_DIGITS);
-  return { folded, words, numbers, payerKeys: name ? [name, ...accounts] : accounts };
+  return name ? [name, ...accounts] : accounts;
 }
